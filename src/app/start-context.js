@@ -1,0 +1,25 @@
+// Start-up: opens storage, completes interrupted work and creates the long-lived
+// controllers. It runs once per process, with or without a mounted screen.
+
+import { open_storage } from '#app/storage/open-storage.js'
+import { prepare_directories } from '#app/storage/paths.js'
+
+/** Adds `storage`, `device_id` and the controllers to `context`, and mirrors controller state into `store`. */
+export const start_context = async ({ context, store }) => {
+  context.storage = await open_storage(context)
+  context.device_id = await context.device_info.get_device_id()
+
+  // A failed maintenance step must not keep the library closed; it runs again at the next launch.
+  const run_maintenance = async (task) => {
+    try {
+      await task(context)
+    } catch (error) {
+      context.on_error(error)
+    }
+  }
+
+  await run_maintenance(prepare_directories)
+  await run_maintenance(({ storage, device_id }) => {
+    if (storage.settings.get().deviceId !== device_id) storage.settings.patch({ deviceId: device_id })
+  })
+}

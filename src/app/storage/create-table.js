@@ -1,0 +1,88 @@
+// A table of validated JSON records, one per key `<table>/<id>`. Records are parsed on
+// first read and cached, so a record keeps its identity until it is replaced.
+
+import { create_emitter } from '#app/common/emitter.js'
+
+import { write_item } from './write-item.js'
+
+export const QUARANTINE_PREFIX = 'quarantine'
+
+const CORRUPT = Symbol('corrupt')
+
+export const create_table = ({ name, schema, default_value = null, instance, initial_ids, on_corrupt_record }) => {
+  const ids = new Set(initial_ids)
+  const cache = new Map()
+  const emitter = create_emitter()
+  let record_list = null
+
+  const get_key = (id) => `${name}/${id}`
+
+  const load_record = (id) => {
+    if (!cache.has(id)) {
+      try {
+        cache.set(id, schema.parse(JSON.parse(instance.get_item(get_key(id)))))
+      } catch {
+        cache.set(id, CORRUPT)
+        on_corrupt_record(get_key(id))
+      }
+    }
+    return cache.get(id)
+  }
+
+  const is_corrupt = (id) => ids.has(id) && load_record(id) === CORRUPT
+
+  // An unreadable record is copied before its key is reused, so its text is never destroyed.
+  const quarantine_record = (id) => {
+    let copy_index = 0
+    const get_copy_key = () => `${QUARANTINE_PREFIX}/${get_key(id)}/${copy_index}`
+    while (instance.get_item(get_copy_key()) !== null) copy_index += 1
+    write_item({ instance, key: get_copy_key(), text: instance.get_item(get_key(id)) })
+  }
+
+  const write_record = (id, record) => {
+    if (is_corrupt(id)) quarantine_record(id)
+    write_item({ instance, key: get_key(id), text: record === undefined ? null : JSON.stringify(record) })
+    if (record === undefined) {
+      ids.delete(id)
+      cache.delete(id)
+    } else {
+      ids.add(id)
+      cache.set(id, record)
+    }
+    record_list = null
+    emitter.emit(id)
+    return record
+  }
+
+  const get = (id) => {
+    const record = ids.has(id) ? load_record(id) : default_value
+    return record === CORRUPT ? default_value : record
+  }
+
+  const set = (id, record) => write_record(id, schema.parse(record))
+
+  return {
+    get,
+    set,
+    is_corrupt,
+    /** True also for a corrupt record, for which `get` returns the default value. */
+    has: (id) => ids.has(id),
+    update: (id, get_next_record) => set(id, get_next_record(get(id))),
+    patch: (id, fields) => set(id, { ...get(id), ...fields }),
+    remove: (id) => { if (ids.has(id)) write_record(id, undefined) },
+    list_ids: () => [...ids],
+    /** Returns the readable records; the array keeps its identity until the table changes. */
+    list_records: () => (record_list ??= [...ids].map(load_record).filter((record) => record !== CORRUPT)),
+    /** The listener receives the id of each written or removed record. */
+    subscribe: emitter.subscribe
+  }
+}
+
+const SINGLETON_ID = 'value'
+
+/** Creates a table of one record, whose functions take no id. */
+export const create_singleton_table = (params) => {
+  const table = create_table(params)
+  const bound_functions = ['get', 'set', 'has', 'update', 'patch', 'remove'].map((name) => [name, table[name].bind(null, SINGLETON_ID)])
+  return { ...Object.fromEntries(bound_functions), subscribe: table.subscribe }
+}

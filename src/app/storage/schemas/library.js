@@ -1,0 +1,59 @@
+// Records that describe a book and its audio.
+
+import { z } from 'zod'
+
+import { id_schema, milliseconds_schema, timestamp_schema } from './fields.js'
+
+export const book_schema = z.object({
+  id: id_schema,
+  title: z.string(),
+  author: z.string(),
+  narrator: z.string().nullable(),
+  series: z.string().nullable(),
+  seriesIndex: z.number().nullable(),
+  year: z.int().nullable(),
+  description: z.string().nullable(),
+  coverPath: z.string().nullable(),
+  durationMs: milliseconds_schema,
+  sizeBytes: z.int().nonnegative(),
+  hasAudio: z.boolean(),
+  speed: z.number().positive().nullable(),
+  syncKey: z.string(),
+  detectedSyncKey: z.string(),
+  createdAt: timestamp_schema,
+  lastPlayedAt: timestamp_schema.nullable(),
+  status: z.enum(['notStarted', 'inProgress', 'finished']),
+  finishedAt: timestamp_schema.nullable()
+})
+
+export const track_schema = z.object({
+  id: id_schema,
+  bookId: id_schema,
+  filePath: z.string().nullable(),
+  fileName: z.string(),
+  order: z.int().nonnegative(),
+  durationMs: milliseconds_schema,
+  isDurationEstimated: z.boolean(),
+  format: z.enum(['m4b', 'm4a', 'mp3', 'aac', 'flac']),
+  sizeBytes: z.int().nonnegative()
+})
+
+export const chapter_schema = z.object({
+  id: id_schema,
+  bookId: id_schema,
+  title: z.string(),
+  startMs: milliseconds_schema,
+  endMs: milliseconds_schema,
+  source: z.enum(['embedded', 'track'])
+})
+
+/** The details that listening sessions of a removed book still need. */
+export const removed_book_schema = z.object({ id: id_schema, title: z.string(), author: z.string(), removedAt: timestamp_schema })
+
+/** All keyed by book id. */
+export const LIBRARY_TABLES = {
+  books: { schema: book_schema },
+  tracks: { schema: z.array(track_schema), default_value: [] },
+  chapters: { schema: z.array(chapter_schema), default_value: [] },
+  removed_books: { schema: removed_book_schema }
+}

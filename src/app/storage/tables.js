@@ -1,0 +1,15 @@
+// Every table of device storage. A definition has a zod `schema`, and optionally
+// `default_value` (for an absent record; else null), `is_singleton` and
+// `instance_name` ('checkpoints' for records written during playback).
+
+import { JOURNAL_TABLES } from './schemas/journal.js'
+import { LIBRARY_TABLES } from './schemas/library.js'
+import { PLAYBACK_TABLES } from './schemas/playback.js'
+import { SETTINGS_TABLES } from './schemas/settings.js'
+
+export const TABLE_DEFINITIONS = {
+  ...JOURNAL_TABLES,
+  ...LIBRARY_TABLES,
+  ...PLAYBACK_TABLES,
+  ...SETTINGS_TABLES
+}
