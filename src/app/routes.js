@@ -16,5 +16,7 @@ export const ROUTES = {
   rate_book: '/books/:book_id/rate'
 }
 
+export const TAB_PATHS = [ROUTES.shelf, ROUTES.journal, ROUTES.discover, ROUTES.settings]
+
 /** Fills `book_id` into one of the book routes. */
 export const get_book_path = (route, book_id) => generatePath(route, { book_id })

@@ -24,7 +24,7 @@
  * @property {(params: { uri: string, path: string, on_progress?: (copied_bytes: number) => void, signal?: AbortSignal }) => Promise<void>} copy_source Progress and abort are best effort; a failure can leave a partial file.
  * @property {(params: { url: string, path: string, max_bytes: number, signal: AbortSignal }) => Promise<void>} download_file Also rejects with `download_failed`, `too_large` or `aborted`; a failure can leave a partial file.
  * @property {() => Promise<number>} get_free_bytes
- * @property {(params: { path: string }) => string} get_file_url A URL that `Image` and `audio_player` can load.
+ * @property {(params: { path: string }) => Promise<string>} get_file_url A URL that `Image` and `audio_player` can load. For a missing file, either this call or the load fails.
  */
 
 /**
@@ -104,3 +104,15 @@ export class ServiceError extends Error {
     this.code = code
   }
 }
+
+/** Wraps each function of `service` so that it rejects with a `ServiceError` whose code is `get_error_code(error)`. */
+export const translate_errors = ({ service, get_error_code }) => Object.fromEntries(Object.entries(service).map(([name, run_operation]) => [
+  name,
+  async (params) => {
+    try {
+      return await run_operation(params)
+    } catch (cause) {
+      throw cause instanceof ServiceError ? cause : new ServiceError({ code: get_error_code(cause), message: `${name} failed: ${cause.message}`, cause })
+    }
+  }
+]))

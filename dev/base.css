@@ -1,0 +1,7 @@
+@font-face { font-family: 'CommitMono-400Regular'; src: url('../src/app/assets/fonts/CommitMono-400Regular.otf'); }
+@font-face { font-family: 'CommitMono-700Regular'; src: url('../src/app/assets/fonts/CommitMono-700Regular.otf'); }
+@font-face { font-family: 'DepartureMono-Regular'; src: url('../src/app/assets/fonts/DepartureMono-Regular.otf'); }
+
+html, body, #root { height: 100%; margin: 0; }
+#root { display: flex; }
+* { scrollbar-width: thin; }

@@ -1,0 +1,52 @@
+// `FileSystem` for Node. The `uri` of a source is its absolute path.
+
+import { copyFile, mkdir, open, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises'
+import { basename, join } from 'node:path'
+import { pathToFileURL } from 'node:url'
+
+import { translate_errors } from '#app/services.js'
+import { download_stream } from '#dev/download-stream.js'
+
+const ERROR_CODES = { ENOENT: 'not_found', ENOSPC: 'no_space' }
+
+/** Returns the `Source` for the file or directory at `absolute_path`. */
+export const describe_source = async (absolute_path) => {
+  const stats = await stat(absolute_path)
+  return { uri: absolute_path, name: basename(absolute_path), size_bytes: stats.isDirectory() ? 0 : stats.size, is_directory: stats.isDirectory() }
+}
+
+const list_sources = async (directory) => Promise.all((await readdir(directory)).map((name) => describe_source(join(directory, name))))
+
+export const create_file_system = ({ root_directory }) => {
+  const resolve_path = (path) => join(root_directory, path)
+
+  const service = {
+    create_directory: async ({ path }) => { await mkdir(resolve_path(path), { recursive: true }) },
+    list_directory: async ({ path }) => (await list_sources(resolve_path(path))).map(({ uri, ...entry }) => entry),
+    has_path: ({ path }) => stat(resolve_path(path)).then(() => true, () => false),
+    get_file_size: async ({ path }) => (await stat(resolve_path(path))).size,
+    read_range: async ({ path, offset, length }) => {
+      const handle = await open(resolve_path(path))
+      try {
+        const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset)
+        return buffer.subarray(0, bytesRead)
+      } finally {
+        await handle.close()
+      }
+    },
+    read_text: ({ path }) => readFile(resolve_path(path), 'utf8'),
+    write_file: ({ path, content }) => writeFile(resolve_path(path), content),
+    move_path: ({ source_path, target_path }) => rename(resolve_path(source_path), resolve_path(target_path)),
+    remove_path: ({ path }) => rm(resolve_path(path), { recursive: true, force: true }),
+    list_source_directory: ({ uri }) => list_sources(uri),
+    copy_source: ({ uri, path }) => copyFile(uri, resolve_path(path)),
+    download_file: ({ path, ...params }) => download_stream({ ...params, write_stream: (stream) => writeFile(resolve_path(path), stream) }),
+    get_free_bytes: async () => {
+      const { bavail, bsize } = await statfs(root_directory)
+      return bavail * bsize
+    },
+    get_file_url: ({ path }) => pathToFileURL(resolve_path(path)).href
+  }
+
+  return translate_errors({ service, get_error_code: (error) => ERROR_CODES[error.code] ?? 'io_error' })
+}

@@ -1,0 +1,43 @@
+// The dev panel: the app in device-sized frames, beside switches that simulate its surroundings.
+
+import { useCallback, useRef, useState } from 'react'
+import { createRoot } from 'react-dom/client'
+
+import './panel.css'
+import { VIEWPORTS } from '#dev/viewports.js'
+
+const Panel = () => {
+  const devices_ref = useRef(null)
+  const [viewport_name, set_viewport_name] = useState('phone')
+  const [has_second_device, set_has_second_device] = useState(false)
+  const { width, height } = VIEWPORTS[viewport_name]
+
+  /** Returns `window.flyleaf` of the first device, which is undefined until its app has started. */
+  const get_device = useCallback(() => devices_ref.current?.querySelector('iframe').contentWindow.flyleaf, [])
+
+  return (
+    <div className='workbench'>
+      <div className='devices' ref={devices_ref}>
+        <iframe title='Flyleaf' src='/?frame=off' allow='autoplay' style={{ width, height }} />
+        {has_second_device && <iframe title='Flyleaf on a second device' src='/?frame=off&device=second' allow='autoplay' style={{ width, height }} />}
+      </div>
+      <aside className='panel' aria-label='Dev panel'>
+        <h1>Flyleaf dev</h1>
+        <fieldset>
+          <legend>Device</legend>
+          <label>
+            Size
+            <select value={viewport_name} onChange={(event) => set_viewport_name(event.target.value)}>
+              {Object.entries(VIEWPORTS).map(([name, { label }]) => <option key={name} value={name}>{label}</option>)}
+            </select>
+          </label>
+          <label>Offline <input type='checkbox' onChange={(event) => get_device().controls.set_offline(event.target.checked)} /></label>
+          <label>Second device <input type='checkbox' checked={has_second_device} onChange={(event) => set_has_second_device(event.target.checked)} /></label>
+          <button onClick={() => get_device().controls.press_back()}>Android back (Esc)</button>
+        </fieldset>
+      </aside>
+    </div>
+  )
+}
+
+export const mount_panel = () => createRoot(document.getElementById('root')).render(<Panel />)

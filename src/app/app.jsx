@@ -1,0 +1,58 @@
+// The started app: its screens, and the boundary that survives a render error.
+
+import { ErrorBoundary } from 'react-error-boundary'
+import { NativeRouter } from 'react-router-native'
+
+import { PlayerTheme } from '#app/components/common/player-theme.jsx'
+import { RecoveryScreen } from '#app/components/layout/recovery-screen.jsx'
+import { Shell } from '#app/components/layout/shell.jsx'
+import { ThemedRoot } from '#app/components/layout/themed-root.jsx'
+import { useRecord } from '#app/hooks/use-storage.js'
+import { BookDetailPage } from '#app/pages/book-detail.jsx'
+import { CoverSearchPage } from '#app/pages/cover-search.jsx'
+import { DiscoverPage } from '#app/pages/discover.jsx'
+import { EditBookPage } from '#app/pages/edit-book.jsx'
+import { ImportPage } from '#app/pages/import.jsx'
+import { JournalPage } from '#app/pages/journal.jsx'
+import { PlayerPage } from '#app/pages/player.jsx'
+import { RateBookPage } from '#app/pages/rate-book.jsx'
+import { SettingsPage } from '#app/pages/settings.jsx'
+import { ShelfPage } from '#app/pages/shelf.jsx'
+import { StoragePage } from '#app/pages/storage.jsx'
+import { ROUTES } from '#app/routes.js'
+import { player_theme } from '#app/styles/themes.js'
+
+const SCREEN_ROUTES = [
+  { path: ROUTES.shelf, element: <ShelfPage /> },
+  { path: ROUTES.journal, element: <JournalPage /> },
+  { path: ROUTES.discover, element: <DiscoverPage /> },
+  { path: ROUTES.settings, element: <SettingsPage /> },
+  { path: ROUTES.storage, element: <StoragePage /> },
+  { path: ROUTES.book_detail, element: <BookDetailPage /> },
+  { path: ROUTES.import, element: <ImportPage />, is_full_screen: true },
+  { path: ROUTES.edit_book, element: <EditBookPage />, is_full_screen: true },
+  { path: ROUTES.cover_search, element: <CoverSearchPage />, is_full_screen: true },
+  { path: ROUTES.rate_book, element: <RateBookPage />, is_full_screen: true },
+  { path: ROUTES.player, element: <PlayerTheme><PlayerPage /></PlayerTheme>, is_full_screen: true, theme: player_theme }
+]
+
+const ROUTER_FUTURE_FLAGS = { v7_startTransition: false, v7_relativeSplatPath: true }
+
+const render_recovery_screen = ({ resetErrorBoundary }) => (
+  <RecoveryScreen
+    title='This screen ran into a problem'
+    message='Your books, positions and notes are safe, and anything that was playing carries on.'
+    retry_label='Back to Shelf'
+    on_retry={resetErrorBoundary}
+  />
+)
+
+export const App = () => (
+  <ThemedRoot appearance={useRecord('settings').appearance}>
+    <ErrorBoundary fallbackRender={render_recovery_screen}>
+      <NativeRouter future={ROUTER_FUTURE_FLAGS}>
+        <Shell screen_routes={SCREEN_ROUTES} />
+      </NativeRouter>
+    </ErrorBoundary>
+  </ThemedRoot>
+)

@@ -1,0 +1,75 @@
+import SearchIcon from 'lucide-react-native/icons/search'
+import XIcon from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { TextInput, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+
+import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { FONTS, SPACE, TEXT_VARIANTS, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+
+import { IconButton } from './button.jsx'
+import { Icon } from './icon.jsx'
+import { ErrorText } from './notice.jsx'
+import { Text } from './text.jsx'
+
+/** A labelled input with its `error` or `hint` beneath it. Other props go to `TextInput`. */
+export const TextField = ({ label, is_label_hidden = false, error, hint, on_change, on_blur, leading, trailing, style, ...props }) => {
+  const styles = useStyles()
+  const { tokens, dark: is_dark } = useTheme()
+  const [is_focused, set_is_focused] = useState(false)
+
+  const handle_blur = () => {
+    set_is_focused(false)
+    on_blur?.()
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      {!is_label_hidden && <Text aria-hidden variant='label' color='text_muted'>{label}</Text>}
+      <View style={[styles.frame, is_focused && styles.focused, Boolean(error) && styles.invalid]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={tokens.text_muted}
+          cursorColor={tokens.accent}
+          selectionColor={tokens.glow}
+          keyboardAppearance={is_dark ? 'dark' : 'light'}
+          {...props}
+          onChangeText={on_change}
+          onFocus={() => set_is_focused(true)}
+          onBlur={handle_blur}
+          style={[styles.input, props.multiline && styles.multiline]}
+        />
+        {trailing}
+      </View>
+      {error ? <ErrorText message={error} /> : Boolean(hint) && <Text variant='caption' color='text_muted'>{hint}</Text>}
+    </View>
+  )
+}
+
+export const SearchField = ({ label, value, on_change, ...props }) => (
+  <TextField
+    label={label}
+    is_label_hidden
+    placeholder={label}
+    value={value}
+    on_change={on_change}
+    autoCapitalize='none'
+    autoCorrect={false}
+    enterKeyHint='search'
+    leading={<View style={useStyles().search_icon}><Icon icon={SearchIcon} size={18} color='text_muted' /></View>}
+    trailing={value !== '' && <IconButton icon={XIcon} size={18} label='Clear search' on_press={() => on_change('')} />}
+    {...props}
+  />
+)
+
+const useStyles = create_styles_hook((tokens) => ({
+  field: { gap: SPACE.xs },
+  frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderColor: tokens.control_border },
+  focused: { borderColor: tokens.accent, outlineWidth: 1, outlineStyle: 'solid', outlineColor: tokens.accent },
+  invalid: { borderColor: tokens.error, outlineColor: tokens.error },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_PT, paddingHorizontal: 12, paddingVertical: SPACE.sm, color: tokens.text, fontFamily: FONTS.regular, fontSize: TEXT_VARIANTS.body.fontSize, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { minHeight: 128, lineHeight: TEXT_VARIANTS.body.lineHeight, textAlignVertical: 'top' },
+  search_icon: { paddingLeft: 12 }
+}))

@@ -1,0 +1,72 @@
+// The frame of a screen: safe areas, header, scrolling content and a fixed footer.
+
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
+import { useState } from 'react'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useNavigate } from 'react-router-native'
+
+import { IconButton } from '#app/components/common/button.jsx'
+import { DiscardDialog } from '#app/components/common/dialog.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { useBackPress } from '#app/hooks/use-back-press.js'
+import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+
+/** Returns the `content_width` of a page and the `margin_style` that centers it; a list puts that in its `contentContainerStyle`. */
+export const usePageLayout = ({ is_wide = false } = {}) => {
+  const { width } = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const min_margin = SPACE.md + Math.max(insets.left, insets.right)
+  const margin = is_wide ? min_margin : Math.max(min_margin, (width - CONTENT_MAX_WIDTH_PT) / 2)
+  return { content_width: width - 2 * margin, margin_style: { paddingHorizontal: margin } }
+}
+
+const BackButton = ({ has_unsaved_changes }) => {
+  const navigate = useNavigate()
+  const [is_confirming, set_is_confirming] = useState(false)
+  const request_back = () => has_unsaved_changes ? set_is_confirming(true) : navigate(-1)
+  useBackPress({ on_press: request_back, is_enabled: has_unsaved_changes })
+
+  return (
+    <>
+      <IconButton icon={ArrowLeftIcon} label='Back' on_press={request_back} style={useStyles().back_button} />
+      {is_confirming && <DiscardDialog on_confirm={() => navigate(-1)} on_dismiss={() => set_is_confirming(false)} />}
+    </>
+  )
+}
+
+/**
+ * With `is_scrollable` false, `children` fill the page without margins and bring their own list (see `usePageLayout`).
+ * With `has_unsaved_changes`, going back asks first.
+ */
+export const Page = ({ title, actions, footer, has_back_button = false, has_unsaved_changes = false, is_scrollable = true, is_wide = false, children }) => {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const { margin_style } = usePageLayout({ is_wide })
+
+  return (
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View style={[styles.header, margin_style]}>
+        {has_back_button && <BackButton has_unsaved_changes={has_unsaved_changes} />}
+        <View style={styles.fill}>
+          {Boolean(title) && <Text role='heading' aria-level={1} variant={has_back_button ? 'display' : 'title'} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{title}</Text>}
+        </View>
+        {actions}
+      </View>
+      {is_scrollable
+        ? <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, margin_style]}>{children}</ScrollView>
+        : <View style={styles.fill}>{children}</View>}
+      {Boolean(footer) && <View style={[styles.footer, margin_style]}>{footer}</View>}
+    </View>
+  )
+}
+
+const useStyles = create_styles_hook((tokens) => ({
+  page: { flex: 1, backgroundColor: tokens.background },
+  header: { minHeight: TOUCH_TARGET_PT + SPACE.lg, flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  back_button: { marginLeft: -12 },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACE.md, paddingBottom: SPACE.lg },
+  footer: { gap: SPACE.sm, paddingVertical: 12, borderTopWidth: 1, borderColor: tokens.border }
+}))

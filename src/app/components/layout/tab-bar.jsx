@@ -1,0 +1,55 @@
+import CompassIcon from 'lucide-react-native/icons/compass'
+import LibraryIcon from 'lucide-react-native/icons/library'
+import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen'
+import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal'
+import { useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useNavigate } from 'react-router-native'
+
+import { Icon } from '#app/components/common/icon.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
+import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { ROUTES } from '#app/routes.js'
+import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+
+const TABS = [
+  { label: 'Shelf', path: ROUTES.shelf, icon: LibraryIcon },
+  { label: 'Journal', path: ROUTES.journal, icon: NotebookPenIcon },
+  { label: 'Discover', path: ROUTES.discover, icon: CompassIcon },
+  { label: 'Settings', path: ROUTES.settings, icon: SlidersHorizontalIcon }
+]
+
+// Phones in landscape get a lower bar, with each label beside its icon.
+const COMPACT_HEIGHT_PT = 480
+
+export const TabBar = ({ tab_path }) => {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const navigate = useNavigate()
+  const is_compact = useWindowDimensions().height < COMPACT_HEIGHT_PT
+
+  return (
+    <View role='navigation' style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View role='tablist' aria-label='Main' style={styles.tabs}>
+        {TABS.map(({ label, path, icon }) => {
+          const is_selected = path === tab_path
+          const color = is_selected ? 'accent' : 'text_muted'
+          return (
+            <Touchable key={path} role='tab' label={label} aria-selected={is_selected} on_press={() => navigate(path, { replace: true })} style={[styles.tab, is_compact && styles.compact_tab]}>
+              <Icon icon={icon} color={color} />
+              <Text variant={is_selected ? 'caption_strong' : 'caption'} color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{label}</Text>
+            </Touchable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = create_styles_hook((tokens) => ({
+  bar: { alignItems: 'center', backgroundColor: tokens.background_inset },
+  tabs: { width: '100%', maxWidth: CONTENT_MAX_WIDTH_PT, flexDirection: 'row' },
+  tab: { flex: 1, minHeight: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
+  compact_tab: { flexDirection: 'row', gap: SPACE.sm }
+}))
