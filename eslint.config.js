@@ -47,8 +47,8 @@ export default [
     plugins: { 'react-hooks': react_hooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' }
   },
-  { files: ['{dev,bench,test/e2e,test/support}/**/*.{js,jsx}'], languageOptions: { globals: globals.browser } },
-  { files: ['test/native/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
+  { files: ['{dev,bench,test/contracts/browser,test/e2e,test/support}/**/*.{js,jsx}'], languageOptions: { globals: globals.browser } },
+  { files: ['test/{native,fakes/libraries,support/jest}/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
   {
     files: ['index.js', 'src/{app,native,shared}/**/*.{js,jsx}'],
     plugins: { 'react-native': react_native },
