@@ -6,6 +6,8 @@ import { createRoot } from 'react-dom/client'
 import './panel.css'
 import { VIEWPORTS } from '#dev/viewports.js'
 
+import { LibrarySection } from './library-section.jsx'
+
 const Panel = () => {
   const devices_ref = useRef(null)
   const [viewport_name, set_viewport_name] = useState('phone')
@@ -35,6 +37,7 @@ const Panel = () => {
           <label>Second device <input type='checkbox' checked={has_second_device} onChange={(event) => set_has_second_device(event.target.checked)} /></label>
           <button onClick={() => get_device().controls.press_back()}>Android back (Esc)</button>
         </fieldset>
+        <LibrarySection get_device={get_device} />
       </aside>
     </div>
   )

@@ -33,8 +33,8 @@ export const session_schema = z.object({
 
 export const JOURNAL_TABLES = {
   /** Keyed by book id. */
-  bookmarks: { schema: z.array(bookmark_schema), default_value: [] },
-  quotes: { schema: z.array(quote_schema), default_value: [] },
+  bookmarks: { schema: z.array(bookmark_schema), default_value: [], is_removed_with_book: true },
+  quotes: { schema: z.array(quote_schema), default_value: [], is_removed_with_book: true },
   /** Keyed by `originalBookId`, oldest entry first. */
   ratings: { schema: z.array(rating_schema), default_value: [] },
   completions: { schema: z.array(completion_schema), default_value: [] },
