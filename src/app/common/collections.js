@@ -1,0 +1,21 @@
+// Grouping, ordering and summing of arrays.
+
+/** `Map.groupBy`, which Hermes lacks. */
+export const group_by = (items, get_key) => {
+  const groups = new Map()
+  for (const item of items) {
+    const key = get_key(item)
+    if (groups.has(key)) groups.get(key).push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}
+
+/** Returns a copy of `items` in ascending order of `get_key`, a number or a string compared by code unit. The sort is stable. */
+export const sort_by = (items, get_key) => [...items].sort((left, right) => {
+  const left_key = get_key(left)
+  const right_key = get_key(right)
+  return left_key < right_key ? -1 : Number(left_key > right_key)
+})
+
+export const sum_by = (items, get_value) => items.reduce((sum, item) => sum + get_value(item), 0)

@@ -1,0 +1,18 @@
+// Books as the journal sees them: those on the shelf, and removed ones that history still names.
+
+/** Returns the Book record of `book_id`. For a removed book it returns `{ id, title, author, coverPath, is_removed }`. */
+export const get_journal_book = ({ storage, book_id }) => {
+  const book = storage.books.get(book_id)
+  if (book !== null) return book
+  const entry = storage.ratings.get(book_id).at(-1) ?? storage.completions.get(book_id).at(-1)
+  const { title, author } = storage.removed_books.get(book_id) ?? { title: entry?.bookTitle ?? 'Unknown book', author: entry?.bookAuthor ?? '' }
+  return { id: book_id, title, author, coverPath: null, is_removed: true }
+}
+
+/** Returns the books on the shelf and the removed books that were rated or finished, by title. */
+export const list_journal_books = ({ storage }) => {
+  const history_entries = [...storage.ratings.list_records(), ...storage.completions.list_records()].flat()
+  const book_ids = new Set([...storage.books.list_records().map((book) => book.id), ...history_entries.map((entry) => entry.originalBookId)])
+  const collator = new Intl.Collator(undefined, { numeric: true })
+  return [...book_ids].map((book_id) => get_journal_book({ storage, book_id })).sort((left, right) => collator.compare(left.title, right.title))
+}
