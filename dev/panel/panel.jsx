@@ -6,6 +6,7 @@ import { createRoot } from 'react-dom/client'
 import './panel.css'
 import { VIEWPORTS } from '#dev/viewports.js'
 
+import { BackendSection } from './backend-section.jsx'
 import { LibrarySection } from './library-section.jsx'
 
 const Panel = () => {
@@ -38,6 +39,7 @@ const Panel = () => {
           <button onClick={() => get_device().controls.press_back()}>Android back (Esc)</button>
         </fieldset>
         <LibrarySection get_device={get_device} />
+        <BackendSection />
       </aside>
     </div>
   )

@@ -1,6 +1,7 @@
 // Start-up: opens storage, completes interrupted work and creates the long-lived
 // controllers. It runs once per process, with or without a mounted screen.
 
+import { create_api_client } from '#app/api/create-api-client.js'
 import { open_storage } from '#app/storage/open-storage.js'
 import { prepare_directories } from '#app/storage/paths.js'
 
@@ -8,6 +9,7 @@ import { prepare_directories } from '#app/storage/paths.js'
 export const start_context = async ({ context, store }) => {
   context.storage = await open_storage(context)
   context.device_id = await context.device_info.get_device_id()
+  context.api_client = create_api_client(context)
 
   // A failed maintenance step must not keep the library closed; it runs again at the next launch.
   const run_maintenance = async (task) => {

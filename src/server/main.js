@@ -1,0 +1,46 @@
+// `npm start`: the production server on PostgreSQL. See docs/server.md.
+
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import close_with_grace from 'close-with-grace'
+
+import { create_server } from './create-server.js'
+import { create_unavailable_error } from './http-error.js'
+import { create_postgres_stores } from './postgres-stores.js'
+import { read_config } from './read-config.js'
+
+const SHUTDOWN_TIMEOUT_MS = 10_000
+const RETRY_INTERVAL_MS = 1000
+
+/** True for a network failure, and for SQLSTATE classes 08, 53 and 57; false for a wrong password, database or migration. */
+const is_transient_error = (error) => error.severity === undefined || /^(08|53|57)/.test(error.code)
+
+const start_server = async () => {
+  const { database_url, host, port, ...server_options } = read_config(process.env)
+  const { stores, prepare_database, close_stores } = create_postgres_stores({ database_url })
+  const server = create_server({ ...stores, ...server_options, logger: true })
+  let is_prepared = false
+
+  const try_prepare_database = () => prepare_database().then(() => true, (error) => {
+    const reason = error.message || error.code
+    if (!is_transient_error(error)) throw new Error(`The database in DATABASE_URL is not usable: ${reason}`)
+    server.log.warn({ reason }, 'Waiting for the database')
+    return false
+  })
+
+  server.addHook('onRequest', (request, reply, done) => done(is_prepared ? undefined : create_unavailable_error()))
+  server.addHook('onClose', close_stores)
+  close_with_grace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err }) => {
+    if (err) server.log.fatal({ err }, 'Uncaught exception')
+    await server.close()
+  })
+
+  is_prepared = await try_prepare_database()
+  await server.listen({ host, port })
+  while (!is_prepared) is_prepared = await sleep(RETRY_INTERVAL_MS).then(try_prepare_database)
+}
+
+await start_server().catch((error) => {
+  console.error(error.message)
+  process.exit(1)
+})
