@@ -1,6 +1,7 @@
 // Builds the browser stand-ins.
 
 import { create_app_lifecycle } from './app-lifecycle.js'
+import { create_audio_player } from './audio-player.js'
 import { create_file_system } from './file-system.js'
 import { image_resizer } from './image-resizer.js'
 import { create_key_value_store } from './key-value-store.js'
@@ -15,12 +16,14 @@ export const create_browser_services = async ({ device_name }) => {
   const source_registry = create_source_registry()
   const file_system = await create_file_system({ device_name, source_registry })
   const { app_lifecycle, ...lifecycle_controls } = create_app_lifecycle()
+  const { audio_player, ...audio_controls } = create_audio_player({ file_system })
   const { network_monitor, ...network_controls } = create_network_monitor()
   const { url_handler, ...url_controls } = create_url_handler({ source_registry })
 
   return {
     services: {
       app_lifecycle,
+      audio_player,
       device_info: { get_device_id: async () => (localStorage[`flyleaf-${device_name}-id`] ??= crypto.randomUUID()) },
       file_system,
       image_resizer,
@@ -30,6 +33,6 @@ export const create_browser_services = async ({ device_name }) => {
       url_handler,
       ...create_pickers({ source_registry })
     },
-    controls: { ...lifecycle_controls, ...network_controls, ...url_controls }
+    controls: { ...audio_controls, ...lifecycle_controls, ...network_controls, ...url_controls }
   }
 }

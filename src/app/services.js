@@ -28,6 +28,30 @@
  */
 
 /**
+ * @typedef {object} AudioPlayer Plays a queue of stored files in order. The caller awaits each command before the next.
+ * @property {(params: { queue_id: string, paths: string[], track_index: number, offset_ms: number, now_playing: NowPlaying }) => Promise<void>} load_queue Replaces the queue, paused.
+ * @property {() => Promise<void>} clear_queue Closes the files and clears the lock screen.
+ * @property {(params: { track_index: number, offset_ms: number }) => Promise<void>} seek_to Stays playing or paused. It can resolve before the seek completes.
+ * @property {() => Promise<void>} start_playback Has no effect at the end of the queue.
+ * @property {() => Promise<void>} pause_playback
+ * @property {(params: { speed: number }) => Promise<void>} set_speed Holds for every track of the queue.
+ * @property {(params: { volume: number }) => Promise<void>} set_volume From 0 to 1.
+ * @property {(now_playing: NowPlaying) => Promise<void>} set_now_playing
+ * @property {(params: { back_sec: number, forward_sec: number }) => Promise<void>} set_skip_intervals Labels the lock screen's skip buttons.
+ * @property {(listener: (event: AudioEvent) => void) => Function} subscribe_events
+ *
+ * @typedef {{ track_index: number, title: string, artist: string, album: string, artwork_path: string | null }} NowPlaying
+ *
+ * @typedef {object} AudioEvent Events can be late, and can report a location from before a load or seek. By `type`:
+ * - `progress` `{ queue_id, track_index, offset_ms }`: about every second while audio plays, also in the background.
+ * - `track_ended` `{ queue_id, track_index, offset_ms }`: the track played to its end, and the next one follows by itself.
+ * - `error` `{ queue_id, code }`: `not_found` or `unplayable`.
+ * - `remote_command` `{ command }`: `play`, `pause`, `toggle`, `stop`, `skip_back`, `skip_forward`, `previous` or `next`. It changes nothing by itself.
+ * - `system_pause`: the system has paused playback, as when headphones are disconnected.
+ * - `interruption_began`, `interruption_ended` `{ should_resume }`: a call. Android suspends and resumes audio without them.
+ */
+
+/**
  * @typedef {object} KeyValueStore
  * @property {(params: { name: string }) => Promise<KeyValueInstance>} open_instance
  *

@@ -2,8 +2,12 @@
 // controllers. It runs once per process, with or without a mounted screen.
 
 import { create_api_client } from '#app/api/create-api-client.js'
+import { create_playback } from '#app/playback/create-playback.js'
+import { complete_track_resize } from '#app/playback/resize-track.js'
+import { recover_open_session } from '#app/playback/session-recorder.js'
 import { open_storage } from '#app/storage/open-storage.js'
 import { prepare_directories } from '#app/storage/paths.js'
+import { mirror_playback } from '#app/store/playback.js'
 
 /** Adds `storage`, `device_id` and the controllers to `context`, and mirrors controller state into `store`. */
 export const start_context = async ({ context, store }) => {
@@ -24,4 +28,9 @@ export const start_context = async ({ context, store }) => {
   await run_maintenance(({ storage, device_id }) => {
     if (storage.settings.get().deviceId !== device_id) storage.settings.patch({ deviceId: device_id })
   })
+  await run_maintenance(complete_track_resize)
+  await run_maintenance(recover_open_session)
+
+  context.playback = create_playback(context)
+  mirror_playback({ playback: context.playback, store })
 }

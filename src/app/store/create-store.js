@@ -3,11 +3,13 @@
 
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
+import { playback_slice } from './playback.js'
 import { toast_slice } from './toast.js'
 
 /** Creates the store, whose thunks receive `context` as their third argument. */
 export const create_store = ({ context }) => configureStore({
   reducer: combineSlices(
+    playback_slice,
     toast_slice
   ),
   middleware: (get_default_middleware) => get_default_middleware({

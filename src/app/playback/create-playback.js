@@ -1,0 +1,77 @@
+// The playback controller. Screens, the lock screen, headsets, sync and the sleep timer all use its
+// commands. They change state and storage synchronously, and the engine follows.
+
+import { create_emitter } from '#app/common/emitter.js'
+import { UserError } from '#app/common/user-error.js'
+
+import { create_book_mover } from './book-mover.js'
+import { create_play_commands } from './play-commands.js'
+import { create_progress_commands } from './progress-commands.js'
+import { observe_records } from './record-observer.js'
+import { create_sleep_timer } from './sleep-timer.js'
+import { subscribe_system_events } from './system-events.js'
+import { create_transport } from './transport.js'
+
+// Checkpoints fail every second while storage is full.
+const WRITE_FAILURE_REPORT_INTERVAL_MS = 10 * 60_000
+const WRITE_FAILURE_MESSAGE = 'Flyleaf cannot save your position. Free up some storage space.'
+
+export const INITIAL_PLAYBACK_STATE = {
+  book_id: null, position_ms: 0, is_playing: false, is_loading: false, speed: 1, sleep_timer: null, error_message: null, has_played_out: false
+}
+
+const create_state = () => {
+  const emitter = create_emitter()
+  let state = INITIAL_PLAYBACK_STATE
+  return {
+    get_state: () => state,
+    // A listener can change the state, so each one receives the state at the time of its call.
+    subscribe: (listener) => emitter.subscribe(() => listener(state)),
+    set_state: (fields) => {
+      if (Object.keys(fields).every((key) => fields[key] === state[key])) return
+      state = { ...state, ...fields }
+      emitter.emit()
+    }
+  }
+}
+
+/** Returns `try_write`, which runs a write whose failure must not stop playback. */
+const create_write_guard = ({ clock, on_error }) => {
+  let reported_at_ms = -Infinity
+  return (run_write) => {
+    try {
+      run_write()
+    } catch (error) {
+      if (clock.get_monotonic_ms() - reported_at_ms < WRITE_FAILURE_REPORT_INTERVAL_MS) return
+      reported_at_ms = clock.get_monotonic_ms()
+      on_error(error instanceof UserError ? new UserError({ code: error.code, message: WRITE_FAILURE_MESSAGE, cause: error }) : error)
+    }
+  }
+}
+
+export const create_playback = ({ storage, clock, device_id, audio_player, app_lifecycle, on_error }) => {
+  const jump_emitter = create_emitter()
+  const state = create_state()
+  const dependencies = { storage, clock, device_id, audio_player, ...state, try_write: create_write_guard({ clock, on_error }) }
+
+  const transport = create_transport(dependencies)
+  const mover = create_book_mover({ ...dependencies, transport, on_jump: jump_emitter.emit })
+  const commands = {
+    ...create_play_commands({ ...dependencies, transport, mover }),
+    ...create_progress_commands({ ...dependencies, mover }),
+    ...create_sleep_timer({ ...dependencies, transport, mover })
+  }
+  observe_records({ ...dependencies, transport })
+  subscribe_system_events({ ...dependencies, app_lifecycle, on_error, transport, commands })
+
+  const last_book = storage.books.get(storage.player.get().bookId)
+  if (last_book?.hasAudio) transport.load_book(last_book.id)
+
+  return {
+    ...commands,
+    get_state: state.get_state,
+    subscribe: state.subscribe,
+    /** The listener receives `{ book_id, position_ms, reason, is_finished, undo_jump }`. */
+    subscribe_jumps: jump_emitter.subscribe
+  }
+}
