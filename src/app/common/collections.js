@@ -19,3 +19,9 @@ export const sort_by = (items, get_key) => [...items].sort((left, right) => {
 })
 
 export const sum_by = (items, get_value) => items.reduce((sum, item) => sum + get_value(item), 0)
+
+/** Returns those of `records` whose `id` is in neither `stored_records` nor an earlier entry. */
+export const filter_new_records = ({ records, stored_records }) => {
+  const ids = new Set(stored_records.map((record) => record.id))
+  return records.filter(({ id }) => !ids.has(id) && ids.add(id))
+}

@@ -16,3 +16,9 @@ export const list_journal_books = ({ storage }) => {
   const collator = new Intl.Collator(undefined, { numeric: true })
   return [...book_ids].map((book_id) => get_journal_book({ storage, book_id })).sort((left, right) => collator.compare(left.title, right.title))
 }
+
+/** A removed book has no status, and counts as finished when it has a completion. */
+export const is_book_finished = ({ storage, book_id }) => {
+  const book = storage.books.get(book_id)
+  return book === null ? storage.completions.get(book_id).length > 0 : book.status === 'finished'
+}

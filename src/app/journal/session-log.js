@@ -1,12 +1,53 @@
-// The log of finished listening sessions.
+// The log of finished listening sessions, and the summary that makes its totals cheap to read.
+// The summary never covers a month while that month is written, so it is right after a kill at any point.
+
+import { filter_new_records, group_by } from '#app/common/collections.js'
+
+const get_month = (timestamp) => timestamp.slice(0, 7)
+
+/** Returns the session in progress, unless the log already has it, as an array of at most one. */
+const list_open_sessions = ({ storage }) => {
+  const session = storage.open_session.get()
+  return session === null ? [] : filter_new_records({ records: [session], stored_records: storage.sessions.get(get_month(session.startedAt)) })
+}
+
+/** Returns the sessions that started in the UTC month of `date` or later, and the one in progress. */
+export const list_recent_sessions = ({ storage, date }) => {
+  const first_month = get_month(date.toISOString())
+  const months = storage.sessions.list_ids().filter((month) => month >= first_month)
+  return [...months.flatMap((month) => storage.sessions.get(month)), ...list_open_sessions({ storage })]
+}
+
+/** Adds `open_sessions`, and those of `months` that the summary lacks, to the summary's totals. */
+const extend_totals = ({ storage, months, open_sessions = [] }) => {
+  const summary = storage.session_summary.get()
+  const totals = new Map(summary.listenedMsByBook)
+  const sessions = months.filter((month) => !summary.months.includes(month)).flatMap((month) => storage.sessions.get(month))
+  for (const { bookId, listenedMs } of [...sessions, ...open_sessions]) totals.set(bookId, (totals.get(bookId) ?? 0) + listenedMs)
+  return totals
+}
+
+/** Returns a Map from book id to all of its listening time. */
+export const sum_listening_by_book = ({ storage }) =>
+  extend_totals({ storage, months: storage.sessions.list_ids(), open_sessions: list_open_sessions({ storage }) })
+
+/** Extends the summary to every month except `open_month`, which later sessions are likely to join. */
+const update_summary = ({ storage, open_month }) => {
+  const months = storage.sessions.list_ids().filter((month) => month !== open_month)
+  if (months.length === storage.session_summary.get().months.length) return
+  storage.session_summary.set({ months, listenedMsByBook: [...extend_totals({ storage, months })] })
+}
 
 /** Stores each of `sessions` whose id is not stored yet, with one write per month. */
 export const append_sessions = ({ storage, sessions }) => {
-  const get_month = (session) => session.startedAt.slice(0, 7)
-  for (const month of new Set(sessions.map(get_month))) {
+  let open_month = null
+  for (const [month, month_sessions] of group_by(sessions, (session) => get_month(session.startedAt))) {
     const stored_sessions = storage.sessions.get(month)
-    const stored_ids = new Set(stored_sessions.map((session) => session.id))
-    const new_sessions = sessions.filter((session) => get_month(session) === month && !stored_ids.has(session.id))
-    if (new_sessions.length > 0) storage.sessions.set(month, [...stored_sessions, ...new_sessions])
+    const new_sessions = filter_new_records({ records: month_sessions, stored_records: stored_sessions })
+    if (new_sessions.length === 0) continue
+    if (storage.session_summary.get().months.includes(month)) storage.session_summary.remove()
+    storage.sessions.set(month, [...stored_sessions, ...new_sessions])
+    open_month = month
   }
+  if (open_month !== null) update_summary({ storage, open_month })
 }

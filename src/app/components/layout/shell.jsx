@@ -15,15 +15,12 @@ import { useScreenStack } from '#app/hooks/use-screen-stack.js'
 import { ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
 
+import { Layer } from './layer.jsx'
 import { TabBar } from './tab-bar.jsx'
 import { Toast } from './toast.jsx'
 
 // On a full screen the toast appears beneath the header, clear of the controls at the bottom.
 const FULL_SCREEN_TOAST_TOP_PT = 68
-
-const Layer = ({ is_visible, is_interactive = is_visible, role, children }) => (
-  <View role={role} collapsable={false} aria-hidden={!is_interactive} inert={!is_interactive} style={[StyleSheet.absoluteFill, !is_visible && styles.hidden]}>{children}</View>
-)
 
 const Screen = memo(function Screen ({ screen_routes, location, is_active }) {
   return (
@@ -91,7 +88,5 @@ export const Shell = ({ screen_routes }) => {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // `display: 'none'` would unmount the native views and lose their scroll offsets.
-  hidden: { opacity: 0, visibility: 'hidden', pointerEvents: 'none' }
+  fill: { flex: 1 }
 })

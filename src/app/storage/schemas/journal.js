@@ -39,5 +39,11 @@ export const JOURNAL_TABLES = {
   ratings: { schema: z.array(rating_schema), default_value: [] },
   completions: { schema: z.array(completion_schema), default_value: [] },
   /** Keyed by the UTC month of `startedAt`, as `YYYY-MM`. */
-  sessions: { schema: z.array(session_schema), default_value: [] }
+  sessions: { schema: z.array(session_schema), default_value: [] },
+  /** Derived from `sessions`: the listening time per book in `months`. Deleting it loses nothing. */
+  session_summary: {
+    schema: z.object({ months: z.array(z.string()), listenedMsByBook: z.array(z.tuple([z.string(), z.number()])) }),
+    is_singleton: true,
+    default_value: { months: [], listenedMsByBook: [] }
+  }
 }
