@@ -1,0 +1,67 @@
+// Locates the first and last frames of a FLAC stream, whose sample numbers show its real length.
+
+const MAX_HEADER_BYTES = 16
+// By block size code. Codes 6 and 7 store the size after the sample number.
+const BLOCK_SIZES = [0, 192, 576, 1152, 2304, 4608, 0, 0, 256, 512, 1024, 2048, 4096, 8192, 16384, 32768]
+const BLOCK_SIZE_FIELD_BYTES = { 6: 1, 7: 2 }
+const SAMPLE_RATE_FIELD_BYTES = { 12: 1, 13: 2, 14: 2 }
+// The first window holds a typical frame; the second holds the largest that real encoders write.
+const TAIL_WINDOWS_BYTES = [24 * 1024, 1024 * 1024]
+// Bounds the checksum work on data that is full of header lookalikes.
+const MAX_CANDIDATE_COUNT = 8
+
+const create_crc_table = ({ polynomial, bit_count }) => Uint16Array.from({ length: 256 }, (_value, byte) => {
+  let crc = byte << bit_count - 8
+  for (let bit_index = 0; bit_index < 8; bit_index += 1) crc = (crc >> bit_count - 1 ? crc << 1 ^ polynomial : crc << 1) % 2 ** bit_count
+  return crc
+})
+const CRC8_TABLE = create_crc_table({ polynomial: 0x07, bit_count: 8 })
+const CRC16_TABLE = create_crc_table({ polynomial: 0x8005, bit_count: 16 })
+
+// Returns `{ start_sample, end_sample }` of the frame at the start of `bytes`, or null.
+const parse_frame_header = ({ bytes, nominal_block_size }) => {
+  if (bytes[0] !== 0xff || (bytes[1] & 0xfe) !== 0xf8 || bytes[3] & 1) return null
+  // The frame or sample number is coded like UTF-8, in up to seven bytes.
+  const prefix_length = Math.clz32(~bytes[4] << 24)
+  const number_end = 4 + Math.max(1, prefix_length)
+  const block_size_code = bytes[2] >> 4
+  const block_size_end = number_end + (BLOCK_SIZE_FIELD_BYTES[block_size_code] ?? 0)
+  const crc_offset = block_size_end + (SAMPLE_RATE_FIELD_BYTES[bytes[2] & 15] ?? 0)
+  if (block_size_code === 0 || prefix_length === 1 || prefix_length > 7) return null
+  if (bytes.subarray(0, crc_offset).reduce((crc, byte) => CRC8_TABLE[crc ^ byte], 0) !== bytes[crc_offset]) return null
+  const number = bytes.subarray(5, number_end).reduce((value, byte) => value * 64 + (byte & 0x3f), bytes[4] & 0x7f >> prefix_length)
+  const block_size = BLOCK_SIZES[block_size_code] || bytes.subarray(number_end, block_size_end).reduce((value, byte) => value * 256 + byte, 0) + 1
+  const start_sample = bytes[1] & 1 ? number : number * nominal_block_size
+  return { start_sample, end_sample: start_sample + block_size }
+}
+
+// A frame stores no length, but the running CRC-16 is zero after its last byte, whatever follows it.
+const is_frame_complete = (bytes) => {
+  let crc = 0
+  for (let index = 0; index < bytes.length; index += 1) {
+    crc = (crc << 8 & 0xffff) ^ CRC16_TABLE[crc >> 8 ^ bytes[index]]
+    if (crc === 0) return true
+  }
+  return false
+}
+
+const find_last_frame = ({ bytes, nominal_block_size }) => {
+  let candidate_count = 0
+  for (let offset = bytes.length - 1; offset >= 0 && candidate_count < MAX_CANDIDATE_COUNT; offset -= 1) {
+    const frame = bytes[offset] === 0xff && parse_frame_header({ bytes: bytes.subarray(offset), nominal_block_size })
+    if (!frame) continue
+    if (is_frame_complete(bytes.subarray(offset))) return frame
+    candidate_count += 1
+  }
+  return null
+}
+
+/** Returns the `start_sample` of the first frame and the `end_sample` of the last complete frame, or null without one. */
+export const read_sample_range = async ({ reader, start, end, nominal_block_size }) => {
+  const first_frame = parse_frame_header({ bytes: await reader.read_bytes({ start, end: start + MAX_HEADER_BYTES }), nominal_block_size })
+  for (const window_bytes of TAIL_WINDOWS_BYTES) {
+    const last_frame = find_last_frame({ bytes: await reader.read_bytes({ start: Math.max(start, end - window_bytes), end }), nominal_block_size })
+    if (last_frame) return { start_sample: first_frame?.start_sample ?? 0, end_sample: last_frame.end_sample }
+  }
+  return null
+}

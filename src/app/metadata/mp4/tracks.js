@@ -1,0 +1,54 @@
+// The headers and the duration of an MP4 track.
+
+import { read_identifier, read_uint } from '#app/metadata/bytes.js'
+import { create_corrupt_error } from '#app/metadata/errors.js'
+import { get_time_field_bytes, index_boxes, list_boxes, list_entry_offsets, read_payload } from './boxes.js'
+import { read_time_runs } from './sample-table.js'
+
+// A larger time-to-sample table is not summed; the media header's duration is used.
+const MAX_SUMMED_TABLE_BYTES = 64 * 1024
+
+// Parses mvhd or mdhd, which start with a version and two times.
+const parse_media_header = (payload) => {
+  const field_bytes = get_time_field_bytes(payload)
+  const time_scale = read_uint(payload, 4 + 2 * field_bytes)
+  if (time_scale === 0) throw create_corrupt_error('The time scale is 0')
+  return { time_scale, duration: read_uint(payload, 8 + 2 * field_bytes, field_bytes) }
+}
+
+/** Returns the track in `box`. Its `boxes` and its sample `table` are box indexes. */
+export const read_track = async ({ reader, box }) => {
+  const boxes = await index_boxes({ reader, parent: box })
+  const { mdhd, hdlr, minf } = await index_boxes({ reader, parent: boxes.mdia })
+  const { stbl } = await index_boxes({ reader, parent: minf })
+  const table = await index_boxes({ reader, parent: stbl })
+  const header = await read_payload({ reader, box: boxes.tkhd })
+  const sample_entries = await list_boxes({ reader, parent: table.stsd && { start: table.stsd.start + 8, end: table.stsd.end } })
+  return {
+    id: read_uint(header, 4 + 2 * get_time_field_bytes(header)),
+    handler_type: read_identifier(await read_payload({ reader, box: hdlr }), 8),
+    sample_entry_types: sample_entries.map(({ type }) => type),
+    ...parse_media_header(await read_payload({ reader, box: mdhd })),
+    boxes,
+    table
+  }
+}
+
+/** Returns the duration of the samples in the sample table of `track`, in its time scale. */
+export const read_media_duration = async ({ reader, track: { table, duration } }) => {
+  if (table.stts && table.stts.end - table.stts.start > MAX_SUMMED_TABLE_BYTES) return duration
+  return (await read_time_runs({ reader, table })).reduce((total, run) => total + run.sample_count * run.sample_duration, 0)
+}
+
+/** Returns the duration of the media that the edit list of `track` selects, or 0 if it states none. */
+export const read_edited_duration_ms = async ({ reader, track, movie_header_box }) => {
+  const { elst } = await index_boxes({ reader, parent: track.boxes.edts })
+  if (!elst) return 0
+  const { time_scale } = parse_media_header(await read_payload({ reader, box: movie_header_box }))
+  const payload = await read_payload({ reader, box: elst })
+  const field_bytes = get_time_field_bytes(payload)
+  return list_entry_offsets({ payload, entry_bytes: 2 * field_bytes + 4 })
+    // A media time of -1 marks an empty edit.
+    .filter((offset) => read_uint(payload, offset + field_bytes) !== 0xffffffff)
+    .reduce((total_ms, offset) => total_ms + read_uint(payload, offset, field_bytes) * 1000 / time_scale, 0)
+}

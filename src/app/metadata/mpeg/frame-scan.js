@@ -1,0 +1,72 @@
+// Finds and counts frames in a window of a stream. A stream is `{ reader, start, end }`.
+
+import { get_frame_duration_ms, parse_frame_header } from './frame-header.js'
+
+// Other data often resembles one header, so synchronizing takes a run of consistent frames.
+const SYNC_RUN_LENGTH = 4
+// Read past a window, to confirm a frame that starts near its end.
+const LOOKAHEAD_BYTES = 4096
+export const PROBE_BYTES = 8 * 1024
+const SEARCH_WINDOW_BYTES = 256 * 1024
+// A file with no frame this far into it is not audio.
+const MAX_LEADING_BYTES = 2 * 1024 * 1024
+
+const is_same_stream = (frame, other_frame) => frame.layer === other_frame?.layer && frame.sample_rate_hz === other_frame.sample_rate_hz
+
+const is_run_start = (bytes, first_frame) => {
+  let frame = first_frame
+  for (let run_length = 1; run_length < SYNC_RUN_LENGTH; run_length += 1) {
+    if (frame.end >= bytes.length) return run_length > 1 || frame.end === bytes.length
+    frame = parse_frame_header(bytes, frame.end)
+    if (!is_same_stream(first_frame, frame)) return false
+  }
+  return true
+}
+
+/** Summarizes the frames that start in the `length` bytes from `start`, skipping any other data. */
+export const scan_frames = async ({ stream, start, length, should_read_ahead = false }) => {
+  const bytes = await stream.reader.read_bytes({ start, end: Math.min(stream.end, start + length + LOOKAHEAD_BYTES), should_read_ahead })
+  const scan = { frame_count: 0, frame_bytes: 0, duration_ms: 0, bitrates_kbps: new Set() }
+  let [first_frame, last_frame] = [null, null]
+  let offset = 0
+  while (offset !== -1 && offset < length) {
+    const frame = parse_frame_header(bytes, offset)
+    if (frame && ((offset === last_frame?.end && is_same_stream(frame, last_frame)) || is_run_start(bytes, frame))) {
+      scan.frame_count += 1
+      scan.frame_bytes += frame.end - offset
+      scan.duration_ms += get_frame_duration_ms(frame)
+      scan.bitrates_kbps.add(frame.bitrate_kbps)
+      first_frame ??= frame
+      last_frame = frame
+      offset = frame.end
+    } else {
+      offset = bytes.indexOf(0xff, offset + 1)
+    }
+  }
+  const locate_frame = (frame) => frame && { ...frame, offset: start + frame.offset, end: start + frame.end }
+  return { ...scan, first_frame: locate_frame(first_frame), last_frame: locate_frame(last_frame) }
+}
+
+export const find_first_frame = async (stream) => {
+  let { first_frame } = await scan_frames({ stream, start: stream.start, length: PROBE_BYTES, should_read_ahead: true })
+  const search_end = Math.min(stream.end, stream.start + MAX_LEADING_BYTES)
+  for (let start = stream.start + PROBE_BYTES; !first_frame && start < search_end; start += SEARCH_WINDOW_BYTES) {
+    first_frame = (await scan_frames({ stream, start, length: SEARCH_WINDOW_BYTES })).first_frame
+  }
+  return first_frame
+}
+
+/** Probes the end of the stream, then bisects, because an incomplete download can end in any amount of zeros. */
+export const find_last_frame = async ({ stream, first_frame }) => {
+  let last_frame = first_frame
+  let search_end = stream.end
+  let start = Math.max(first_frame.offset, search_end - PROBE_BYTES)
+  while (true) {
+    const scan = await scan_frames({ stream, start, length: PROBE_BYTES })
+    const is_final_probe = start + PROBE_BYTES >= search_end && (scan.last_frame !== null || start === last_frame.offset)
+    last_frame = scan.last_frame ?? last_frame
+    if (is_final_probe) return last_frame
+    if (!scan.last_frame) search_end = start
+    start = search_end - last_frame.offset <= PROBE_BYTES ? last_frame.offset : Math.floor((last_frame.offset + search_end) / 2)
+  }
+}
