@@ -3,6 +3,7 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react'
 import { useStore } from 'react-redux'
 
+import { format_duration } from '#app/common/format.js'
 import { find_chapter_index } from '#app/playback/timeline.js'
 
 import { useAppContext } from './use-app-context.js'
@@ -34,3 +35,11 @@ export const useCurrentChapter = () => {
   const chapter_index = usePlayback(({ position_ms }) => find_chapter_index({ chapters, position_ms }))
   return { chapters, chapter_index, chapter: chapters.length > 1 ? chapters[chapter_index] : null }
 }
+
+/** Returns the loaded Book record, or null. */
+export const useLoadedBook = () => useRecord('books', usePlayback((state) => state.book_id))
+
+/** Returns the listening time that remains in the loaded `book` at its speed, as text. */
+export const useTimeLeft = (book) => usePlayback(({ position_ms, speed }) => (
+  book.status === 'finished' ? 'Finished' : `${format_duration((book.durationMs - position_ms) / speed)} left`
+))

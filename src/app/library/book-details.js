@@ -27,7 +27,7 @@ const create_optional_text_schema = (max_length) => create_text_schema(max_lengt
 // Number keypads type the digits of the device's locale: full-width, Arabic, Persian or Devanagari.
 const ZERO_CODE_POINTS = [0x966, 0x6f0, 0x660]
 
-const normalize_digits = (text) => text.normalize('NFKC').trim().replace(/[٠-٩۰-۹०-९]/g, (digit) => {
+export const normalize_digits = (text) => text.normalize('NFKC').trim().replace(/[٠-٩۰-۹०-९]/g, (digit) => {
   const code_point = digit.codePointAt(0)
   return code_point - ZERO_CODE_POINTS.find((zero_code_point) => zero_code_point <= code_point)
 })

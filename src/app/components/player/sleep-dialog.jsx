@@ -1,0 +1,44 @@
+// Starts, extends or cancels the sleep timer. Choosing a length starts it.
+
+import { format_position } from '#app/common/format.js'
+import { Button } from '#app/components/common/button.jsx'
+import { ChoiceChips } from '#app/components/common/choice-chips.jsx'
+import { Dialog } from '#app/components/common/dialog.jsx'
+import { useCurrentChapter, usePlayback, usePlaybackCommands } from '#app/hooks/use-playback.js'
+import { useRecord } from '#app/hooks/use-storage.js'
+import { END_OF_CHAPTER, SLEEP_DURATIONS_MIN } from '#app/playback/limits.js'
+
+const DURATION_OPTIONS = SLEEP_DURATIONS_MIN.map((value) => ({ value, label: `${value} min` }))
+
+/** Returns the text that describes the running sleep timer, or null. */
+export const useSleepStatus = () => usePlayback(({ sleep_timer }) => sleep_timer && `Sleep in ${format_position(sleep_timer.remaining_ms)}`)
+
+export const SleepDialog = ({ on_close }) => {
+  const { start_sleep_timer, extend_sleep_timer, cancel_sleep_timer } = usePlaybackCommands()
+  const { sleepChoice } = useRecord('player')
+  const status = useSleepStatus()
+  const options = [...DURATION_OPTIONS, { value: END_OF_CHAPTER, label: useCurrentChapter().chapter ? 'End of chapter' : 'End of book' }]
+
+  const start_timer = (choice) => start_sleep_timer({ choice }).then(on_close)
+
+  const actions = status === null
+    ? (
+      <>
+        <Button label='Cancel' on_press={on_close} />
+        <Button label='Start' variant='primary' on_press={() => start_timer(sleepChoice)} />
+      </>
+      )
+    : (
+      <>
+        <Button label='Turn off' on_press={() => cancel_sleep_timer().then(on_close)} />
+        <Button label='+5 min' on_press={extend_sleep_timer} />
+        <Button label='Done' variant='primary' on_press={on_close} />
+      </>
+      )
+
+  return (
+    <Dialog title='Sleep timer' message={status ?? 'Playback fades out and pauses.'} actions={actions} on_dismiss={on_close}>
+      <ChoiceChips label='Length' options={options} min_width={78} value={sleepChoice} on_change={start_timer} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,11 @@
+import { sort_by } from '#app/common/collections.js'
+
+const normalize_series = (series) => series.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim()
+
+/** Returns the book of the same series with the next higher index, or null. Among copies, one with audio comes first. */
+export const find_next_in_series = ({ books, book }) => {
+  if (!book.series || book.seriesIndex === null) return null
+  const series = normalize_series(book.series)
+  const later_books = books.filter((other) => other.seriesIndex > book.seriesIndex && other.series && normalize_series(other.series) === series)
+  return sort_by(sort_by(later_books, (other) => Number(!other.hasAudio)), (other) => other.seriesIndex)[0] ?? null
+}
