@@ -9,6 +9,7 @@ import { Shell } from '#app/components/layout/shell.jsx'
 import { ThemedRoot } from '#app/components/layout/themed-root.jsx'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { BookDetailPage } from '#app/pages/book-detail.jsx'
+import { BookListPage } from '#app/pages/book-list.jsx'
 import { CoverSearchPage } from '#app/pages/cover-search.jsx'
 import { DiscoverPage } from '#app/pages/discover.jsx'
 import { EditBookPage } from '#app/pages/edit-book.jsx'
@@ -29,6 +30,7 @@ const SCREEN_ROUTES = [
   { path: ROUTES.settings, element: <SettingsPage /> },
   { path: ROUTES.storage, element: <StoragePage /> },
   { path: ROUTES.book_detail, element: <BookDetailPage /> },
+  { path: ROUTES.book_list, element: <BookListPage /> },
   { path: ROUTES.import, element: <ImportPage />, is_full_screen: true },
   { path: ROUTES.edit_book, element: <EditBookPage />, is_full_screen: true },
   { path: ROUTES.cover_search, element: <CoverSearchPage />, is_full_screen: true },

@@ -11,6 +11,7 @@ export const ROUTES = {
   import: '/import',
   player: '/player',
   book_detail: '/books/:book_id',
+  book_list: '/books/:book_id/lists/:list_name',
   edit_book: '/books/:book_id/edit',
   cover_search: '/books/:book_id/cover',
   rate_book: '/books/:book_id/rate'

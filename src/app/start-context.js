@@ -2,6 +2,8 @@
 // controllers. It runs once per process, with or without a mounted screen.
 
 import { create_api_client } from '#app/api/create-api-client.js'
+import { detect_missing_audio } from '#app/library/missing-audio.js'
+import { complete_removals } from '#app/library/remove-books.js'
 import { create_playback } from '#app/playback/create-playback.js'
 import { complete_track_resize } from '#app/playback/resize-track.js'
 import { recover_open_session } from '#app/playback/session-recorder.js'
@@ -30,7 +32,11 @@ export const start_context = async ({ context, store }) => {
   })
   await run_maintenance(complete_track_resize)
   await run_maintenance(recover_open_session)
+  await run_maintenance(complete_removals)
 
   context.playback = create_playback(context)
   mirror_playback({ playback: context.playback, store })
+
+  // Not awaited: the directory listing grows with the library, and Shelf does not need it.
+  run_maintenance(detect_missing_audio)
 }

@@ -22,7 +22,7 @@ export const create_text_schema = (max_length) => z.string().trim().refine(
   `Use at most ${format_integer(max_length)} characters`
 )
 
-const create_optional_text_schema = (max_length) => create_text_schema(max_length).transform((text) => text || null)
+export const create_optional_text_schema = (max_length) => create_text_schema(max_length).transform((text) => text || null)
 
 // Number keypads type the digits of the device's locale: full-width, Arabic, Persian or Devanagari.
 const ZERO_CODE_POINTS = [0x966, 0x6f0, 0x660]

@@ -1,3 +1,56 @@
-import { Page } from '#app/components/layout/page.jsx'
+import { useNavigate } from 'react-router-native'
 
-export const RateBookPage = () => <Page title='RateBook' />
+import { format_author, format_integer } from '#app/common/format.js'
+import { RouteBook } from '#app/components/book/route-book.jsx'
+import { StarInput } from '#app/components/book/star-input.jsx'
+import { Button } from '#app/components/common/button.jsx'
+import { BookCover } from '#app/components/common/cover.jsx'
+import { ListRow } from '#app/components/common/list-row.jsx'
+import { ErrorText } from '#app/components/common/notice.jsx'
+import { TextField } from '#app/components/common/text-field.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Page } from '#app/components/layout/page.jsx'
+import { useCommand } from '#app/hooks/use-command.js'
+import { useRecord } from '#app/hooks/use-storage.js'
+import { useZodForm } from '#app/hooks/use-zod-form.js'
+import { count_characters } from '#app/library/book-details.js'
+import { MAX_REVIEW_LENGTH, rate_book, rating_input_schema } from '#app/library/rate-book.js'
+
+const RateBook = ({ book }) => {
+  const navigate = useNavigate()
+  const run_command = useCommand()
+  const latest_rating = useRecord('ratings', book.id).at(-1)
+
+  const { form, get_field_props } = useZodForm({
+    schema: rating_input_schema,
+    initial_values: { stars: latest_rating?.stars ?? 0, review: latest_rating?.review ?? '' },
+    on_submit: async (rating) => {
+      if ((await run_command(rate_book, { book_id: book.id, ...rating })).is_ok) navigate(-1)
+    }
+  })
+  const stars_field = get_field_props('stars')
+
+  const footer = (
+    <>
+      {Boolean(stars_field.error) && <ErrorText message={stars_field.error} />}
+      <Button label='Save' variant='primary' is_disabled={form.isSubmitting} on_press={form.submitForm} />
+    </>
+  )
+
+  return (
+    <Page title='Rate and review' has_back_button has_unsaved_changes={form.dirty} footer={footer}>
+      <ListRow leading={<BookCover book={book} size={64} />} title={book.title} description={format_author(book.author)} />
+      <StarInput value={stars_field.value} on_change={stars_field.on_change} />
+      <TextField
+        {...get_field_props('review')}
+        label='Review'
+        multiline
+        placeholder='What stayed with you?'
+        hint={`${format_integer(count_characters(form.values.review))} of ${format_integer(MAX_REVIEW_LENGTH)} characters`}
+      />
+      {latest_rating && <Text variant='secondary' color='text_muted'>Saving adds a new entry. Your earlier rating stays in your history.</Text>}
+    </Page>
+  )
+}
+
+export const RateBookPage = () => <RouteBook screen={RateBook} />

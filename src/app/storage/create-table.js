@@ -14,6 +14,7 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
   const cache = new Map()
   const emitter = create_emitter()
   let record_list = null
+  let revision = 0
 
   const get_key = (id) => `${name}/${id}`
 
@@ -50,6 +51,7 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
       cache.set(id, record)
     }
     record_list = null
+    revision += 1
     emitter.emit(id)
     return record
   }
@@ -73,6 +75,8 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
     list_ids: () => [...ids],
     /** Returns the readable records; the array keeps its identity until the table changes. */
     list_records: () => (record_list ??= [...ids].map(load_record).filter((record) => record !== CORRUPT)),
+    /** Returns the number of writes since the table was opened. */
+    get_revision: () => revision,
     /** The listener receives the id of each written or removed record. */
     subscribe: emitter.subscribe
   }

@@ -1,6 +1,7 @@
 // Every table of device storage. A definition has a zod `schema`, and optionally
-// `default_value` (for an absent record; else null), `is_singleton` and
-// `instance_name` ('checkpoints' for records written during playback).
+// `default_value` (for an absent record; else null), `is_singleton`,
+// `instance_name` ('checkpoints' for records written during playback) and
+// `is_removed_with_book` (keyed by book id, and cleared when that book is removed).
 
 import { JOURNAL_TABLES } from './schemas/journal.js'
 import { LIBRARY_TABLES } from './schemas/library.js'

@@ -50,10 +50,21 @@ export const chapter_schema = z.object({
 /** The details that listening sessions of a removed book still need. */
 export const removed_book_schema = z.object({ id: id_schema, title: z.string(), author: z.string(), removedAt: timestamp_schema })
 
-/** All keyed by book id. */
+/** The marker of a removal in progress, with the next step: clearing `records`, or deleting the `files` that no record needs. */
+const pending_removal_schema = z.object({ step: z.enum(['records', 'files']) })
+
+const shelf_view_schema = z.object({
+  sort: z.enum(['recent', 'title', 'author', 'progress']),
+  filter: z.enum(['all', ...book_schema.shape.status.options]),
+  layout: z.enum(['grid', 'list'])
+})
+
+/** Keyed by book id, except the singleton. */
 export const LIBRARY_TABLES = {
-  books: { schema: book_schema },
-  tracks: { schema: z.array(track_schema), default_value: [] },
-  chapters: { schema: z.array(chapter_schema), default_value: [] },
-  removed_books: { schema: removed_book_schema }
+  books: { schema: book_schema, is_removed_with_book: true },
+  tracks: { schema: z.array(track_schema), default_value: [], is_removed_with_book: true },
+  chapters: { schema: z.array(chapter_schema), default_value: [], is_removed_with_book: true },
+  removed_books: { schema: removed_book_schema },
+  pending_removals: { schema: pending_removal_schema },
+  shelf_view: { schema: shelf_view_schema, is_singleton: true, default_value: { sort: 'recent', filter: 'all', layout: 'grid' } }
 }

@@ -1,0 +1,44 @@
+// The cover and details at the top of Book Detail.
+
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { format_author, format_duration } from '#app/common/format.js'
+import { BookCover } from '#app/components/common/cover.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { usePageLayout } from '#app/components/layout/page.jsx'
+import { useRecord } from '#app/hooks/use-storage.js'
+import { SPACE } from '#app/styles/metrics.js'
+
+import { Stars } from './star-rating.jsx'
+
+const MAX_COVER_SIZE_PT = 240
+// With less room than this beside the cover, the details move beneath it.
+const MIN_DETAILS_WIDTH_PT = 160
+
+export const BookSummary = ({ book }) => {
+  const { height, fontScale } = useWindowDimensions()
+  const cover_size = Math.round(Math.min(MAX_COVER_SIZE_PT, usePageLayout().content_width * 0.37, height * 0.3))
+  const rating = useRecord('ratings', book.id).at(-1)
+  const detail_lines = [
+    book.narrator && `Read by ${book.narrator}`,
+    [book.series, book.seriesIndex !== null && `#${book.seriesIndex}`].filter(Boolean).join(' '),
+    [book.year, format_duration(book.durationMs)].filter(Boolean).join(' · ')
+  ]
+
+  return (
+    <View style={styles.summary}>
+      <BookCover book={book} size={cover_size} />
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH_PT * fontScale }]}>
+        <Text role='heading' aria-level={1} variant='heading' selectable>{book.title}</Text>
+        <Text selectable>{format_author(book.author)}</Text>
+        <View>{detail_lines.map((line, index) => Boolean(line) && <Text key={index} variant='secondary' color='text_muted'>{line}</Text>)}</View>
+        {rating && <Stars value={rating.stars} size={18} />}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  details: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs }
+})
