@@ -32,7 +32,7 @@ const BookDetail = ({ book }) => {
       <BookSummary book={book} />
       <ListeningControls book={book} />
       <ReviewSection book={book} open_dialog={open_dialog} />
-      {['ratings'].map(render_list)}
+      {['ratings', 'quotes', 'bookmarks'].map(render_list)}
       {Boolean(book.description) && <Section label='Description'><ExpandableText text={book.description} variant='secondary' /></Section>}
       {['chapters', 'tracks'].map(render_list)}
       {dialog}

@@ -45,6 +45,7 @@ const RateBook = ({ book }) => {
         {...get_field_props('review')}
         label='Review'
         multiline
+        rows={9}
         placeholder='What stayed with you?'
         hint={`${format_integer(count_characters(form.values.review))} of ${format_integer(MAX_REVIEW_LENGTH)} characters`}
       />

@@ -1,11 +1,20 @@
 // The lists that belong to a book. Book Detail previews each one, and Book List shows all of it.
 
+import { sort_by } from '#app/common/collections.js'
+import { NoteRow } from '#app/components/notes/note-row.jsx'
 import { useRecord, useTableValue } from '#app/hooks/use-storage.js'
 import { find_chapter_index } from '#app/playback/timeline.js'
 
 import { ChapterRow, RatingRow, TrackRow } from './book-rows.jsx'
 
 const NO_BREAK_SPACE = '\u00a0'
+
+const define_note_list = ({ label, kind }) => ({
+  label,
+  preview_count: 5,
+  select_items: (notes) => sort_by(notes, (note) => note.positionMs),
+  render_row: ({ item }) => <NoteRow kind={kind} note={item} />
+})
 
 /** By table name. `select_items` derives the rows from the stored array. */
 const BOOK_LISTS = {
@@ -15,6 +24,8 @@ const BOOK_LISTS = {
     select_items: (ratings) => ratings.slice(0, -1).reverse(),
     render_row: ({ item }) => <RatingRow rating={item} />
   },
+  quotes: define_note_list({ label: 'Quotes', kind: 'quote' }),
+  bookmarks: define_note_list({ label: 'Bookmarks', kind: 'bookmark' }),
   chapters: {
     label: 'Chapters',
     preview_count: 12,
