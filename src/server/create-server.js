@@ -3,6 +3,7 @@
 import cors from '@fastify/cors'
 import fastify, { LogController } from 'fastify'
 
+import { register_catalog_routes } from './catalog/routes.js'
 import { create_invalid_request_error, HttpError, send_error } from './http-error.js'
 import { DEFAULT_RATE_LIMIT_PER_MINUTE, register_general_limit } from './rate-limits.js'
 import { register_sync_routes } from './sync/routes.js'
@@ -60,6 +61,7 @@ export const create_server = ({
     return { status: 'ok' }
   })
   server.register(register_sync_routes, { sync_store })
+  server.register(register_catalog_routes, { catalog_store })
 
   return server
 }

@@ -1,12 +1,8 @@
 // Search that ignores case and accents and matches words in any order.
 
-// Letters and punctuation that Unicode decomposition leaves unchanged.
-const CHARACTER_FOLDS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ð: 'd', ł: 'l', þ: 'th', ı: 'i', ς: 'σ', '’': '', '‘': '', "'": '' }
+import { fold_text } from '#shared/fold-text.js'
 
-export const fold_text = (text) => text
-  .normalize('NFKD')
-  .toLowerCase()
-  .replace(/[\u0300-\u036f]|[ßæœøđðłþıς’‘']/g, (character) => CHARACTER_FOLDS[character] ?? '')
+export { fold_text }
 
 /** Returns a predicate over `fold_text` output that is true when it contains every word of `query`. */
 export const create_text_matcher = (query) => {
