@@ -14,7 +14,8 @@ const API_PREFIX = '/api'
  * The backend is the server at `backend_url`, or else a new stand-in, which uses `database_url` when that is given.
  */
 export const start_dev_server = async ({ port = 0, is_prebuilt = false, backend_url, database_url } = {}) => {
-  const backend = backend_url ? null : await start_backend({ database_url })
+  const get_url = () => `http://localhost:${server.httpServer.address().port}`
+  const backend = backend_url ? null : await start_backend({ database_url, get_proxy_url: () => get_url() + API_PREFIX })
   const proxy = { [`${API_PREFIX}/`]: { target: backend_url ?? backend.url, rewrite: (path) => path.slice(API_PREFIX.length) } }
   const options = { host: '127.0.0.1', port, strictPort: true, proxy }
   const server = is_prebuilt
@@ -26,5 +27,5 @@ export const start_dev_server = async ({ port = 0, is_prebuilt = false, backend_
     await backend?.close()
   }
 
-  return { url: `http://localhost:${server.httpServer.address().port}`, backend, close }
+  return { url: get_url(), backend, close }
 }

@@ -1,3 +1,94 @@
-import { Page } from '#app/components/layout/page.jsx'
+// Cover Search: finds cover art online and makes the chosen image the book's cover.
 
-export const CoverSearchPage = () => <Page title='CoverSearch' />
+import ImageOffIcon from 'lucide-react-native/icons/image-off'
+import SearchIcon from 'lucide-react-native/icons/search'
+import { useEffect, useState } from 'react'
+import { Keyboard, View } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useNavigate } from 'react-router-native'
+
+import { RouteBook } from '#app/components/book/route-book.jsx'
+import { Button } from '#app/components/common/button.jsx'
+import { LoadingPlaceholder, Placeholder } from '#app/components/common/placeholder.jsx'
+import { SearchField } from '#app/components/common/text-field.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { CoverGrid } from '#app/components/discover/cover-grid.jsx'
+import { FailurePlaceholder } from '#app/components/discover/request-failure.jsx'
+import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { MiniPlayer } from '#app/components/player/mini-player.jsx'
+import { download_cover } from '#app/discover/covers.js'
+import { useCatalogQuery } from '#app/hooks/use-catalog-query.js'
+import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
+import { create_styles_hook } from '#app/hooks/use-styles.js'
+
+const OFFLINE_MESSAGE = 'Covers appear here as soon as you are back online. Your books still play.'
+
+const build_params = (text) => text.trim() === '' ? null : { text: text.trim() }
+
+const SearchResults = ({ book, params }) => {
+  const navigate = useNavigate()
+  const run_command = useCommand()
+  const show_toast = useToast()
+  const { content_width } = usePageLayout({ is_wide: true })
+  const { data: results, error, is_loading, retry_request } = useCatalogQuery({ endpoint_name: 'covers', params })
+  const [downloading_url, set_downloading_url] = useState(null)
+  const [is_saved, set_is_saved] = useState(false)
+
+  // An effect does not run once the listener has left, so a late download closes no other screen.
+  useEffect(() => { if (is_saved) navigate(-1) }, [is_saved, navigate])
+
+  const choose_cover = async (url) => {
+    set_downloading_url(url)
+    const { is_ok } = await run_command(download_cover, { book_id: book.id, url })
+    if (is_ok) show_toast({ message: 'Cover updated' })
+    set_is_saved(is_ok)
+    set_downloading_url(null)
+  }
+
+  if (is_loading) return <LoadingPlaceholder label='Searching for covers…' />
+  if (error) return <FailurePlaceholder error={error} title='Could not search' offline_message={OFFLINE_MESSAGE} on_retry={retry_request} />
+  if (results.length === 0) return <Placeholder icon={ImageOffIcon} title='No covers found' message='Check the spelling, or try the title alone.' />
+  return (
+    <>
+      <Text role='status' variant='secondary' color='text_muted'>{downloading_url === null ? 'Tap a cover to use it.' : 'Downloading…'}</Text>
+      <CoverGrid results={results} book={book} width={content_width} downloading_url={downloading_url} on_choose={choose_cover} />
+    </>
+  )
+}
+
+const CoverSearch = ({ book }) => {
+  const [text, set_text] = useState(`${book.title} ${book.author}`.trim())
+  const [params, set_params] = useState(() => build_params(text))
+
+  const submit_search = () => {
+    Keyboard.dismiss()
+    set_params(build_params(text))
+  }
+
+  return (
+    <Page title='Find cover' has_back_button is_wide actions={<Button label='Search' on_press={submit_search} />}>
+      <SearchField label='Title and author' value={text} on_change={set_text} onSubmitEditing={submit_search} />
+      {params === null
+        ? <Placeholder icon={SearchIcon} title='Search for a cover' message='Type a title, an author or both.' />
+        : <SearchResults book={book} params={params} />}
+    </Page>
+  )
+}
+
+export const CoverSearchPage = () => {
+  const insets = useSafeAreaInsets()
+  const is_keyboard_visible = useKeyboardVisible()
+  return (
+    <View style={[useStyles().screen, { paddingBottom: insets.bottom }]}>
+      <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+        <RouteBook screen={CoverSearch} />
+      </SafeAreaInsetsContext>
+      {!is_keyboard_visible && <MiniPlayer />}
+    </View>
+  )
+}
+
+const useStyles = create_styles_hook((tokens) => ({
+  screen: { flex: 1, backgroundColor: tokens.background }
+}))

@@ -3,12 +3,14 @@
 // `instance_name` ('checkpoints' for records written during playback) and
 // `is_removed_with_book` (keyed by book id, and cleared when that book is removed).
 
+import { DISCOVER_TABLES } from './schemas/discover.js'
 import { JOURNAL_TABLES } from './schemas/journal.js'
 import { LIBRARY_TABLES } from './schemas/library.js'
 import { PLAYBACK_TABLES } from './schemas/playback.js'
 import { SETTINGS_TABLES } from './schemas/settings.js'
 
 export const TABLE_DEFINITIONS = {
+  ...DISCOVER_TABLES,
   ...JOURNAL_TABLES,
   ...LIBRARY_TABLES,
   ...PLAYBACK_TABLES,

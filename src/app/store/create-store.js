@@ -3,12 +3,14 @@
 
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
+import { catalog_api } from './catalog-api.js'
 import { playback_slice } from './playback.js'
 import { toast_slice } from './toast.js'
 
 /** Creates the store, whose thunks receive `context` as their third argument. */
 export const create_store = ({ context }) => configureStore({
   reducer: combineSlices(
+    catalog_api,
     playback_slice,
     toast_slice
   ),
@@ -17,5 +19,5 @@ export const create_store = ({ context }) => configureStore({
     // A toast carries its action's callback, and an import review can hold thousands of tracks.
     serializableCheck: false,
     immutableCheck: false
-  })
+  }).concat(catalog_api.middleware)
 })

@@ -40,7 +40,7 @@ const BackButton = ({ has_unsaved_changes }) => {
  * With `is_scrollable` false, `children` fill the page without margins and bring their own list (see `usePageLayout`).
  * With `has_unsaved_changes`, going back asks first.
  */
-export const Page = ({ title, actions, footer, has_back_button = false, has_unsaved_changes = false, is_scrollable = true, is_wide = false, children }) => {
+export const Page = ({ title, actions, footer, has_back_button = false, has_unsaved_changes = false, is_scrollable = true, is_wide = false, scroll_ref, children }) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { margin_style } = usePageLayout({ is_wide })
@@ -55,7 +55,7 @@ export const Page = ({ title, actions, footer, has_back_button = false, has_unsa
         {actions}
       </View>
       {is_scrollable
-        ? <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, margin_style]}>{children}</ScrollView>
+        ? <ScrollView ref={scroll_ref} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, margin_style]}>{children}</ScrollView>
         : <View style={styles.fill}>{children}</View>}
       {Boolean(footer) && <View style={[styles.footer, margin_style]}>{footer}</View>}
     </View>

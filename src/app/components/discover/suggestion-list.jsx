@@ -1,0 +1,56 @@
+// One page of suggestions, in as many columns as fit.
+
+import ArrowUpRightIcon from 'lucide-react-native/icons/arrow-up-right'
+import { useWindowDimensions, View } from 'react-native'
+
+import { format_author } from '#app/common/format.js'
+import { CoverFrame } from '#app/components/common/cover.jsx'
+import { Icon } from '#app/components/common/icon.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
+import { open_link } from '#app/discover/suggestions.js'
+import { useCommand } from '#app/hooks/use-command.js'
+import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { SPACE } from '#app/styles/metrics.js'
+
+const COVER_SIZE_PT = 88
+const MIN_COLUMN_WIDTH_PT = 340
+const COLUMN_GAP_PT = SPACE.xl
+
+const SuggestionRow = ({ item: { title, author, coverUrl, link }, width }) => {
+  const styles = useStyles()
+  const run_command = useCommand()
+  return (
+    <Touchable
+      role='link'
+      label={`${title}, ${format_author(author)}`}
+      accessibilityHint='Opens in your browser'
+      on_press={() => run_command(open_link, { url: link })}
+      style={[styles.row, { width }]}
+    >
+      <CoverFrame url={coverUrl} title={title} author={author} size={COVER_SIZE_PT} />
+      <View style={styles.text}>
+        <Text variant='strong' numberOfLines={3}>{title}</Text>
+        <Text variant='secondary' color='text_muted' numberOfLines={2}>{format_author(author)}</Text>
+      </View>
+      <Icon icon={ArrowUpRightIcon} size={20} />
+    </Touchable>
+  )
+}
+
+export const SuggestionList = ({ items, width }) => {
+  const { fontScale: font_scale } = useWindowDimensions()
+  const column_count = Math.max(1, Math.floor((width + COLUMN_GAP_PT) / (MIN_COLUMN_WIDTH_PT * font_scale + COLUMN_GAP_PT)))
+  const row_width = Math.floor((width + COLUMN_GAP_PT) / column_count - COLUMN_GAP_PT)
+  return (
+    <View style={useStyles().list}>
+      {items.map((item, index) => <SuggestionRow key={`${index} ${item.link}`} item={item} width={row_width} />)}
+    </View>
+  )
+}
+
+const useStyles = create_styles_hook((tokens) => ({
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP_PT },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACE.sm, borderBottomWidth: 1, borderColor: tokens.border },
+  text: { flex: 1 }
+}))
