@@ -34,7 +34,7 @@ export const create_file_system = ({ root_directory }) => {
         await handle.close()
       }
     },
-    read_text: ({ path }) => readFile(resolve_path(path), 'utf8'),
+    read_text: async ({ path }) => new TextDecoder().decode(await readFile(resolve_path(path))),
     write_file: ({ path, content }) => writeFile(resolve_path(path), content),
     move_path: ({ source_path, target_path }) => rename(resolve_path(source_path), resolve_path(target_path)),
     remove_path: ({ path }) => rm(resolve_path(path), { recursive: true, force: true }),
