@@ -14,6 +14,7 @@ export const PAIRING_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
 export const PAIRING_CODE_LENGTH = 10
 export const PAIRING_CODE_LIFETIME_MS = 10 * 60_000
 
+export const SYNC_KEY_PATTERN = /^[0-9a-f]{64}$/
 /** 256 bits in base64url. */
 export const TOKEN_PATTERN = /^[\w-]{43}$/
 
@@ -27,7 +28,7 @@ export const is_newer_entry = (entry, other_entry) => {
   return entry.updatedAt === other_entry.updatedAt ? entry.positionMs > other_entry.positionMs : entry.updatedAt > other_entry.updatedAt
 }
 
-const sync_key_schema = z.string().regex(/^[0-9a-f]{64}$/, 'Expected a sync key of 64 lower-case hexadecimal digits')
+const sync_key_schema = z.string().regex(SYNC_KEY_PATTERN, 'Expected a sync key of 64 lower-case hexadecimal digits')
 
 /** Accepts any offset and precision, and yields UTC with milliseconds, which sorts chronologically as text. */
 const instant_schema = z.iso.datetime({ offset: true })
