@@ -10,6 +10,8 @@ import { recover_open_session } from '#app/playback/session-recorder.js'
 import { open_storage } from '#app/storage/open-storage.js'
 import { prepare_directories } from '#app/storage/paths.js'
 import { mirror_playback } from '#app/store/playback.js'
+import { mirror_sync } from '#app/store/sync.js'
+import { create_sync } from '#app/sync/create-sync.js'
 
 /** Adds `storage`, `device_id` and the controllers to `context`, and mirrors controller state into `store`. */
 export const start_context = async ({ context, store }) => {
@@ -36,6 +38,8 @@ export const start_context = async ({ context, store }) => {
 
   context.playback = create_playback(context)
   mirror_playback({ playback: context.playback, store })
+  context.sync = create_sync(context)
+  mirror_sync({ sync: context.sync, store })
 
   // Not awaited: the directory listing grows with the library, and Shelf does not need it.
   run_maintenance(detect_missing_audio)

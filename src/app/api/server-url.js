@@ -2,6 +2,8 @@
 
 import ipaddr from 'ipaddr.js'
 
+import { UserError } from '#app/common/user-error.js'
+
 const MAX_ADDRESS_LENGTH = 500
 const MAX_PORT = 65_535
 const DEFAULT_PORTS = { http: 80, https: 443 }
@@ -53,4 +55,11 @@ export const parse_server_url = (text) => {
   if (scheme === 'http' && host_kind === 'public') return { error_message: INSECURE_MESSAGE }
   const port_suffix = port === null || port === DEFAULT_PORTS[scheme] ? '' : `:${port}`
   return { server_url: `${scheme}://${host}${port_suffix}${path.replace(/\/+$/, '')}` }
+}
+
+/** Stores the typed `address_text` as the server address. Empty text returns to the address of the build configuration. */
+export const set_server_address = ({ storage, address_text }) => {
+  const { server_url = null, error_message } = address_text.trim() === '' ? {} : parse_server_url(address_text)
+  if (error_message) throw new UserError({ code: 'invalid_server_address', message: error_message })
+  storage.settings.patch({ serverUrl: server_url })
 }

@@ -8,11 +8,13 @@ import { JOURNAL_TABLES } from './schemas/journal.js'
 import { LIBRARY_TABLES } from './schemas/library.js'
 import { PLAYBACK_TABLES } from './schemas/playback.js'
 import { SETTINGS_TABLES } from './schemas/settings.js'
+import { SYNC_TABLES } from './schemas/sync.js'
 
 export const TABLE_DEFINITIONS = {
   ...DISCOVER_TABLES,
   ...JOURNAL_TABLES,
   ...LIBRARY_TABLES,
   ...PLAYBACK_TABLES,
-  ...SETTINGS_TABLES
+  ...SETTINGS_TABLES,
+  ...SYNC_TABLES
 }

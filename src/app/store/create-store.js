@@ -5,6 +5,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
 import { catalog_api } from './catalog-api.js'
 import { playback_slice } from './playback.js'
+import { sync_slice } from './sync.js'
 import { toast_slice } from './toast.js'
 
 /** Creates the store, whose thunks receive `context` as their third argument. */
@@ -12,6 +13,7 @@ export const create_store = ({ context }) => configureStore({
   reducer: combineSlices(
     catalog_api,
     playback_slice,
+    sync_slice,
     toast_slice
   ),
   middleware: (get_default_middleware) => get_default_middleware({

@@ -82,7 +82,7 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
   apply_settings()
 
   return {
-    ...create_link_commands({ storage, run_exclusively, run_connected, open_connection, sync_now }),
+    ...create_link_commands({ storage, clock, run_exclusively, run_connected, open_connection, sync_now }),
     sync_now,
     get_state: () => state,
     subscribe: emitter.subscribe

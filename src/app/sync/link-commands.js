@@ -2,8 +2,10 @@
 
 import { UserError } from '#app/common/user-error.js'
 import {
-  device_response_schema, normalize_pairing_code, PAIRING_CODE_LENGTH, pairing_code_response_schema, pairing_code_schema
+  device_response_schema, normalize_pairing_code, PAIRING_CODE_LENGTH, PAIRING_CODE_LIFETIME_MS, pairing_code_response_schema, pairing_code_schema
 } from '#shared/sync-api.js'
+
+const POLL_INTERVAL_MS = 2000
 
 const MALFORMED_CODE_MESSAGE = `Enter the ${PAIRING_CODE_LENGTH} letters and digits shown on the other device.`
 const OWN_CODE_MESSAGE = 'That is this device’s own code. Enter it on the other device.'
@@ -18,26 +20,39 @@ export const refresh_device_count = async ({ storage, send_request }) => {
   return deviceCount
 }
 
-export const create_link_commands = ({ storage, run_exclusively, run_connected, open_connection, sync_now }) => {
+export const create_link_commands = ({ storage, clock, run_exclusively, run_connected, open_connection, sync_now }) => {
   const own_codes = new Set()
 
-  return {
-    /** Resolves with `{ code, device_count }`. A larger count from `fetch_device_count` means that the code has been used. */
-    create_pairing_code: () => run_connected(async ({ send_request }) => {
-      const device_count = await refresh_device_count({ storage, send_request })
-      const { data: { code } } = await send_request({ method: 'POST', path: '/pairing-codes', schema: pairing_code_response_schema })
-      own_codes.add(code)
-      return { code, device_count }
-    }),
+  const fetch_device_count = () => run_connected(({ send_request }) => refresh_device_count({ storage, send_request }))
 
-    fetch_device_count: () => run_connected(({ send_request }) => refresh_device_count({ storage, send_request })),
+  const send_post = (request) => run_connected(({ send_request }) => send_request({ method: 'POST', ...request }))
+
+  return {
+    /** Passes a new code to `on_code`. Resolves with true once a device has joined, and with false after `signal` aborts. */
+    issue_pairing_code: async ({ on_code, signal }) => {
+      const initial_count = await fetch_device_count()
+      const expiry_ms = clock.get_time_ms() + PAIRING_CODE_LIFETIME_MS
+      const { data: { code } } = await send_post({ path: '/pairing-codes', schema: pairing_code_response_schema })
+      own_codes.add(code)
+      on_code(code)
+
+      let is_linked = false
+      while (!is_linked && !signal.aborted) {
+        if (clock.get_time_ms() >= expiry_ms) throw new UserError({ code: 'expired_pairing_code', message: 'The code has expired.' })
+        await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS))
+        // The code stays valid while a poll fails.
+        is_linked = await fetch_device_count().then((device_count) => device_count > initial_count, () => false)
+      }
+      if (is_linked) await sync_now()
+      return is_linked
+    },
 
     /** Joins the group that issued the typed `code_text`, and exchanges positions with it. */
     redeem_pairing_code: async ({ code_text }) => {
       const code = normalize_pairing_code(code_text)
       if (!pairing_code_schema.safeParse(code).success) throw new UserError({ code: 'malformed_pairing_code', message: MALFORMED_CODE_MESSAGE })
       if (own_codes.has(code)) throw new UserError({ code: 'own_pairing_code', message: OWN_CODE_MESSAGE })
-      await run_connected(({ send_request }) => send_request({ method: 'POST', path: '/pairings', body: { code } }))
+      await send_post({ path: '/pairings', body: { code } })
       await sync_now()
     },
 

@@ -36,6 +36,7 @@ export const create_scheduler = ({ clock, run_exclusively, run_exchange }) => {
   /** Requests made while an exchange runs share the next one. Resolves when that has ended, and never rejects. */
   const request_exchange = ({ is_full = false } = {}) => {
     clearTimeout(timer)
+    timer = null
     is_full_due ||= is_full
     requested_at_ms = clock.get_monotonic_ms()
     return (queued_exchange ??= run_exclusively(run_queued_exchange))
@@ -47,7 +48,8 @@ export const create_scheduler = ({ clock, run_exclusively, run_exchange }) => {
       if (clock.get_monotonic_ms() - requested_at_ms >= Math.max(PUSH_INTERVAL_MS, retry_delay_ms)) request_exchange()
     },
     handle_change: () => {
-      if (retry_delay_ms === 0) start_timer(DEBOUNCE_MS)
+      const is_retry_pending = retry_delay_ms > 0 && timer !== null
+      if (!is_retry_pending) start_timer(DEBOUNCE_MS)
     }
   }
 }
