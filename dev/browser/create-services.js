@@ -1,6 +1,7 @@
 // Builds the browser stand-ins.
 
 import { create_app_lifecycle } from './app-lifecycle.js'
+import { create_archive_extractor } from './archive-extractor.js'
 import { create_audio_player } from './audio-player.js'
 import { create_file_system } from './file-system.js'
 import { image_resizer } from './image-resizer.js'
@@ -23,6 +24,7 @@ export const create_browser_services = async ({ device_name }) => {
   return {
     services: {
       app_lifecycle,
+      archive_extractor: create_archive_extractor({ file_system, source_registry }),
       audio_player,
       device_info: { get_device_id: async () => (localStorage[`flyleaf-${device_name}-id`] ??= crypto.randomUUID()) },
       file_system,

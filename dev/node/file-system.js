@@ -2,6 +2,7 @@
 
 import { copyFile, mkdir, open, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises'
 import { basename, join } from 'node:path'
+import { Writable } from 'node:stream'
 import { pathToFileURL } from 'node:url'
 
 import { translate_errors } from '#app/services.js'
@@ -15,24 +16,30 @@ export const describe_source = async (absolute_path) => {
   return { uri: absolute_path, name: basename(absolute_path), size_bytes: stats.isDirectory() ? 0 : stats.size, is_directory: stats.isDirectory() }
 }
 
-const list_sources = async (directory) => Promise.all((await readdir(directory)).map((name) => describe_source(join(directory, name))))
+// An entry that cannot be described, such as a dangling link, is listed without a size and fails when it is copied.
+const list_sources = async (directory) => Promise.all((await readdir(directory)).map((name) => {
+  const uri = join(directory, name)
+  return describe_source(uri).catch(() => ({ uri, name, size_bytes: null, is_directory: false }))
+}))
 
+export const read_handle_range = async ({ handle, offset, length }) => {
+  const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset)
+  return buffer.subarray(0, bytesRead)
+}
+
+/** Also has `open_writable`, which the archive extractor uses. */
 export const create_file_system = ({ root_directory }) => {
   const resolve_path = (path) => join(root_directory, path)
 
   const service = {
+    open_writable: async ({ path }) => Writable.toWeb((await open(resolve_path(path), 'w')).createWriteStream()),
     create_directory: async ({ path }) => { await mkdir(resolve_path(path), { recursive: true }) },
     list_directory: async ({ path }) => (await list_sources(resolve_path(path))).map(({ uri, ...entry }) => entry),
     has_path: ({ path }) => stat(resolve_path(path)).then(() => true, () => false),
     get_file_size: async ({ path }) => (await stat(resolve_path(path))).size,
     read_range: async ({ path, offset, length }) => {
       const handle = await open(resolve_path(path))
-      try {
-        const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset)
-        return buffer.subarray(0, bytesRead)
-      } finally {
-        await handle.close()
-      }
+      return read_handle_range({ handle, offset, length }).finally(() => handle.close())
     },
     read_text: async ({ path }) => new TextDecoder().decode(await readFile(resolve_path(path))),
     write_file: ({ path, content }) => writeFile(resolve_path(path), content),

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { NativeRouter } from 'react-router-native'
 
 import { PlayerTheme } from '#app/components/common/player-theme.jsx'
+import { ImportOpener } from '#app/components/import/import-opener.jsx'
 import { RecoveryScreen } from '#app/components/layout/recovery-screen.jsx'
 import { Shell } from '#app/components/layout/shell.jsx'
 import { ThemedRoot } from '#app/components/layout/themed-root.jsx'
@@ -54,6 +55,7 @@ export const App = () => (
     <ErrorBoundary fallbackRender={render_recovery_screen}>
       <NativeRouter future={ROUTER_FUTURE_FLAGS}>
         <Shell screen_routes={SCREEN_ROUTES} />
+        <ImportOpener />
       </NativeRouter>
     </ErrorBoundary>
   </ThemedRoot>

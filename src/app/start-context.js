@@ -4,11 +4,14 @@
 import { create_api_client } from '#app/api/create-api-client.js'
 import { detect_missing_audio } from '#app/library/missing-audio.js'
 import { complete_removals } from '#app/library/remove-books.js'
+import { create_importer } from '#app/importer/create-importer.js'
+import { recover_imports } from '#app/importer/recover-import.js'
 import { create_playback } from '#app/playback/create-playback.js'
 import { complete_track_resize } from '#app/playback/resize-track.js'
 import { recover_open_session } from '#app/playback/session-recorder.js'
 import { open_storage } from '#app/storage/open-storage.js'
 import { prepare_directories } from '#app/storage/paths.js'
+import { mirror_importer } from '#app/store/import.js'
 import { mirror_playback } from '#app/store/playback.js'
 import { mirror_sync } from '#app/store/sync.js'
 import { create_sync } from '#app/sync/create-sync.js'
@@ -29,12 +32,17 @@ export const start_context = async ({ context, store }) => {
   }
 
   await run_maintenance(prepare_directories)
+  await run_maintenance(recover_imports)
   await run_maintenance(({ storage, device_id }) => {
     if (storage.settings.get().deviceId !== device_id) storage.settings.patch({ deviceId: device_id })
   })
   await run_maintenance(complete_track_resize)
   await run_maintenance(recover_open_session)
   await run_maintenance(complete_removals)
+
+  context.importer = create_importer(context)
+  mirror_importer({ importer: context.importer, store })
+  context.url_handler.subscribe_incoming_files((sources) => context.importer.add_sources({ sources }).catch(context.on_error))
 
   context.playback = create_playback(context)
   mirror_playback({ playback: context.playback, store })

@@ -11,6 +11,10 @@ export const group_by = (items, get_key) => {
   return groups
 }
 
+export const list_groups = (items, get_key) => [...group_by(items, get_key).values()]
+
+export const count_distinct = (items, get_key) => new Set(items.map((item) => get_key(item))).size
+
 /** Returns a copy of `items` in ascending order of `get_key`, a number or a string compared by code unit. The sort is stable. */
 export const sort_by = (items, get_key) => [...items].sort((left, right) => {
   const left_key = get_key(left)

@@ -32,7 +32,7 @@ export const normalize_digits = (text) => text.normalize('NFKC').trim().replace(
   return code_point - ZERO_CODE_POINTS.find((zero_code_point) => zero_code_point <= code_point)
 })
 
-const create_number_schema = ({ pattern, min, max, message }) => z.string()
+export const create_number_schema = ({ pattern, min, max, message }) => z.string()
   .transform(normalize_digits)
   .transform((text) => text === '' ? null : Number(pattern.exec(text)?.[1].replace(/[,٫]/, '.')))
   .pipe(z.number(message).min(min, message).max(max, message).nullable())

@@ -4,6 +4,7 @@
 // `is_removed_with_book` (keyed by book id, and cleared when that book is removed).
 
 import { DISCOVER_TABLES } from './schemas/discover.js'
+import { IMPORTER_TABLES } from './schemas/importer.js'
 import { JOURNAL_TABLES } from './schemas/journal.js'
 import { LIBRARY_TABLES } from './schemas/library.js'
 import { PLAYBACK_TABLES } from './schemas/playback.js'
@@ -12,6 +13,7 @@ import { SYNC_TABLES } from './schemas/sync.js'
 
 export const TABLE_DEFINITIONS = {
   ...DISCOVER_TABLES,
+  ...IMPORTER_TABLES,
   ...JOURNAL_TABLES,
   ...LIBRARY_TABLES,
   ...PLAYBACK_TABLES,

@@ -4,6 +4,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
 import { catalog_api } from './catalog-api.js'
+import { import_slice } from './import.js'
 import { playback_slice } from './playback.js'
 import { sync_slice } from './sync.js'
 import { toast_slice } from './toast.js'
@@ -12,6 +13,7 @@ import { toast_slice } from './toast.js'
 export const create_store = ({ context }) => configureStore({
   reducer: combineSlices(
     catalog_api,
+    import_slice,
     playback_slice,
     sync_slice,
     toast_slice

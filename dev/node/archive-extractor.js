@@ -1,0 +1,16 @@
+import { open } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { create_zip_extractor } from '#dev/archive-extractor.js'
+
+import { read_handle_range } from './file-system.js'
+
+// `openAsBlob` is no alternative: in Node 20 it truncates the size of a file past 4 GiB.
+export const create_archive_extractor = ({ file_system, root_directory }) => create_zip_extractor({
+  file_system,
+  open_file: async ({ path, uri }) => {
+    const handle = await open(uri ?? join(root_directory, path))
+    const read_bytes = (offset, length) => read_handle_range({ handle, offset, length })
+    return { size_bytes: (await handle.stat()).size, read_bytes, close_file: () => handle.close() }
+  }
+})

@@ -1,0 +1,114 @@
+// Moves one draft into the library: a marker first, then files, tracks and chapters, and the Book record last.
+
+import { v4 as create_uuid } from 'uuid'
+
+import { sum_by } from '#app/common/collections.js'
+import { get_timestamp } from '#app/common/clock.js'
+import { author_schema, title_schema } from '#app/library/book-details.js'
+import { get_audio_directory, get_cover_directory, get_thumbnail_path } from '#app/storage/paths.js'
+import { compute_sync_key } from '#app/sync/sync-key.js'
+
+import { build_chapters } from './build-chapters.js'
+import { match_stored_tracks } from './match-stored-tracks.js'
+import { resolve_pending_import } from './recover-import.js'
+import { find_shelf_match } from './shelf-match.js'
+
+// ASCII, with the extension of the detected format, by which iOS selects its parser.
+const get_stored_name = (track, order) => `${String(order + 1).padStart(4, '0')}.${track.format}`
+
+const move_tracks = async ({ file_system, staging_area, book_id, tracks }) => {
+  const directory = await staging_area.allocate_path()
+  await file_system.create_directory({ path: directory })
+  for (const [order, track] of tracks.entries()) {
+    await file_system.move_path({ source_path: track.path, target_path: `${directory}/${get_stored_name(track, order)}` })
+  }
+  await file_system.move_path({ source_path: directory, target_path: get_audio_directory(book_id) })
+}
+
+const move_cover = async ({ file_system, book_id, staged_path }) => {
+  if (staged_path === null) return null
+  const cover_path = `${get_cover_directory(book_id)}/${staged_path.split('/').at(-1)}`
+  await file_system.create_directory({ path: get_cover_directory(book_id) })
+  await file_system.move_path({ source_path: staged_path, target_path: cover_path })
+  await file_system.move_path({ source_path: get_thumbnail_path(staged_path), target_path: get_thumbnail_path(cover_path) })
+  return cover_path
+}
+
+const store_tracks = ({ storage, book_id, tracks }) => storage.tracks.set(book_id, tracks.map((track, order) => ({
+  id: create_uuid(),
+  bookId: book_id,
+  filePath: `${get_audio_directory(book_id)}/${get_stored_name(track, order)}`,
+  fileName: track.name,
+  order,
+  durationMs: track.duration_ms,
+  isDurationEstimated: track.is_duration_estimated,
+  format: track.format,
+  sizeBytes: track.size_bytes
+})))
+
+const store_chapters = ({ storage, book_id, tracks }) =>
+  storage.chapters.set(book_id, build_chapters({ tracks }).map((chapter) => ({ id: create_uuid(), bookId: book_id, ...chapter })))
+
+const add_book = async ({ draft, ...params }) => {
+  const { storage, clock, book_id } = params
+  const { tracks, duration_ms } = draft
+  const typed_details = { title: title_schema.parse(draft.title), author: author_schema.parse(draft.author) }
+  storage.pending_imports.set(book_id, { previousRecords: null })
+  await move_tracks({ ...params, tracks })
+  const cover_path = await move_cover({ ...params, staged_path: draft.cover_path })
+  store_tracks({ ...params, tracks })
+  store_chapters({ ...params, tracks })
+  return storage.books.set(book_id, {
+    ...draft.details,
+    ...typed_details,
+    id: book_id,
+    coverPath: cover_path,
+    durationMs: duration_ms,
+    sizeBytes: draft.size_bytes,
+    hasAudio: true,
+    speed: null,
+    syncKey: compute_sync_key({ ...typed_details, duration_ms }),
+    detectedSyncKey: draft.detected_sync_key,
+    createdAt: get_timestamp(clock),
+    lastPlayedAt: null,
+    status: 'notStarted',
+    finishedAt: null
+  })
+}
+
+const attach_audio = async ({ draft, book, ...params }) => {
+  const { storage, file_system, book_id } = params
+  const previous_records = { tracks: storage.tracks.get(book_id), chapters: storage.chapters.get(book_id) }
+  const tracks = match_stored_tracks({ tracks: draft.tracks, stored_tracks: previous_records.tracks })
+  const duration_ms = sum_by(tracks, ({ duration_ms }) => duration_ms)
+  storage.pending_imports.set(book_id, { previousRecords: previous_records })
+  await file_system.remove_path({ path: get_audio_directory(book_id) })
+  await move_tracks({ ...params, tracks })
+
+  // A phone backup can restore `coverPath` without its file.
+  if (book.coverPath !== null && !await file_system.has_path({ path: book.coverPath })) storage.books.patch(book_id, { coverPath: null })
+  const cover_path = storage.books.get(book_id).coverPath ?? await move_cover({ ...params, staged_path: draft.cover_path })
+  store_tracks({ ...params, tracks })
+  if (previous_records.chapters.at(-1)?.endMs !== duration_ms) store_chapters({ ...params, tracks })
+  return storage.books.update(book_id, (current_book) => ({
+    ...current_book,
+    coverPath: cover_path,
+    durationMs: duration_ms,
+    sizeBytes: draft.size_bytes,
+    syncKey: compute_sync_key({ ...current_book, duration_ms }),
+    hasAudio: true
+  }))
+}
+
+/** Adds `draft` as a book, or attaches it to a matching book without audio. Resolves with the Book record; a failure changes nothing. */
+export const commit_import = async ({ storage, file_system, clock, staging_area, draft }) => {
+  const book = find_shelf_match({ books: storage.books.list_records(), draft })
+  const is_attachment = book?.hasAudio === false
+  const params = { storage, file_system, clock, staging_area, book_id: is_attachment ? book.id : create_uuid() }
+  try {
+    return await (is_attachment ? attach_audio({ ...params, draft, book }) : add_book({ ...params, draft }))
+  } finally {
+    // If this fails too, the marker stays and the next launch resolves it.
+    if (storage.pending_imports.has(params.book_id)) await resolve_pending_import(params).catch(() => {})
+  }
+}

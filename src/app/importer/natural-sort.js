@@ -1,0 +1,29 @@
+// Natural order of paths: numbers by value, and case, accents and punctuation ignored.
+// It uses no `Intl`, so every device and locale gives a book the same track order.
+
+import { fold_text } from '#app/common/text-search.js'
+
+// Sorts before every character of a segment's key, so that a name precedes its own extensions.
+const SEGMENT_SEPARATOR = '\u0001'
+
+// The digit count precedes the digits, so numbers of any length compare as text.
+const encode_number = (digits) => ` 0${String.fromCharCode(0x30 + digits.length)}${digits} `
+
+const get_segment_key = (segment) => fold_text(segment)
+  .replace(/[\s\p{P}\p{S}]+/gu, ' ')
+  .replace(/ ?0*(\d+) ?/g, (match, digits) => encode_number(digits))
+  .replace(/ +/g, ' ')
+  .trim()
+
+const get_path_key = (path) => path.replace(/\.[a-z]\w{1,3}$/i, '').split('/').map(get_segment_key).join(SEGMENT_SEPARATOR)
+
+const compare_text = (left, right) => left < right ? -1 : Number(left > right)
+
+/** Returns a sorted copy of `items`. `get_path(item)` uses `/` as its separator. */
+export const sort_naturally = ({ items, get_path = (item) => item }) => items
+  .map((item) => {
+    const path = get_path(item)
+    return { item, path, key: get_path_key(path) }
+  })
+  .sort((left, right) => compare_text(left.key, right.key) || compare_text(left.path, right.path))
+  .map(({ item }) => item)

@@ -1,0 +1,115 @@
+// The temporary directory of one import. Files are staged one transfer at a time, under generated names.
+
+import create_limiter from 'p-limit'
+import { v4 as create_uuid } from 'uuid'
+
+import { sum_by } from '#app/common/collections.js'
+import { ImportError } from '#app/metadata/import-error.js'
+import { ServiceError } from '#app/services.js'
+import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
+
+import { create_space_error } from './limits.js'
+
+/** Splits `files` into transfers: one per copied file, and one per run of entries of the same archive. */
+const list_transfers = (files) => {
+  const transfers = []
+  for (const file of files) {
+    if (file.archive !== undefined && file.archive === transfers.at(-1)?.[0].archive) transfers.at(-1).push(file)
+    else transfers.push([file])
+  }
+  return transfers
+}
+
+/** Converts the `fraction` of an extraction into the entry that it has reached, and the fraction of that entry. */
+const locate_progress = ({ files, fraction }) => {
+  let remaining_bytes = fraction * sum_by(files, ({ size_bytes }) => size_bytes)
+  for (const file of files) {
+    if (remaining_bytes < file.size_bytes) return { file, fraction: remaining_bytes / file.size_bytes }
+    remaining_bytes -= file.size_bytes
+  }
+  return { file: files.at(-1), fraction: 1 }
+}
+
+export const create_staging_area = ({ file_system, archive_extractor, signal }) => {
+  const root_path = `${TEMPORARY_DIRECTORY}/import-${create_uuid()}`
+  const run_exclusively = create_limiter(1)
+  let root_promise = null
+  let path_count = 0
+
+  const allocate_path = async () => {
+    await (root_promise ??= file_system.create_directory({ path: root_path }).catch((error) => {
+      root_promise = null
+      throw error
+    }))
+    path_count += 1
+    return `${root_path}/${path_count}`
+  }
+
+  /** Frees space early. A failure is harmless, because `clear_files` removes the path too. */
+  const discard_path = (path) => file_system.remove_path({ path }).catch(() => {})
+
+  const copy_file = async ({ files: [file], path, on_progress }) => {
+    const report_bytes = (copied_bytes) => on_progress({ file, fraction: file.size_bytes ? Math.min(1, copied_bytes / file.size_bytes) : 0 })
+    await file_system.copy_source({ uri: file.uri, path, signal, on_progress: report_bytes })
+    return [{ ...file, path, size_bytes: await file_system.get_file_size({ path }) }]
+  }
+
+  const locate_entry = async ({ file, output_directory }) => {
+    for (const name of new Set([file.entry_name.replaceAll('\\', '/'), file.entry_name])) {
+      const path = [output_directory, ...name.split('/').filter((segment) => segment !== '' && segment !== '.')].join('/')
+      if (await file_system.get_file_size({ path }).catch(() => null) === file.size_bytes) return { ...file, path }
+    }
+    return { ...file, error: new ImportError({ code: 'corrupt_file' }) }
+  }
+
+  const extract_files = async ({ files, path: output_directory, on_progress }) => {
+    await file_system.create_directory({ path: output_directory })
+    await archive_extractor.extract_entries({
+      ...files[0].archive.location,
+      entry_names: files.map(({ entry_name }) => entry_name),
+      output_directory,
+      signal,
+      on_progress: (fraction) => on_progress(locate_progress({ files, fraction }))
+    })
+    return Promise.all(files.map((file) => locate_entry({ file, output_directory })))
+  }
+
+  const run_transfer = async ({ files, on_progress }) => {
+    let path = null
+    try {
+      if (signal.aborted) throw new ServiceError({ code: 'aborted', message: 'signal was aborted before the transfer' })
+      on_progress({ file: files[0], fraction: 0 })
+      path = await allocate_path()
+      return await (files[0].archive === undefined ? copy_file : extract_files)({ files, path, on_progress })
+    } catch (cause) {
+      if (path !== null) await discard_path(path)
+      if (cause.code === 'corrupt_archive' && files.length > 1) {
+        // The extractor does not name the damaged entry, so bisection finds it.
+        const middle_index = files.length >> 1
+        const first_half = await run_transfer({ files: files.slice(0, middle_index), on_progress })
+        return first_half.concat(await run_transfer({ files: files.slice(middle_index), on_progress }))
+      }
+      const free_bytes = cause.code === 'no_space' ? await file_system.get_free_bytes().catch(() => 0) : null
+      const error = free_bytes === null ? cause : create_space_error({ size_bytes: Math.max(sum_by(files, ({ size_bytes }) => size_bytes), free_bytes), free_bytes })
+      return files.map((file) => ({ ...file, error }))
+    }
+  }
+
+  return {
+    allocate_path,
+    discard_path,
+    /** Resolves with `files`, each with its staged `path` and real `size_bytes`, or with an `error`. It never rejects. */
+    stage_files: async ({ files, on_progress = () => {} }) => {
+      const results = []
+      for (const transfer_files of list_transfers(files)) {
+        results.push(await run_exclusively(run_transfer, { files: transfer_files, on_progress }))
+      }
+      return results.flat()
+    },
+    clear_files: async () => {
+      root_promise = null
+      // A second attempt covers a transient failure; after that, the next launch empties the temporary directory.
+      await file_system.remove_path({ path: root_path }).catch(() => discard_path(root_path))
+    }
+  }
+}
