@@ -1,0 +1,51 @@
+// Writes what a listener would pick: tagged audio, images, directories and ZIPs.
+
+import { mkdir, readdir, writeFile } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
+
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js'
+import sharp from 'sharp'
+
+import { create_scratch_directory } from './scratch-file-system.js'
+
+const FRAME_IDS = { title: 'TIT2', artist: 'TPE1', album: 'TALB', track: 'TRCK', disc: 'TPOS' }
+
+// MPEG-1 layer 3, 32 kbit/s, 48 kHz, mono: 24 ms of silence.
+const SILENT_FRAME = Buffer.concat([Buffer.from([0xff, 0xfb, 0x14, 0xc0])], 96)
+const FRAME_DURATION_MS = 24
+
+const encode_size = (size) => Buffer.from([21, 14, 7, 0].map((shift) => (size >> shift) & 0x7f))
+
+const encode_frame = (id, body) => Buffer.concat([Buffer.from(id), encode_size(body.length), Buffer.alloc(2), body])
+
+/** Returns an ID3v2.4 tag with the image `cover` and the `tags` of `FRAME_IDS`. */
+export const build_tag = ({ cover, ...tags }) => {
+  const frames = Object.entries(tags).map(([name, value]) => encode_frame(FRAME_IDS[name], Buffer.from(`\x03${value}`)))
+  if (cover !== undefined) frames.push(encode_frame('APIC', Buffer.concat([Buffer.from('\0image/jpeg\0\x03\0'), cover])))
+  const body = Buffer.concat(frames)
+  return Buffer.concat([Buffer.from('ID3\x04\0\0'), encode_size(body.length), body])
+}
+
+/** Returns a playable MP3. Books are grouped by extension, so it also stands in for an M4B. */
+export const build_audio = ({ duration_ms = 3000, ...tags } = {}) =>
+  Buffer.concat([build_tag(tags), Buffer.alloc(Math.round(duration_ms / FRAME_DURATION_MS) * SILENT_FRAME.length, SILENT_FRAME)])
+
+/** Returns a JPEG that a test can recognize by its `width`. */
+export const build_image = (width) => sharp({ create: { width, height: 40, channels: 3, background: 'teal' } }).jpeg().toBuffer()
+
+/** `files` maps entry names to contents; `options` go to zip.js. Entries are stored uncompressed by default. */
+export const build_zip = async (files, options) => {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, level: 0, ...options })
+  for (const [name, content] of Object.entries(files)) await writer.add(name, new Uint8ArrayReader(new Uint8Array(Buffer.from(content))))
+  return Buffer.from(await writer.close())
+}
+
+/** `files` maps relative paths to contents. Resolves with the absolute paths of the top-level entries. */
+export const write_inputs = async (test_context, files) => {
+  const input_directory = await create_scratch_directory(test_context)
+  for (const [path, content] of Object.entries(files)) {
+    await mkdir(dirname(join(input_directory, path)), { recursive: true })
+    await writeFile(join(input_directory, path), content)
+  }
+  return (await readdir(input_directory)).map((name) => join(input_directory, name))
+}
