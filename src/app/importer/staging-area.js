@@ -54,10 +54,12 @@ export const create_staging_area = ({ file_system, archive_extractor, signal }) 
     return [{ ...file, path, size_bytes: await file_system.get_file_size({ path }) }]
   }
 
+  // An extractor may keep a backslash in a name, and lists a symbolic link without writing it.
   const locate_entry = async ({ file, output_directory }) => {
     for (const name of new Set([file.entry_name.replaceAll('\\', '/'), file.entry_name])) {
       const path = [output_directory, ...name.split('/').filter((segment) => segment !== '' && segment !== '.')].join('/')
-      if (await file_system.get_file_size({ path }).catch(() => null) === file.size_bytes) return { ...file, path }
+      const size_bytes = await file_system.get_file_size({ path }).catch((error) => error.code === 'not_found' ? null : Promise.reject(error))
+      if (size_bytes === file.size_bytes) return { ...file, path }
     }
     return { ...file, error: new ImportError({ code: 'corrupt_file' }) }
   }
