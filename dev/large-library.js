@@ -100,12 +100,14 @@ const store_history = ({ storage, random, text, book, is_removed }) => {
   )))
 }
 
-/** Each of `played_books` gets the sessions of an equal share of the period. */
+/** `played_books` are in listening order, and each gets the sessions up to its `lastPlayedAt`. */
 const generate_sessions = ({ random, played_books, start_ms, period_ms }) => {
   const sessions = []
+  let book_index = 0
   for (let offset_ms = 0; offset_ms < period_ms && played_books.length > 0; offset_ms += SESSION_INTERVAL_MS) {
     if (random.draw_boolean(0.25)) continue
-    const book = played_books[Math.floor(offset_ms / period_ms * played_books.length)]
+    while (Date.parse(played_books[book_index].lastPlayedAt) < start_ms + offset_ms) book_index += 1
+    const book = played_books[book_index]
     const started_ms = start_ms + offset_ms + random.draw_integer(0, SESSION_INTERVAL_MS / 2)
     const listened_ms = random.draw_integer(MINUTE_MS, random.draw_item([15, 40, 120]) * MINUTE_MS)
     sessions.push({
@@ -135,15 +137,17 @@ export const generate_library = ({ storage, seed, book_count, week_count, end_ms
     entries.splice(random.draw_integer(0, entries.length - 1), 0, { status: 'finished', is_removed: true })
   }
   const played_count = entries.filter(({ status }) => status !== 'notStarted').length
-  const get_boundary = (played_index) => format_timestamp(start_ms + period_ms * played_index / played_count)
+  const boundaries = Array.from({ length: played_count + 1 }, (_, index) => (
+    format_timestamp(Math.min(end_ms, start_ms + period_ms * (index + Math.sign(index) * random.draw_fraction()) / Math.max(1, played_count)))
+  ))
 
   const stored_books = []
   const played_books = []
   for (const { status, is_removed = false } of entries) {
-    const book = generate_book({ ...generator, previous_book: stored_books.at(-1), created_at: get_boundary(played_books.length) })
+    const book = generate_book({ ...generator, previous_book: stored_books.at(-1), created_at: boundaries[played_books.length] })
     if (status !== 'notStarted') {
       played_books.push(book)
-      const last_played_at = get_boundary(played_books.length)
+      const last_played_at = boundaries[played_books.length]
       Object.assign(book, { status, lastPlayedAt: last_played_at, finishedAt: status === 'finished' ? last_played_at : null })
     }
     if (status === 'finished') store_history({ ...generator, book, is_removed })

@@ -2,10 +2,9 @@
 
 import { sort_by } from '#app/common/collections.js'
 import { format_author, format_count, format_date, format_duration } from '#app/common/format.js'
+import { STATUS_LABELS } from '#app/library/progress-display.js'
 
 import { format_note_location } from './note-text.js'
-
-const STATUS_LABELS = { notStarted: 'Not started', inProgress: 'In progress', finished: 'Finished' }
 
 /** Escapes whatever CommonMark and its usual extensions would read as markup. */
 const escape_line = (line) => line.trim()

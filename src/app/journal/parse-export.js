@@ -55,7 +55,7 @@ const check_references = (library_export) => {
 export const parse_library_export = (bytes) => {
   const json = parse_json(decode_text(bytes))
   if (json?.format !== EXPORT_FORMAT) throw create_foreign_file_error()
-  if (json.schemaVersion > EXPORT_SCHEMA_VERSION) {
+  if (Number.isInteger(json.schemaVersion) && json.schemaVersion > EXPORT_SCHEMA_VERSION) {
     throw new UserError({ code: 'export_too_new', message: 'This export was made by a newer version of Flyleaf. Update the app to restore it.' })
   }
   const { data: library_export, error } = export_schema.safeParse(json)

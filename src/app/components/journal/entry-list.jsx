@@ -36,7 +36,7 @@ export const EntryList = ({ entries, Row, search_label, placeholder }) => {
     <FlatList
       data={matches}
       renderItem={({ item, index }) => <Row entry={item} previous_entry={matches[index - 1]} />}
-      windowSize={7}
+      windowSize={9}
       keyboardShouldPersistTaps='handled'
       ListHeaderComponent={<SearchField label={search_label} value={query} on_change={set_query} />}
       ListEmptyComponent={<Placeholder title='Nothing found' message='Try fewer words, or a title or an author.' />}

@@ -36,12 +36,15 @@ const MonthRow = ({ date, count, max_count }) => {
 export const FinishedByMonth = ({ today }) => {
   const styles = useStyles()
   const completion_lists = useRecords('completions')
-  const [year, set_year] = useState(today.getFullYear())
+  const [selected_year, set_selected_year] = useState(null)
   const counts_by_year = useMemo(() => count_completions_by_month({ completion_lists, today }), [completion_lists, today])
   const years = [...counts_by_year.keys()].sort((left, right) => left - right)
-  const counts = counts_by_year.get(year) ?? []
+  // A new year without a finished book yet opens on the last year that has one.
+  const default_year = years.findLast((candidate) => candidate <= today.getFullYear() && counts_by_year.get(candidate).some(Boolean))
+  const year = counts_by_year.has(selected_year) ? selected_year : default_year ?? today.getFullYear()
+  const counts = counts_by_year.get(year)
 
-  const get_step_props = (target_year) => ({ is_disabled: target_year === undefined, on_press: () => set_year(target_year) })
+  const get_step_props = (target_year) => ({ is_disabled: target_year === undefined, on_press: () => set_selected_year(target_year) })
 
   return (
     <Section label='Finished by month'>

@@ -11,6 +11,7 @@ import { format_date } from '#app/common/format.js'
 import { Stars } from '#app/components/book/star-rating.jsx'
 import { IconButton } from '#app/components/common/button.jsx'
 import { DateDialog } from '#app/components/common/date-dialog.jsx'
+import { ExpandableText } from '#app/components/common/expandable-text.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useCommand, useToast } from '#app/hooks/use-command.js'
 import { set_completion_date } from '#app/journal/completions.js'
@@ -55,7 +56,7 @@ export const HistoryRow = memo(function HistoryRow ({ entry: { book_id, timestam
           <Text variant='secondary' color='text_muted'>{`${event_label} ${format_date(timestamp)}`}</Text>
           {rating && <Stars value={rating.stars} size={14} />}
         </View>
-        {Boolean(text) && <Text variant='secondary'>{text}</Text>}
+        {Boolean(text) && <ExpandableText variant='secondary' text={text} />}
       </View>
     </View>
   )

@@ -12,6 +12,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { is_book_finished } from '#app/journal/journal-books.js'
+import { get_progress_fraction } from '#app/library/progress-display.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 import { BOOK_LINK_INDENT_PT, BookLink } from './book-link.jsx'
@@ -24,7 +25,7 @@ const BookTimeRow = ({ book_id, listened_ms }) => {
   const { storage } = useAppContext()
   const book = useRecord('books', book_id)
   const position_ms = useRecord('positions', book_id)?.positionMs ?? 0
-  const progress_label = book === null ? 'Unfinished' : `${Math.floor(100 * position_ms / book.durationMs)}% through`
+  const progress_label = book === null ? 'Unfinished' : `${Math.floor(100 * get_progress_fraction({ book, position_ms }))}% through`
   return (
     <View style={styles.row}>
       <BookLink book_id={book_id} />

@@ -1,0 +1,72 @@
+// Restores one exported book: adds it, or merges into the stored book whatever that one lacks.
+// `book_id` is the id on this device, and `position` is undefined for a book that was never played.
+
+import { patch_history } from '#app/library/patch-history.js'
+import { clamp_position } from '#app/playback/timeline.js'
+
+const OPTIONAL_DETAIL_FIELDS = ['narrator', 'series', 'seriesIndex', 'year', 'description']
+
+/** The Book record is written last, so a second run repeats an interrupted addition. */
+export const add_book = ({ storage, exported_book, tracks, chapters, position }) => {
+  const { id } = exported_book
+  // Only an unreadable Book record can be replaced here; its stored tracks still name its audio files.
+  const has_audio = storage.books.has(id) && storage.tracks.get(id).some((track) => track.filePath !== null)
+  if (!has_audio) {
+    storage.tracks.set(id, tracks.map((track) => ({ ...track, filePath: null })))
+    storage.chapters.set(id, chapters)
+  }
+  if (position !== undefined && storage.positions.get(id) === null) storage.positions.set(id, { ...position, deviceId: 'restore' })
+  if (storage.removed_books.has(id)) patch_history({ storage, book: exported_book, fields: { bookId: id, removed: false } })
+  storage.removed_books.remove(id)
+  storage.books.set(id, { ...exported_book, coverPath: null, hasAudio: has_audio })
+}
+
+/** Returns 'newer' when `position` wins, 'older' when it loses and position history lacks it, and otherwise null. */
+export const classify_position = ({ storage, book_id, exported_book, position }) => {
+  if (position === undefined) return null
+  const stored_position = storage.positions.get(book_id)
+  if (stored_position === null || position.updatedAt > stored_position.updatedAt) return 'newer'
+  // The end of a book is not a position to return to.
+  if (position.updatedAt === stored_position.updatedAt || exported_book.status === 'finished') return null
+  return [stored_position, ...storage.position_history.get(book_id)].some(({ positionMs }) => positionMs === position.positionMs) ? null : 'older'
+}
+
+/** Details have no modification time. Those of the same book stay; a separate import of it takes the ones that it has not set. */
+const select_details = ({ book, exported_book }) => {
+  if (book.id === exported_book.id) return {}
+  const { title, author, syncKey } = exported_book
+  const is_edited = book.syncKey !== book.detectedSyncKey
+  return {
+    ...Object.fromEntries(OPTIONAL_DETAIL_FIELDS.map((field) => [field, book[field] ?? exported_book[field]])),
+    ...(!is_edited && book.syncKey !== syncKey && { title, author, syncKey })
+  }
+}
+
+const find_latest_timestamp = (timestamps) => timestamps.filter(Boolean).sort().at(-1) ?? null
+
+/** Returns the fields of the stored book that the export changes, or null. */
+export const get_book_changes = ({ storage, book_id, exported_book, position }) => {
+  const book = storage.books.get(book_id)
+  const changes = Object.entries({
+    ...select_details({ book, exported_book }),
+    speed: book.speed ?? exported_book.speed,
+    status: position?.updatedAt >= (storage.positions.get(book_id)?.updatedAt ?? '') ? exported_book.status : book.status,
+    lastPlayedAt: find_latest_timestamp([book.lastPlayedAt, exported_book.lastPlayedAt]),
+    finishedAt: find_latest_timestamp(storage.completions.get(book_id).map((completion) => completion.finishedAt)) ?? book.finishedAt
+  }).filter(([field, value]) => value !== book[field])
+  return changes.length > 0 ? Object.fromEntries(changes) : null
+}
+
+export const merge_book = (params) => {
+  const { storage, playback, book_id, exported_book, position } = params
+  const position_class = classify_position(params)
+  if (position_class === 'newer') {
+    // Books that share a sync key can differ in duration by seconds.
+    const position_ms = clamp_position({ book: storage.books.get(book_id), position_ms: exported_book.status === 'finished' ? Infinity : position.positionMs })
+    playback.apply_external_position({ book_id, position_ms, updated_at: position.updatedAt, reason: 'restore' })
+  } else if (position_class === 'older') {
+    playback.record_position_history({ book_id, position_ms: position.positionMs, reason: 'restore' })
+  }
+  const changes = get_book_changes(params)
+  if (changes !== null) storage.books.patch(book_id, changes)
+}
