@@ -8,6 +8,7 @@ import { VIEWPORTS } from '#dev/viewports.js'
 
 import { BackendSection } from './backend-section.jsx'
 import { LibrarySection } from './library-section.jsx'
+import { LockScreen } from './lock-screen.jsx'
 
 const Panel = () => {
   const devices_ref = useRef(null)
@@ -40,6 +41,7 @@ const Panel = () => {
         </fieldset>
         <LibrarySection get_device={get_device} />
         <BackendSection />
+        <LockScreen get_device={get_device} />
       </aside>
     </div>
   )

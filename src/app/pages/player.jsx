@@ -43,19 +43,15 @@ const PlayerContent = ({ book }) => {
   const is_side_by_side = width > height || width >= TABLET_MIN_WIDTH_PT
   const is_compact = height < COMPACT_MAX_HEIGHT_PT
 
-  const artwork = (
-    <>
-      <FittedCover book={book} />
-      <ErrorPrompt />
-      <SyncPrompt book={book} />
-      <SleepPrompt book={book} />
-      {book.status === 'finished' && <FinishPrompt book={book} />}
-    </>
-  )
-
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, is_side_by_side && styles.row, is_compact && styles.compact_content]}>
-      <View style={[styles.artwork, is_side_by_side && styles.artwork_column]}>{artwork}</View>
+      <View style={[styles.artwork, is_side_by_side && styles.artwork_column]}>
+        <FittedCover book={book} />
+        <ErrorPrompt />
+        <SyncPrompt book={book} />
+        <SleepPrompt book={book} />
+        {book.status === 'finished' && <FinishPrompt book={book} />}
+      </View>
       <View style={[styles.controls, is_side_by_side && styles.controls_column, is_compact && styles.compact_controls]}>
         <PlayerTitles book={book} is_compact={is_compact} />
         <Scrubber book={book} />

@@ -69,6 +69,7 @@ export const create_playback = ({ storage, clock, device_id, audio_player, app_l
 
   return {
     ...commands,
+    dismiss_notice: () => state.set_state({ error_message: null, has_played_out: false }),
     get_state: state.get_state,
     subscribe: state.subscribe,
     /** The listener receives `{ book_id, position_ms, reason, is_finished, undo_jump }`. */

@@ -1,6 +1,6 @@
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down'
+import ClockArrowRightIcon from 'lucide-react-native/icons/clock-arrow-right'
 import HistoryIcon from 'lucide-react-native/icons/history'
-import TextCursorInputIcon from 'lucide-react-native/icons/text-cursor-input'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
@@ -24,7 +24,7 @@ export const PlayerHeader = ({ book }) => {
         {is_loading ? 'Loading…' : 'Now playing'}
       </Text>
       <View style={styles.side}>
-        {book && <IconButton icon={TextCursorInputIcon} label='Go to time' on_press={() => set_overlay({ Component: GoToTimeDialog })} />}
+        {book && <IconButton icon={ClockArrowRightIcon} label='Go to time' on_press={() => set_overlay({ Component: GoToTimeDialog })} />}
         {book && <IconButton icon={HistoryIcon} label='Position history' on_press={() => set_overlay({ Component: HistorySheet })} />}
       </View>
       {book && overlay && <overlay.Component book={book} on_close={() => set_overlay(null)} />}
