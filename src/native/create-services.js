@@ -2,6 +2,7 @@
 
 import { app_lifecycle } from './app-lifecycle.js'
 import { create_archive_extractor } from './archive-extractor.js'
+import { create_audio_player } from './audio-player.js'
 import { device_info } from './device-info.js'
 import { document_picker } from './document-picker.js'
 import { create_file_system } from './file-system.js'
@@ -18,6 +19,7 @@ export const create_native_services = () => {
   return {
     app_lifecycle,
     archive_extractor: create_archive_extractor(),
+    audio_player: create_audio_player({ file_system }),
     device_info,
     document_picker,
     file_system,
