@@ -1,5 +1,6 @@
 // The JSON export: its schema, and the document for the stored library. See docs/data-formats.md.
 
+import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
 
 import { get_timestamp } from '#app/common/clock.js'
@@ -12,21 +13,31 @@ import { position_schema } from '#app/storage/schemas/playback.js'
 export const EXPORT_FORMAT = 'flyleaf-library'
 export const EXPORT_SCHEMA_VERSION = 1
 
+/** Tools that save JSON again can rewrite its timestamps. One without a UTC offset is ambiguous, and is left to fail validation. */
+const normalize_timestamp = (value) => {
+  const is_rewritten = typeof value === 'string' && !/T.{8}\.\d{3}Z$/.test(value) && /(Z|[+-]\d\d:?\d\d)$/.test(value)
+  return is_rewritten ? parseISO(value).toJSON() ?? value : value
+}
+
+const create_collection_schema = ({ shape }) => z.array(z.object(Object.fromEntries(Object.entries(shape).map(([field, schema]) => (
+  [field, field.endsWith('At') ? z.preprocess(normalize_timestamp, schema) : schema]
+)))))
+
 /** Stored records, without the fields that describe this device. */
 export const export_schema = z.object({
   format: z.literal(EXPORT_FORMAT),
   schemaVersion: z.literal(EXPORT_SCHEMA_VERSION),
-  exportedAt: timestamp_schema,
-  books: z.array(book_schema.omit({ coverPath: true, hasAudio: true })),
-  tracks: z.array(track_schema.omit({ filePath: true })),
-  chapters: z.array(chapter_schema),
-  positions: z.array(position_schema.pick({ bookId: true, positionMs: true, updatedAt: true })),
-  bookmarks: z.array(bookmark_schema),
-  quotes: z.array(quote_schema),
-  ratings: z.array(rating_schema),
-  completions: z.array(completion_schema),
-  sessions: z.array(session_schema),
-  removedBooks: z.array(removed_book_schema)
+  exportedAt: z.preprocess(normalize_timestamp, timestamp_schema),
+  books: create_collection_schema(book_schema.omit({ coverPath: true, hasAudio: true })),
+  tracks: create_collection_schema(track_schema.omit({ filePath: true })),
+  chapters: create_collection_schema(chapter_schema),
+  positions: create_collection_schema(position_schema.pick({ bookId: true, positionMs: true, updatedAt: true })),
+  bookmarks: create_collection_schema(bookmark_schema),
+  quotes: create_collection_schema(quote_schema),
+  ratings: create_collection_schema(rating_schema),
+  completions: create_collection_schema(completion_schema),
+  sessions: create_collection_schema(session_schema),
+  removedBooks: create_collection_schema(removed_book_schema)
 })
 
 /** Returns the document, in an order that does not depend on the order of storage keys. */

@@ -30,13 +30,13 @@ const parse_json = (text) => {
   try {
     return JSON.parse(text)
   } catch (cause) {
-    if (!/^\s*(\{|$)/.test(text)) throw create_foreign_file_error()
-    const message = 'This file is incomplete or is not valid JSON. It may have been cut short while it was copied. Export the library again.'
+    if (!/^\s*(\{|$)/.test(text) && !text.includes(`"${EXPORT_FORMAT}"`)) throw create_foreign_file_error()
+    const message = 'This file is incomplete or is not valid JSON. It may have been cut short or edited. Export the library again.'
     throw new UserError({ code: 'malformed_export', message, cause })
   }
 }
 
-const check_references = (library_export) => {
+const check_records = (library_export) => {
   for (const [collection, field] of Object.entries(UNIQUE_FIELDS)) {
     const values = new Set()
     library_export[collection].forEach((record, index) => {
@@ -44,6 +44,8 @@ const check_references = (library_export) => {
       values.add(record[field])
     })
   }
+  const untitled_index = library_export.books.findIndex((book) => book.title === '')
+  if (untitled_index >= 0) throw create_record_error({ path: ['books', untitled_index, 'title'], problem: 'is empty' })
   const book_ids = new Set(library_export.books.map((book) => book.id))
   for (const collection of BOOK_COLLECTIONS) {
     const index = library_export[collection].findIndex((record) => !book_ids.has(record.bookId))
@@ -60,6 +62,6 @@ export const parse_library_export = (bytes) => {
   }
   const { data: library_export, error } = export_schema.safeParse(json)
   if (error) throw create_record_error({ path: error.issues[0].path, problem: 'is missing or not valid' })
-  check_references(library_export)
+  check_records(library_export)
   return library_export
 }

@@ -20,12 +20,14 @@ const edit_export = (apply_edit) => {
   return JSON.stringify(json)
 }
 
-test('a file that was saved again with a byte-order mark, CRLF, another key order or more fields reads the same', () => {
+test('a file that was saved again with a byte-order mark, CRLF, another key order, more fields or local times reads the same', () => {
   const reverse_keys = (_, value) => value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value
   const texts = [
     `\ufeff${export_text}`,
     export_text.replaceAll('\n', '\r\n'),
     JSON.stringify(JSON.parse(export_text), reverse_keys, '\t'),
+    ...['2026-02-14T12:00:00Z', '2026-02-14 12:00:00.000Z', '2026-02-14T17:30:00+05:30', '2026-02-14T07:00:00.000000-0500']
+      .map((timestamp) => export_text.replaceAll('2026-02-14T12:00:00.000Z', timestamp)),
     edit_export((json) => Object.assign(json.books[0], { coverPath: '../credentials/token', hasAudio: true }))
   ]
   for (const text of texts) assert.deepEqual(parse_json_text(text), JSON.parse(export_text))
@@ -52,6 +54,9 @@ test('an invalid record is refused with its location', () => {
     [(json) => { delete json.quotes }, '“quotes” is missing or not valid'],
     [(json) => { json.ratings[1].stars = 5.5 }, '“stars” of entry 2 of “ratings” is missing or not valid'],
     [(json) => { json.books[0].id = '../covers' }, '“id” of entry 1 of “books” is missing or not valid'],
+    [(json) => { json.books[0].finishedAt = '2026-02-14T12:00:00' }, '“finishedAt” of entry 1 of “books” is missing or not valid'],
+    [(json) => { json.books[0].finishedAt = '2026-02-31T12:00:00Z' }, '“finishedAt” of entry 1 of “books” is missing or not valid'],
+    [(json) => { json.books[2].title = '' }, '“title” of entry 3 of “books” is empty'],
     [(json) => { json.books[1].id = json.books[0].id }, '“id” of entry 2 of “books” repeats that of an earlier entry'],
     [(json) => { json.quotes[0].bookId = 'absent' }, 'entry 1 of “quotes” belongs to a book that is not in the file']
   ]

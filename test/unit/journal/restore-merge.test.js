@@ -28,9 +28,8 @@ test('an older export overwrites nothing, and its position goes into position hi
 
   save_book_details({ storage, book_id, details: { title: 'New title', author: '', narrator: null, speed: 2 } })
   storage.quotes.set(book_id, [{ ...quote, text: 'New text' }])
-  device.playback.play_book({ book_id })
-  await device.advance_playback(MINUTE_MS)
-  device.playback.pause_playback()
+  move_book({ device, position_ms: 5 * MINUTE_MS, time: '2026-03-05' })
+  storage.position_history.remove(book_id)
   const expected_text = await export_json_text(device)
 
   await restore_json_text({ device, text })
