@@ -46,22 +46,27 @@ const is_frame_complete = (bytes) => {
 }
 
 const find_last_frame = ({ bytes, nominal_block_size }) => {
-  let candidate_count = 0
-  for (let offset = bytes.length - 1; offset >= 0 && candidate_count < MAX_CANDIDATE_COUNT; offset -= 1) {
+  const incomplete_frames = []
+  for (let offset = bytes.length - 1; offset >= 0 && incomplete_frames.length < MAX_CANDIDATE_COUNT; offset -= 1) {
     const frame = bytes[offset] === 0xff && parse_frame_header({ bytes: bytes.subarray(offset), nominal_block_size })
     if (!frame) continue
-    if (is_frame_complete(bytes.subarray(offset))) return frame
-    candidate_count += 1
+    if (is_frame_complete(bytes.subarray(offset))) {
+      return { end_sample: frame.end_sample, is_truncated: incomplete_frames.some(({ start_sample }) => start_sample === frame.end_sample) }
+    }
+    incomplete_frames.push(frame)
   }
   return null
 }
 
-/** Returns the `start_sample` of the first frame and the `end_sample` of the last complete frame, or null without one. */
+/**
+ * Returns the `start_sample` of the first frame and the `end_sample` of the last complete frame, or null without one.
+ * `is_truncated` is true if part of a further frame follows.
+ */
 export const read_sample_range = async ({ reader, start, end, nominal_block_size }) => {
   const first_frame = parse_frame_header({ bytes: await reader.read_bytes({ start, end: start + MAX_HEADER_BYTES }), nominal_block_size })
   for (const window_bytes of TAIL_WINDOWS_BYTES) {
     const last_frame = find_last_frame({ bytes: await reader.read_bytes({ start: Math.max(start, end - window_bytes), end }), nominal_block_size })
-    if (last_frame) return { start_sample: first_frame?.start_sample ?? 0, end_sample: last_frame.end_sample }
+    if (last_frame) return { start_sample: first_frame?.start_sample ?? 0, ...last_frame }
   }
   return null
 }

@@ -9,6 +9,7 @@ import { read_sample_range } from './frames.js'
 export const FLAC_SIGNATURE = 'fLaC'
 const BLOCK_TYPES = { stream_info: 0, comment: 4, cue_sheet: 5, picture: 6 }
 const BLOCK_HEADER_BYTES = 4
+const STREAM_INFO_BYTES = 34
 const LAST_BLOCK_FLAG = 0x80
 // Real files have fewer than ten; a run of zeros reads as endless empty blocks.
 const MAX_BLOCK_COUNT = 1000
@@ -59,11 +60,13 @@ const read_section = async ({ reader, blocks, sample_rate_hz }) => {
 
 export const read_flac = async ({ reader, start, end }) => {
   const blocks = await list_blocks({ reader, start: start + FLAC_SIGNATURE.length })
-  const stream_info_block = blocks.find(({ type }) => type === BLOCK_TYPES.stream_info)
-  if (!stream_info_block) throw create_corrupt_error('No STREAMINFO block')
+  const stream_info_block = blocks.find((block) => block.type === BLOCK_TYPES.stream_info && block.end - block.start === STREAM_INFO_BYTES)
+  if (!stream_info_block) throw create_corrupt_error('No valid STREAMINFO block')
   const { nominal_block_size, sample_rate_hz, sample_count } = parse_stream_info(await reader.read_bytes(stream_info_block))
   const range = await read_sample_range({ reader, start: blocks.at(-1).end, end, nominal_block_size })
-  if (!range || range.end_sample < sample_count) throw create_corrupt_error(`Frames end at sample ${range?.end_sample ?? 0} of ${sample_count}`)
+  if (!range || range.is_truncated || range.end_sample < sample_count) {
+    throw create_corrupt_error(`Complete frames end at sample ${range?.end_sample ?? 0} of ${sample_count}`)
+  }
   const duration_ms = (range.end_sample - range.start_sample) * 1000 / sample_rate_hz
   return { format: 'flac', duration_ms, is_duration_estimated: false, sections: [await read_section({ reader, blocks, sample_rate_hz })] }
 }

@@ -1,5 +1,7 @@
 // The structure of ID3v2.2, 2.3 and 2.4 tags. Frames are located without reading their content, so pictures cost nothing.
 
+import { unzlibSync } from 'fflate'
+
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 import { MAX_CHAPTER_COUNT } from '#app/metadata/errors.js'
 import { create_memory_reader } from '#app/metadata/range-reader.js'
@@ -8,6 +10,8 @@ import { MAX_COVER_BYTES } from '#app/metadata/tag-decoder.js'
 export const TAG_HEADER_BYTES = 10
 // Above the chapter limit, so that a tag with too many chapters is refused, not shortened.
 const MAX_FRAME_COUNT = 2 * MAX_CHAPTER_COUNT
+// Text and images compress far less; output beyond this ratio is cut off.
+const MAX_COMPRESSION_RATIO = 8
 const TAG_FLAGS = { unsynchronized: 0x80, extended_header: 0x40, footer: 0x10 }
 // By major version. The flag masks apply to the last byte of the frame header.
 const FRAME_LAYOUTS = {
@@ -86,11 +90,20 @@ export const list_tag_frames = async ({ reader, tag }) => {
   return list_frames({ ...body, version: tag.version, start: body.start + await get_extended_header_size({ ...body, tag }) })
 }
 
-/** Returns the content of `frame`, from at most `max_bytes` of its payload. It is empty for a compressed or encrypted frame. */
+const decompress_content = (bytes) => {
+  try {
+    return unzlibSync(bytes, { out: new Uint8Array(Math.min(bytes.length * MAX_COMPRESSION_RATIO, MAX_COVER_BYTES)) })
+  } catch {
+    return new Uint8Array(0)
+  }
+}
+
+/** Returns the content of `frame`, from at most `max_bytes` of its payload. It is empty for an encrypted or malformed frame. */
 export const read_frame_content = async ({ frame: { reader, version, flags, start, end }, max_bytes = Infinity }) => {
   const has_flag = (name) => (flags & FRAME_LAYOUTS[version].flags[name]) !== 0
-  if (has_flag('compressed') || has_flag('encrypted')) return new Uint8Array(0)
+  if (has_flag('encrypted')) return new Uint8Array(0)
   const payload = await reader.read_bytes({ start, end: Math.min(end, start + max_bytes) })
   const prefix_bytes = (has_flag('grouped') ? 1 : 0) + (has_flag('data_length') ? 4 : 0)
-  return (has_flag('unsynchronized') ? remove_unsynchronization(payload) : payload).subarray(prefix_bytes)
+  const content = (has_flag('unsynchronized') ? remove_unsynchronization(payload) : payload).subarray(prefix_bytes)
+  return has_flag('compressed') ? decompress_content(content) : content
 }

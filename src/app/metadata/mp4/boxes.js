@@ -5,6 +5,8 @@ import { create_corrupt_error } from '#app/metadata/errors.js'
 
 export const BOX_HEADER_BYTES = 8
 const LARGE_HEADER_BYTES = 16
+// The version, flags and entry count that precede the entries of a table.
+export const TABLE_HEADER_BYTES = 8
 // Far more than any real container holds.
 const MAX_CHILD_COUNT = 2000
 // Holds the largest table of a chapter track, or a Nero list, at the chapter limit.
@@ -21,12 +23,12 @@ export const read_box = async ({ reader, offset, end }) => {
   return box_end < start ? null : { type: read_identifier(header, 4), start, end: Math.min(box_end, end), is_truncated: box_end > end }
 }
 
-/** Lists the boxes in `parent`, which may be undefined, up to the first one of `last_type`. */
-export const list_boxes = async ({ reader, parent, last_type }) => {
+/** Lists the boxes in `parent`, which may be undefined, from `skipped_bytes` up to the first one of `last_type`. */
+export const list_boxes = async ({ reader, parent, skipped_bytes = 0, last_type }) => {
   const boxes = []
   if (!parent) return boxes
   while (boxes.length < MAX_CHILD_COUNT) {
-    const box = await read_box({ reader, offset: boxes.at(-1)?.end ?? parent.start, end: parent.end })
+    const box = await read_box({ reader, offset: boxes.at(-1)?.end ?? parent.start + skipped_bytes, end: parent.end })
     if (box) boxes.push(box)
     if (!box || box.type === last_type) break
   }
@@ -45,8 +47,8 @@ export const read_payload = async ({ reader, box, max_bytes = MAX_PAYLOAD_BYTES 
 /** Returns the size of the time fields in a versioned `payload`. */
 export const get_time_field_bytes = (payload) => payload[0] === 1 ? 8 : 4
 
-/** Returns the offset of each entry of a `payload` that holds a version, an entry count and entries, ignoring any that it only claims. */
+/** Returns the offset of each entry of the table in `payload`, ignoring any that its count only claims. */
 export const list_entry_offsets = ({ payload, entry_bytes }) => {
-  const entry_count = Math.min(read_uint(payload, 4), Math.floor((payload.length - 8) / entry_bytes))
-  return Array.from({ length: entry_count }, (_value, index) => 8 + index * entry_bytes)
+  const entry_count = Math.min(read_uint(payload, 4), Math.floor((payload.length - TABLE_HEADER_BYTES) / entry_bytes))
+  return Array.from({ length: entry_count }, (_value, index) => TABLE_HEADER_BYTES + index * entry_bytes)
 }

@@ -2,34 +2,43 @@
 
 import { concat_bytes, encode_identifier, encode_uint32, read_uint } from '#app/metadata/bytes.js'
 import { decode_tags, limit_ranges, MAX_COVER_BYTES, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
-import { BOX_HEADER_BYTES, index_boxes, list_boxes, read_payload } from './boxes.js'
+import { BOX_HEADER_BYTES, index_boxes, list_boxes, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
 
 const TEXT_ITEM_TYPES = new Set([
   '©nam', '©ART', '©aut', '©alb', 'aART', '©nrt', '©wrt', '©mvn', '©mvi', '©day', 'ldes', 'desc', '©des', '©cmt', 'trkn', 'disk', '----'
 ])
 // The fields before the value: a type and a locale in a data box, a version in the name box of a freeform item.
 const PREFIX_BYTES = { data: 8, name: 4 }
+const MAX_KEY_BYTES = 256
 
 const encode_box = (type, payload) => concat_bytes([encode_uint32(BOX_HEADER_BYTES + payload.length), encode_identifier(type), payload])
 
 const list_items = async ({ reader, meta_box }) => {
   // ISO's meta box starts with a version field of zeros; QuickTime's starts with its first child.
   const has_version = read_uint(await read_payload({ reader, box: meta_box, max_bytes: 4 }), 0) === 0
-  const { ilst } = await index_boxes({ reader, parent: { start: meta_box.start + (has_version ? 4 : 0), end: meta_box.end }, last_type: 'ilst' })
-  return list_boxes({ reader, parent: ilst })
+  const { ilst, keys } = await index_boxes({ reader, parent: meta_box, skipped_bytes: has_version ? 4 : 0, last_type: 'ilst' })
+  // With a keys box, an item's type is the 1-based index of its name.
+  const key_boxes = await list_boxes({ reader, parent: keys, skipped_bytes: TABLE_HEADER_BYTES })
+  const items = await list_boxes({ reader, parent: ilst })
+  return items.map((item) => ({ ...item, key_box: key_boxes[read_uint(encode_identifier(item.type), 0) - 1] }))
 }
 
 // Omits empty and malformed children, because music-metadata rejects a whole list for one of them.
 const list_item_fields = async ({ reader, item }) => (await list_boxes({ reader, parent: item }))
   .filter(({ type, start, end, is_truncated }) => !is_truncated && end - start > PREFIX_BYTES[type])
 
+// music-metadata does not read a keys box, so an item named by one is encoded as a freeform item.
+const encode_item = async ({ reader, item }) => {
+  const name_fields = item.key_box ? [encode_box('name', await read_payload({ reader, box: item.key_box, max_bytes: MAX_KEY_BYTES }))] : []
+  const fields = []
+  for (const box of await list_item_fields({ reader, item })) fields.push(encode_box(box.type, await read_payload({ reader, box })))
+  return encode_box(item.key_box ? '----' : item.type, concat_bytes([...name_fields, ...fields]))
+}
+
 const build_container = async ({ reader, items }) => {
+  const text_items = items.filter(({ type, key_box }) => key_box || TEXT_ITEM_TYPES.has(type))
   const encoded_items = []
-  for (const item of limit_ranges({ ranges: items.filter(({ type }) => TEXT_ITEM_TYPES.has(type)), max_bytes: MAX_TEXT_BYTES })) {
-    const encoded_fields = []
-    for (const box of await list_item_fields({ reader, item })) encoded_fields.push(encode_box(box.type, await read_payload({ reader, box })))
-    encoded_items.push(encode_box(item.type, concat_bytes(encoded_fields)))
-  }
+  for (const item of limit_ranges({ ranges: text_items, max_bytes: MAX_TEXT_BYTES })) encoded_items.push(await encode_item({ reader, item }))
   return { bytes: encode_box('ilst', concat_bytes(encoded_items)), extension: 'm4a' }
 }
 

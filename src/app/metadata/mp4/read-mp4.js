@@ -13,6 +13,8 @@ import { read_edited_duration_ms, read_media_duration, read_track } from './trac
 export const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'free', 'skip', 'wide']
 // Common Encryption, Apple FairPlay and Audible.
 const ENCRYPTED_ENTRY_TYPES = ['enca', 'drms', 'aavd']
+// The codecs that phones decode: AAC or MP3, Apple Lossless, FLAC, Opus and Dolby Digital.
+const PLAYABLE_ENTRY_TYPES = ['mp4a', '.mp3', 'alac', 'fLaC', 'Opus', 'ac-3', 'ec-3']
 // Bounds the work on a file that repeats trak, udta or meta; real files have a few of each.
 const MAX_SAME_TYPE_COUNT = 32
 
@@ -22,6 +24,14 @@ const read_tracks = async ({ reader, movie_boxes }) => {
   const tracks = []
   for (const box of filter_boxes(movie_boxes, 'trak')) tracks.push(await ignore_corruption(read_track({ reader, box })))
   return tracks.filter(Boolean)
+}
+
+const select_audio_track = (tracks) => {
+  const find_track = (entry_types) => tracks.find((track) => track.sample_entry_types.some((type) => entry_types.includes(type)))
+  if (find_track(ENCRYPTED_ENTRY_TYPES)) throw new ImportError({ code: 'drm_protected' })
+  const track = find_track(PLAYABLE_ENTRY_TYPES)
+  if (!track) throw create_corrupt_error('No audio track has a supported codec')
+  return track
 }
 
 const read_duration_ms = async ({ reader, track, moov, movie_boxes }) => {
@@ -48,9 +58,7 @@ export const read_mp4 = async ({ reader, start }) => {
   if (!moov || moov.is_truncated) throw create_corrupt_error('The moov box is missing or truncated')
   const movie_boxes = await list_boxes({ reader, parent: moov })
   const tracks = await read_tracks({ reader, movie_boxes })
-  const track = tracks.find(({ handler_type }) => handler_type === 'soun')
-  if (!track) throw create_corrupt_error('No audio track')
-  if (track.sample_entry_types.some((type) => ENCRYPTED_ENTRY_TYPES.includes(type))) throw new ImportError({ code: 'drm_protected' })
+  const track = select_audio_track(tracks)
   const data_end = await read_data_end({ reader, table: track.table })
   if (data_end > reader.size_bytes) throw create_corrupt_error(`Audio data ends at offset ${data_end} of ${reader.size_bytes} bytes`)
   const duration_ms = await read_duration_ms({ reader, track, moov, movie_boxes })

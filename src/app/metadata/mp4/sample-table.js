@@ -2,7 +2,7 @@
 
 import { read_uint } from '#app/metadata/bytes.js'
 import { check_chapter_count } from '#app/metadata/errors.js'
-import { list_entry_offsets, read_payload } from './boxes.js'
+import { list_entry_offsets, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
 
 const TIME_ENTRY_BYTES = 8
 const CHUNK_RUN_BYTES = 12
@@ -12,6 +12,11 @@ const MAX_CHUNK_SAMPLE_COUNT = 65_536
 
 const read_field = async ({ reader, box, offset, length = 4 }) =>
   read_uint(await read_payload({ reader, box: box && { start: box.start + offset, end: box.end }, max_bytes: length }), 0, length)
+
+const read_last_entry_field = async ({ reader, box, entry_bytes, offset, length }) => {
+  const entry_count = await read_field({ reader, box, offset: 4 })
+  return read_field({ reader, box, offset: TABLE_HEADER_BYTES + (entry_count - 1) * entry_bytes + offset, length })
+}
 
 const get_chunk_offset_table = ({ stco, co64 }) => co64 ? { box: co64, entry_bytes: 8 } : { box: stco, entry_bytes: 4 }
 
@@ -36,11 +41,9 @@ export const read_data_end = async ({ reader, table }) => {
   const total_sample_count = await read_sample_count({ reader, table })
   if (total_sample_count === 0) return 0
   const { box, entry_bytes } = get_chunk_offset_table(table)
-  const chunk_count = await read_field({ reader, box, offset: 4 })
-  const chunk_offset = await read_field({ reader, box, offset: 8 + (chunk_count - 1) * entry_bytes, length: entry_bytes })
+  const chunk_offset = await read_last_entry_field({ reader, box, entry_bytes, offset: 0, length: entry_bytes })
   if (!table.stsz) return chunk_offset
-  const run_count = await read_field({ reader, box: table.stsc, offset: 4 })
-  const chunk_sample_count = await read_field({ reader, box: table.stsc, offset: 8 + (run_count - 1) * CHUNK_RUN_BYTES + 4 })
+  const chunk_sample_count = await read_last_entry_field({ reader, box: table.stsc, entry_bytes: CHUNK_RUN_BYTES, offset: 4 })
   const sample_count = Math.min(chunk_sample_count, total_sample_count, MAX_CHUNK_SAMPLE_COUNT)
   const sizes = await read_sample_sizes({ reader, table, first_index: total_sample_count - sample_count, sample_count })
   return sizes.reduce((offset, size) => offset + size, chunk_offset)

@@ -2,7 +2,7 @@
 
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 import { create_corrupt_error } from '#app/metadata/errors.js'
-import { get_time_field_bytes, index_boxes, list_boxes, list_entry_offsets, read_payload } from './boxes.js'
+import { get_time_field_bytes, index_boxes, list_boxes, list_entry_offsets, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
 import { read_time_runs } from './sample-table.js'
 
 // A larger time-to-sample table is not summed; the media header's duration is used.
@@ -23,7 +23,7 @@ export const read_track = async ({ reader, box }) => {
   const { stbl } = await index_boxes({ reader, parent: minf })
   const table = await index_boxes({ reader, parent: stbl })
   const header = await read_payload({ reader, box: boxes.tkhd })
-  const sample_entries = await list_boxes({ reader, parent: table.stsd && { start: table.stsd.start + 8, end: table.stsd.end } })
+  const sample_entries = await list_boxes({ reader, parent: table.stsd, skipped_bytes: TABLE_HEADER_BYTES })
   return {
     id: read_uint(header, 4 + 2 * get_time_field_bytes(header)),
     handler_type: read_identifier(await read_payload({ reader, box: hdlr }), 8),

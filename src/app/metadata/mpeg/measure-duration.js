@@ -3,7 +3,7 @@
 import { get_frame_duration_ms } from './frame-header.js'
 import { PROBE_BYTES, scan_frames } from './frame-scan.js'
 
-export const COUNT_WINDOW_BYTES = 512 * 1024
+const COUNT_WINDOW_BYTES = 512 * 1024
 const MAX_COUNTED_BYTES = 4 * 1024 * 1024
 const BITRATE_PROBE_COUNT = 8
 // Padding keeps each frame of a constant-bitrate stream within one slot of its nominal offset.
@@ -13,6 +13,10 @@ const PILOT_WINDOW_COUNT = 64
 const MAX_WINDOW_COUNT = 512
 // A quarter of the 2% by which an estimate may be wrong.
 const TARGET_RELATIVE_ERROR = 0.005
+// A duration from a header or a constant bitrate that is this close to the sampled one is the better estimate.
+const AGREEMENT_TOLERANCE = 0.01
+// Windows closer than this are replaced by a count, which needs far fewer reads.
+const MIN_STRATUM_BYTES = 1.5 * SAMPLE_WINDOW_BYTES
 // Silence gathers at both ends and packs much time into few bytes, so the ends are counted.
 const EDGE_BYTES = 64 * 1024
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2
@@ -40,7 +44,7 @@ const count_range = async ({ stream, start, end }) => {
 // Stratified sampling. The offset within each stratum varies, so that periodic audio cannot alias with the strata.
 const sample_range = async ({ stream, start, end, window_count }) => {
   const stratum_bytes = (end - start) / window_count
-  if (stratum_bytes <= SAMPLE_WINDOW_BYTES) return count_range({ stream, start, end })
+  if (stratum_bytes < MIN_STRATUM_BYTES) return count_range({ stream, start, end })
   const get_window = (index) => ({
     start: Math.floor(start + index * stratum_bytes + (index ** 2 * GOLDEN_RATIO % 1) * (stratum_bytes - SAMPLE_WINDOW_BYTES)),
     length: SAMPLE_WINDOW_BYTES
@@ -84,14 +88,17 @@ const compute_constant_duration = async ({ stream, first_frame, last_frame }) =>
   return { duration_ms: (Math.round(last_index) + 1) * frame_duration_ms, is_duration_estimated: misalignment_bytes > ALIGNMENT_TOLERANCE_BYTES }
 }
 
-/** Returns `{ duration_ms, is_duration_estimated, is_sampled? }` of the audio from `first_frame` to `last_frame`. */
-export const measure_duration = async ({ reader, first_frame, last_frame }) => {
+/** Returns `{ duration_ms, is_duration_estimated }` from `first_frame` to `last_frame`. `claimed_duration_ms` is optional. */
+export const measure_duration = async ({ reader, first_frame, last_frame, claimed_duration_ms }) => {
   const stream = { reader, start: first_frame.offset, end: last_frame.end }
   const size_bytes = stream.end - stream.start
   const constant_duration = size_bytes > COUNT_WINDOW_BYTES ? await compute_constant_duration({ stream, first_frame, last_frame }) : null
   if (constant_duration && !constant_duration.is_duration_estimated) return constant_duration
   if (size_bytes > MAX_COUNTED_BYTES) {
-    return constant_duration ?? { duration_ms: await estimate_duration_ms(stream), is_duration_estimated: true, is_sampled: true }
+    const sampled_ms = await estimate_duration_ms(stream)
+    const is_plausible = (duration_ms) => Math.abs(duration_ms / sampled_ms - 1) <= AGREEMENT_TOLERANCE
+    const duration_ms = [constant_duration?.duration_ms, claimed_duration_ms].find(is_plausible) ?? sampled_ms
+    return { duration_ms, is_duration_estimated: true }
   }
   const { scans, duration_ms } = await count_range({ stream, start: stream.start, end: stream.end })
   // The count is exact, but without a seek table a player's positions in a variable-bitrate stream are not.

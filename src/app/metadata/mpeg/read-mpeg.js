@@ -9,8 +9,6 @@ import { read_vbr_header } from './vbr-header.js'
 const HEADER_TOLERANCE_MS = 100
 // The bitrates of layer III, with a margin for trimmed samples.
 const [MIN_BITRATE_KBPS, MAX_BITRATE_KBPS] = [7, 340]
-// A header this close to a sampled duration is the better estimate of the two.
-const SAMPLING_TOLERANCE = 0.01
 
 // False for a file that was cut or concatenated after it was encoded.
 const is_header_accurate = ({ header, size_bytes }) => {
@@ -29,13 +27,13 @@ export const read_mpeg = async (stream) => {
   const { reader } = stream
   const first_frame = await require_first_frame(stream)
   const last_frame = await find_last_frame({ stream, first_frame })
+  if (last_frame.offset === first_frame.offset) throw create_corrupt_error(`The only frame is at offset ${first_frame.offset}`)
   const { format } = first_frame
   const header = await ignore_corruption(read_vbr_header({ reader, frame: first_frame }))
   if (header && is_header_accurate({ header, size_bytes: last_frame.end - first_frame.offset })) {
     return { format, duration_ms: header.duration_ms, is_duration_estimated: false, sections: [] }
   }
   const first_audio_frame = header ? await require_first_frame({ ...stream, start: first_frame.end }) : first_frame
-  const { duration_ms, is_duration_estimated, is_sampled } = await measure_duration({ reader, first_frame: first_audio_frame, last_frame })
-  const is_header_plausible = is_sampled && header && Math.abs(header.duration_ms / duration_ms - 1) <= SAMPLING_TOLERANCE
-  return { format, duration_ms: is_header_plausible ? header.duration_ms : duration_ms, is_duration_estimated, sections: [] }
+  const duration = await measure_duration({ reader, first_frame: first_audio_frame, last_frame, claimed_duration_ms: header?.duration_ms })
+  return { format, ...duration, sections: [] }
 }
