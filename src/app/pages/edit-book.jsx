@@ -4,10 +4,8 @@ import { useNavigate } from 'react-router-native'
 
 import { CoverEditor } from '#app/components/book/cover-editor.jsx'
 import { RouteBook } from '#app/components/book/route-book.jsx'
-import { Button } from '#app/components/common/button.jsx'
-import { ErrorText } from '#app/components/common/notice.jsx'
 import { TextField } from '#app/components/common/text-field.jsx'
-import { Page } from '#app/components/layout/page.jsx'
+import { FormPage } from '#app/components/layout/form-page.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useCommand } from '#app/hooks/use-command.js'
 import { useZodForm } from '#app/hooks/use-zod-form.js'
@@ -30,7 +28,7 @@ const EditBook = ({ book }) => {
   const run_command = useCommand()
   const { clock } = useAppContext()
 
-  const { form, get_field_props } = useZodForm({
+  const { form, get_field_props, submit_form } = useZodForm({
     schema: useMemo(() => create_book_details_schema({ clock }), [clock]),
     initial_values: Object.fromEntries(Object.keys(FIELD_LABELS).map((name) => [name, String(book[name] ?? '')])),
     on_submit: async (details) => {
@@ -39,18 +37,9 @@ const EditBook = ({ book }) => {
   })
 
   const get_input_props = (name) => ({ ...get_field_props(name), label: FIELD_LABELS[name] })
-  // An invalid field can be scrolled out of view, so the footer names it too.
-  const invalid_labels = form.submitCount > 0 ? Object.keys(form.errors).map((name) => FIELD_LABELS[name]) : []
-
-  const footer = (
-    <>
-      {invalid_labels.length > 0 && <ErrorText message={`Check before saving: ${invalid_labels.join(', ')}`} />}
-      <Button label='Save' variant='primary' is_disabled={form.isSubmitting} on_press={form.submitForm} />
-    </>
-  )
 
   return (
-    <Page title='Edit book' has_back_button has_unsaved_changes={form.dirty} footer={footer}>
+    <FormPage title='Edit book' form={form} on_save={submit_form}>
       <CoverEditor book={book} />
       {['title', 'author', 'narrator', 'series'].map((name) => <TextField key={name} {...get_input_props(name)} autoCapitalize='words' autoCorrect={false} />)}
       <View style={styles.row}>
@@ -58,7 +47,7 @@ const EditBook = ({ book }) => {
         <TextField {...get_input_props('year')} inputMode='numeric' style={styles.column} />
       </View>
       <TextField {...get_input_props('description')} multiline />
-    </Page>
+    </FormPage>
   )
 }
 

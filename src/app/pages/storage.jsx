@@ -53,8 +53,8 @@ export const StoragePage = () => {
       <ListRow
         leading={<BookCover book={book} size={48} />}
         title={book.title}
-        description={STATUS_LABELS[book.status]}
-        value={format_bytes(book.sizeBytes)}
+        title_line_count={2}
+        description={`${format_bytes(book.sizeBytes)} · ${STATUS_LABELS[book.status]}`}
         on_press={() => navigate(get_book_path(ROUTES.book_detail, book.id))}
         style={styles.book}
       />

@@ -7,6 +7,9 @@ export const TOUCH_TARGET_PT = 44
 /** Bounds line length on tablets. */
 export const CONTENT_MAX_WIDTH_PT = 720
 
+/** A window lower than this is a phone in landscape. */
+export const COMPACT_HEIGHT_PT = 480
+
 /** PostScript names of the bundled fonts. Each weight is its own family, so styles never set `fontWeight`. */
 export const FONTS = {
   regular: 'CommitMono-400Regular',

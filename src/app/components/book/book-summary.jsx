@@ -14,10 +14,15 @@ import { Stars } from './star-rating.jsx'
 const MAX_COVER_SIZE_PT = 240
 // With less room than this beside the cover, the details move beneath it.
 const MIN_DETAILS_WIDTH_PT = 160
+// Room for about four lines of heading text; a longer title gets the page's full width.
+const TITLE_CHARACTERS_PER_PT = 0.3
 
 export const BookSummary = ({ book }) => {
   const { height, fontScale } = useWindowDimensions()
-  const cover_size = Math.round(Math.min(MAX_COVER_SIZE_PT, usePageLayout().content_width * 0.37, height * 0.3))
+  const { content_width } = usePageLayout()
+  const cover_size = Math.round(Math.min(MAX_COVER_SIZE_PT, content_width * 0.34, height * 0.3))
+  const is_title_long = book.title.length * fontScale > (content_width - cover_size) * TITLE_CHARACTERS_PER_PT
+  const title = <Text role='heading' aria-level={1} variant={is_title_long ? 'strong' : 'heading'} selectable style={styles.title}>{book.title}</Text>
   const rating = useRecord('ratings', book.id).at(-1)
   const detail_lines = [
     book.narrator && `Read by ${book.narrator}`,
@@ -27,9 +32,10 @@ export const BookSummary = ({ book }) => {
 
   return (
     <View style={styles.summary}>
+      {is_title_long && title}
       <BookCover book={book} size={cover_size} />
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH_PT * fontScale }]}>
-        <Text role='heading' aria-level={1} variant='heading' selectable>{book.title}</Text>
+        {!is_title_long && title}
         <Text selectable>{format_author(book.author)}</Text>
         <View>{detail_lines.map((line, index) => Boolean(line) && <Text key={index} variant='secondary' color='text_muted'>{line}</Text>)}</View>
         {rating && <Stars value={rating.stars} size={18} />}
@@ -40,5 +46,6 @@ export const BookSummary = ({ book }) => {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  title: { width: '100%' },
   details: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs }
 })

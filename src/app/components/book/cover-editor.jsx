@@ -14,7 +14,7 @@ import { clear_book_cover, pick_book_cover } from '#app/library/set-cover.js'
 import { get_book_path, ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
 
-const COVER_SIZE_PT = 120
+const COVER_SIZE_PT = 112
 
 export const CoverEditor = ({ book }) => {
   const navigate = useNavigate()
@@ -39,7 +39,7 @@ export const CoverEditor = ({ book }) => {
     <View style={styles.editor}>
       <BookCover book={book} size={COVER_SIZE_PT} />
       <View style={styles.actions}>
-        <Button label='Choose a photo' icon={ImageIcon} is_busy={is_picking} on_press={pick_cover} />
+        <Button label='From photos' icon={ImageIcon} is_busy={is_picking} on_press={pick_cover} />
         <Button label='Find cover' icon={SearchIcon} on_press={() => navigate(get_book_path(ROUTES.cover_search, book.id))} />
         {book.coverPath !== null && <Button label='Delete cover' variant='plain' on_press={() => set_is_confirming(true)} />}
       </View>
@@ -58,6 +58,6 @@ export const CoverEditor = ({ book }) => {
 }
 
 const styles = StyleSheet.create({
-  editor: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
+  editor: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'center', gap: SPACE.md },
   actions: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm }
 })

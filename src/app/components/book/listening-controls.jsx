@@ -71,7 +71,6 @@ export const ListeningControls = ({ book }) => {
 const styles = StyleSheet.create({
   progress: { gap: SPACE.xs },
   progress_labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md },
-  // "Restart" grows only when it wraps onto a line of its own.
-  primary_button: { flexGrow: 100 },
-  button: { flexGrow: 1 }
+  primary_button: { flexGrow: 4, paddingHorizontal: SPACE.xs },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.sm }
 })

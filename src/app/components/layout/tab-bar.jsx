@@ -11,7 +11,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { ROUTES } from '#app/routes.js'
-import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { BAR_MAX_FONT_SCALE, COMPACT_HEIGHT_PT, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 const TABS = [
   { label: 'Shelf', path: ROUTES.shelf, icon: LibraryIcon },
@@ -19,9 +19,6 @@ const TABS = [
   { label: 'Discover', path: ROUTES.discover, icon: CompassIcon },
   { label: 'Settings', path: ROUTES.settings, icon: SlidersHorizontalIcon }
 ]
-
-// Phones in landscape get a lower bar, with each label beside its icon.
-const COMPACT_HEIGHT_PT = 480
 
 export const TabBar = ({ tab_path }) => {
   const styles = useStyles()
