@@ -9,11 +9,29 @@ import { create_unavailable_error } from './http-error.js'
 import { create_postgres_stores } from './postgres-stores.js'
 import { read_config } from './read-config.js'
 
+const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM']
 const SHUTDOWN_TIMEOUT_MS = 10_000
+const IDLE_CHECK_INTERVAL_MS = 100
 const RETRY_INTERVAL_MS = 1000
 
 /** True for a network failure, and for SQLSTATE classes 08, 53 and 57; false for a wrong password, database or migration. */
 const is_transient_error = (error) => error.severity === undefined || /^(08|53|57)/.test(error.code)
+
+/** Lets running requests finish. npm forwards a signal that the whole process group has received, so a repeat must not abort them. */
+const register_shutdown = (server) => {
+  let is_closing = false
+  const { close } = close_with_grace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log, skip: SHUTDOWN_SIGNALS }, async ({ err }) => {
+    server.log[err ? 'fatal' : 'info']({ err }, 'Shutting down')
+    // A keep-alive connection becomes idle only after its running request.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS)
+    await server.close()
+  })
+  const handle_signal = () => {
+    if (!is_closing) close()
+    is_closing = true
+  }
+  for (const signal of SHUTDOWN_SIGNALS) process.on(signal, handle_signal)
+}
 
 const start_server = async () => {
   const { database_url, host, port, ...server_options } = read_config(process.env)
@@ -30,10 +48,7 @@ const start_server = async () => {
 
   server.addHook('onRequest', (request, reply, done) => done(is_prepared ? undefined : create_unavailable_error()))
   server.addHook('onClose', close_stores)
-  close_with_grace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err }) => {
-    if (err) server.log.fatal({ err }, 'Uncaught exception')
-    await server.close()
-  })
+  register_shutdown(server)
 
   is_prepared = await try_prepare_database()
   await server.listen({ host, port })

@@ -29,6 +29,12 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
     emitter.emit(state)
   }
 
+  const handle_first_failure = ({ error, is_full }) => {
+    if (!(error instanceof UserError || error instanceof ServiceError)) on_error(error)
+    // Held entries need no server: they can await a book that was imported while sync was off, or a step that a kill interrupted.
+    if (is_full) replica.reconcile_later(storage.books.list_ids())
+  }
+
   const run_exchange = async ({ is_full }) => {
     if (connection === null || (!is_full && !replica.has_changes() && state.status === 'synced')) return true
     const active_connection = connection
@@ -43,7 +49,7 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
       return true
     } catch (error) {
       if (connection !== active_connection) return true
-      if (!(error instanceof UserError || error instanceof ServiceError) && state.status !== 'waiting') on_error(error)
+      if (state.status !== 'waiting') handle_first_failure({ error, is_full })
       set_state('waiting', error)
       return false
     }
@@ -67,8 +73,6 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
     connection = server_url && open_connection(server_url)
     if (!is_enabled) set_state('off')
     else if (connection === null) set_state('waiting', create_api_error('no_server_address'))
-    // Held entries need no network: they can await a book that was imported while sync was off, or a step that a kill interrupted.
-    if (is_enabled) replica.reconcile_later(storage.books.list_ids())
     sync_now()
   }
 

@@ -11,7 +11,7 @@ export const create_key_index = ({ storage }) => {
 
   /** Follows a write of the Book record `book_id`, and returns the ids of the books whose usable keys can have changed. */
   const update_book = (book_id) => {
-    if (!is_built) return []
+    if (!is_built) return [book_id]
     const book = storage.books.get(book_id)
     const previous_keys = keys_by_book_id.get(book_id) ?? []
     const keys = book === null ? [] : list_sync_keys(book)

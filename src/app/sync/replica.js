@@ -13,7 +13,7 @@ export const create_replica = ({ storage, clock, playback, on_error }) => {
   const key_index = create_key_index({ storage })
   const entry_store = create_entry_store({ storage })
   const reconciler = create_reconciler({ storage, clock, playback, key_index, entry_store })
-  // Books written since the last pull. It need not be stored, because the first pull of a process covers every book.
+  // Books written or started since the last pull. It need not be stored, because the first pull of a process covers every book.
   const changed_book_ids = new Set()
 
   const reconcile_books = (book_ids) => {
@@ -36,6 +36,11 @@ export const create_replica = ({ storage, clock, playback, on_error }) => {
     for (const id of book_ids) changed_book_ids.add(id)
     reconcile_later(book_ids)
     return true
+  }
+
+  const handle_playback_start = (book_id) => {
+    changed_book_ids.add(book_id)
+    reconciler.record_playback_start(book_id)
   }
 
   /** Returns the keys that a push would write, or null when they are too many for one query. */
@@ -77,7 +82,7 @@ export const create_replica = ({ storage, clock, playback, on_error }) => {
     handle_book_write,
     reconcile_later,
     exchange_entries,
-    record_playback_start: reconciler.record_playback_start,
+    handle_playback_start,
     has_changes: () => list_changed_keys()?.length !== 0
   }
 }

@@ -18,11 +18,11 @@ export const subscribe_triggers = ({ storage, playback, app_lifecycle, network_m
     const previous_book_id = playing_book_id
     playing_book_id = is_playing ? book_id : null
     if (playing_book_id === previous_book_id) return
-    if (is_playing) replica.record_playback_start(book_id)
+    if (is_playing) replica.handle_playback_start(book_id)
     if (!is_enabled()) return
     // A book that was paused before it moved takes the newer entry that arrived meanwhile.
     if (previous_book_id !== null) replica.reconcile_later([previous_book_id])
-    scheduler.request_exchange({ is_full: is_playing })
+    scheduler.request_exchange()
   })
 
   app_lifecycle.subscribe_foreground((is_foreground) => scheduler.request_exchange({ is_full: is_foreground }))

@@ -22,7 +22,7 @@ const PairingCode = ({ code }) => (
   </>
 )
 
-export const ShowCodeDialog = ({ on_close }) => {
+export const ShowCodeDialog = ({ on_dismiss }) => {
   const { sync } = useAppContext()
   const show_toast = useToast()
   const [attempt_index, set_attempt_index] = useState(0)
@@ -30,7 +30,7 @@ export const ShowCodeDialog = ({ on_close }) => {
 
   const handle_link = useEffectEvent(() => {
     show_toast({ message: 'Devices linked' })
-    on_close()
+    on_dismiss()
   })
 
   useEffect(() => {
@@ -45,13 +45,13 @@ export const ShowCodeDialog = ({ on_close }) => {
 
   const actions = (
     <>
-      <Button label='Close' on_press={on_close} />
+      <Button label='Close' on_press={on_dismiss} />
       {error && <Button label='Get a new code' variant='primary' on_press={() => set_attempt_index(attempt_index + 1)} />}
     </>
   )
 
   return (
-    <Dialog title='Link another device' actions={actions} on_dismiss={on_close}>
+    <Dialog title='Link another device' actions={actions} on_dismiss={on_dismiss}>
       {code && <PairingCode code={code} />}
       {error && <ErrorText message={get_user_message(error)} />}
       {!code && !error && <LoadingPlaceholder label='Getting a code' />}

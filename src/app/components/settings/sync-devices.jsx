@@ -1,7 +1,6 @@
 // The devices that share this one's positions, and the two ways to link another.
 
 import DevicesIcon from 'lucide-react-native/icons/tablet-smartphone'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 
@@ -10,6 +9,7 @@ import { Button, ButtonRow } from '#app/components/common/button.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { useCommand } from '#app/hooks/use-command.js'
+import { useDialog } from '#app/hooks/use-dialog.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 import { ShowCodeDialog } from './sync-code-dialog.jsx'
@@ -19,8 +19,7 @@ const dismiss_link_request = ({ storage }) => storage.sync_registration.patch({ 
 
 export const SyncDevices = ({ registration }) => {
   const run_command = useCommand()
-  const [dialog_name, set_dialog_name] = useState(null)
-  const close_dialog = () => set_dialog_name(null)
+  const { dialog, open_dialog } = useDialog()
   const other_device_count = registration.deviceCount - 1
 
   return (
@@ -37,13 +36,12 @@ export const SyncDevices = ({ registration }) => {
           </Notice>
         )}
         <ButtonRow>
-          <Button label='Link another device' style={styles.button} on_press={() => set_dialog_name('show_code')} />
-          <Button label='Enter a code' style={styles.button} on_press={() => set_dialog_name('enter_code')} />
+          <Button label='Link another device' style={styles.button} on_press={() => open_dialog(ShowCodeDialog)} />
+          <Button label='Enter a code' style={styles.button} on_press={() => open_dialog(EnterCodeDialog)} />
         </ButtonRow>
       </View>
       <Divider />
-      {dialog_name === 'show_code' && <ShowCodeDialog on_close={close_dialog} />}
-      {dialog_name === 'enter_code' && <EnterCodeDialog on_close={close_dialog} />}
+      {dialog}
     </>
   )
 }

@@ -11,14 +11,14 @@ import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useCommand, useToast } from '#app/hooks/use-command.js'
 
 /** A dialog with one field, which takes the remaining props. A failure of `on_submit(text)` appears beneath the field. */
-const FieldDialog = ({ title, message, confirm_label, initial_text = '', confirms_discard = false, on_submit, on_close, ...field_props }) => {
+const FieldDialog = ({ title, message, confirm_label, initial_text = '', confirms_discard = false, on_submit, on_dismiss, ...field_props }) => {
   const [is_confirming_discard, set_is_confirming_discard] = useState(false)
   const form = useFormik({
     initialValues: { text: initial_text },
     onSubmit: async ({ text }, { setFieldError }) => {
       try {
         await on_submit(text)
-        on_close()
+        on_dismiss()
       } catch (error) {
         setFieldError('text', get_user_message(error))
       }
@@ -26,7 +26,7 @@ const FieldDialog = ({ title, message, confirm_label, initial_text = '', confirm
   })
   const submit_form = () => { if (!form.isSubmitting) form.submitForm() }
 
-  if (is_confirming_discard) return <DiscardDialog on_confirm={on_close} on_dismiss={() => set_is_confirming_discard(false)} />
+  if (is_confirming_discard) return <DiscardDialog on_confirm={on_dismiss} on_dismiss={() => set_is_confirming_discard(false)} />
 
   return (
     <ConfirmDialog
@@ -35,7 +35,7 @@ const FieldDialog = ({ title, message, confirm_label, initial_text = '', confirm
       confirm_label={confirm_label}
       is_busy={form.isSubmitting}
       on_confirm={submit_form}
-      on_dismiss={confirms_discard && form.dirty ? () => set_is_confirming_discard(true) : on_close}
+      on_dismiss={confirms_discard && form.dirty ? () => set_is_confirming_discard(true) : on_dismiss}
     >
       {/* A portal renders one update late, which would move the caret of a controlled input. */}
       <TextField
@@ -53,7 +53,7 @@ const FieldDialog = ({ title, message, confirm_label, initial_text = '', confirm
   )
 }
 
-export const EnterCodeDialog = ({ on_close }) => {
+export const EnterCodeDialog = ({ on_dismiss }) => {
   const { sync } = useAppContext()
   const show_toast = useToast()
 
@@ -71,12 +71,12 @@ export const EnterCodeDialog = ({ on_close }) => {
       placeholder='XXXXX-XXXXX'
       autoCapitalize='characters'
       on_submit={redeem_code}
-      on_close={on_close}
+      on_dismiss={on_dismiss}
     />
   )
 }
 
-export const ServerAddressDialog = ({ on_close }) => {
+export const ServerAddressDialog = ({ on_dismiss }) => {
   const { storage, config } = useAppContext()
   return (
     <FieldDialog
@@ -91,12 +91,12 @@ export const ServerAddressDialog = ({ on_close }) => {
       initial_text={storage.settings.get().serverUrl ?? ''}
       confirms_discard
       on_submit={(address_text) => set_server_address({ storage, address_text })}
-      on_close={on_close}
+      on_dismiss={on_dismiss}
     />
   )
 }
 
-export const UnlinkDialog = ({ device_count, on_close }) => {
+export const UnlinkDialog = ({ device_count, on_dismiss }) => {
   const run_command = useCommand()
   const show_toast = useToast()
   const [is_busy, set_is_busy] = useState(false)
@@ -110,7 +110,7 @@ export const UnlinkDialog = ({ device_count, on_close }) => {
     set_is_busy(false)
     if (!is_ok) return
     show_toast({ message: 'This device is unlinked' })
-    on_close()
+    on_dismiss()
   }
 
   return (
@@ -121,7 +121,7 @@ export const UnlinkDialog = ({ device_count, on_close }) => {
       is_destructive
       is_busy={is_busy}
       on_confirm={unlink_device}
-      on_dismiss={on_close}
+      on_dismiss={on_dismiss}
     />
   )
 }

@@ -1,7 +1,6 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right'
 import ServerIcon from 'lucide-react-native/icons/server'
 import UnlinkIcon from 'lucide-react-native/icons/unlink'
-import { useState } from 'react'
 import { Divider } from 'react-native-paper'
 
 import { Icon } from '#app/components/common/icon.jsx'
@@ -9,6 +8,7 @@ import { ListRow } from '#app/components/common/list-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { SwitchRow } from '#app/components/common/toggles.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
+import { useDialog } from '#app/hooks/use-dialog.js'
 import { useSettings } from '#app/hooks/use-settings.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 
@@ -20,8 +20,7 @@ export const SyncSettings = () => {
   const { settings, update_settings } = useSettings()
   const registration = useRecord('sync_registration')
   const server_url = useAppContext().api_client.get_server_url()
-  const [dialog_name, set_dialog_name] = useState(null)
-  const close_dialog = () => set_dialog_name(null)
+  const { dialog, open_dialog } = useDialog()
 
   return (
     <Section label='Sync'>
@@ -40,16 +39,15 @@ export const SyncSettings = () => {
         title='Server address'
         description={server_url ?? 'Not set. Sync, Discover and cover search need one.'}
         trailing={<Icon icon={ChevronRightIcon} size={18} color='text_muted' />}
-        on_press={() => set_dialog_name('server_address')}
+        on_press={() => open_dialog(ServerAddressDialog)}
       />
       {registration.serverUrl !== null && (
         <>
           <Divider />
-          <ListRow icon={UnlinkIcon} color='error' title='Unlink this device' on_press={() => set_dialog_name('unlink')} />
+          <ListRow icon={UnlinkIcon} color='error' title='Unlink this device' on_press={() => open_dialog(UnlinkDialog, { device_count: registration.deviceCount })} />
         </>
       )}
-      {dialog_name === 'server_address' && <ServerAddressDialog on_close={close_dialog} />}
-      {dialog_name === 'unlink' && <UnlinkDialog device_count={registration.deviceCount} on_close={close_dialog} />}
+      {dialog}
     </Section>
   )
 }
