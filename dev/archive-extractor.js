@@ -18,12 +18,11 @@ const list_path_segments = (entry_name) => {
 
 /**
  * `open_file({ path, uri })` resolves with `{ size_bytes, read_bytes(offset, length), close_file? }`,
- * and `file_system` must also have `open_writable`.
+ * `load_zip_library()` resolves with zip.js, and `file_system` must also have `open_writable`.
  */
-export const create_zip_extractor = ({ file_system, open_file }) => {
+export const create_zip_extractor = ({ file_system, open_file, load_zip_library }) => {
   const read_archive = async (location, use_entries) => {
-    // Loaded on first use, because most launches open no ZIP.
-    const { configure, Reader, ZipReader } = await import('@zip.js/zip.js')
+    const { configure, Reader, ZipReader } = await load_zip_library()
     configure({ useWebWorkers: false, chunkSize: CHUNK_SIZE_BYTES })
     const { size_bytes, read_bytes, close_file } = await open_file(location)
     try {

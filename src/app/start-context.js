@@ -5,6 +5,7 @@ import { create_api_client } from '#app/api/create-api-client.js'
 import { detect_missing_audio } from '#app/library/missing-audio.js'
 import { complete_removals } from '#app/library/remove-books.js'
 import { create_importer } from '#app/importer/create-importer.js'
+import { subscribe_incoming_imports } from '#app/importer/incoming-files.js'
 import { recover_imports } from '#app/importer/recover-import.js'
 import { create_playback } from '#app/playback/create-playback.js'
 import { complete_track_resize } from '#app/playback/resize-track.js'
@@ -42,7 +43,7 @@ export const start_context = async ({ context, store }) => {
 
   context.importer = create_importer(context)
   mirror_importer({ importer: context.importer, store })
-  context.url_handler.subscribe_incoming_files((sources) => context.importer.add_sources({ sources }).catch(context.on_error))
+  subscribe_incoming_imports(context)
 
   context.playback = create_playback(context)
   mirror_playback({ playback: context.playback, store })

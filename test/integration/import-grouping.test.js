@@ -30,7 +30,10 @@ const GROUPING_CASES = {
     { '1.mp3': build_album('A'), '2.MP3': UNTAGGED, '3.mp3': build_album('a '), '4.aac': UNTAGGED, 'notes.txt': 'text', '._1.mp3': DAMAGED },
     [['A', '1.mp3', '3.mp3'], ['2', '2.MP3', '4.aac']]
   ],
-  'a picked file without an audio extension is judged by its content': [{ 'Shared audio': UNTAGGED }, [['Shared audio', 'Shared audio']]],
+  'a picked file without a usable extension is judged by its content': [
+    { 'Shared audio': UNTAGGED, 'Shared ZIP': await build_zip({ '1.mp3': UNTAGGED }), 'Unsupported.opus': UNTAGGED },
+    [['Shared audio', 'Shared audio'], ['Shared ZIP', '1.mp3']], ['Unsupported.opus']
+  ],
   'a directory is one book whatever its album tags and formats': [
     { 'D/1.mp3': build_album('A'), 'D/2.m4a': build_album('A'), 'D/3.mp3': build_album('B'), 'D/.hidden/4.mp3': UNTAGGED },
     [['A', '1.mp3', '2.m4a', '3.mp3']]

@@ -3,9 +3,12 @@ import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { test } from 'node:test'
 
+import { create_emitter } from '#app/common/emitter.js'
+import { INCOMING_DEBOUNCE_MS, subscribe_incoming_imports } from '#app/importer/incoming-files.js'
 import { get_audio_directory } from '#app/storage/paths.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
 import { describe_paths, stage_paths } from '#dev/node/import-paths.js'
+import { create_fake_metadata_reader, encode_fake_audio } from '#test/fakes/metadata-reader.js'
 import { build_audio, build_image, build_zip, write_inputs } from '#test/support/import-inputs.js'
 import { import_inputs, list_temporary_files, open_library, wait_for_phase } from '#test/support/import-library.js'
 
@@ -94,4 +97,34 @@ test('audio attaches to a book without it in the stored order, keeping its detai
   storage.books.patch(book.id, { hasAudio: false })
   const joined_result = await import_inputs(test_context, { 'Book.m4b': build_audio({ duration_ms: 9600 }) }, library)
   assert.deepEqual([joined_result.outline, joined_result.books[0].durationMs, storage.books.list_ids()], [[['Typed', 'Book.m4b']], 9600, [book.id]])
+})
+
+test('files that arrive as separate events form one selection', async (test_context) => {
+  const library = await open_library(test_context)
+  const sources = await create_sources(test_context, { '1.mp3': AUDIO, '2.mp3': AUDIO })
+  const { subscribe, emit } = create_emitter()
+  test_context.mock.timers.enable({ apis: ['setTimeout'] })
+  subscribe_incoming_imports({ ...library, url_handler: { subscribe_incoming_files: subscribe }, on_error: assert.ifError })
+  for (const source of sources) {
+    emit([source])
+    test_context.mock.timers.tick(INCOMING_DEBOUNCE_MS - 1)
+  }
+  test_context.mock.timers.tick(1)
+  await wait_for_phase(library, 'review')
+  assert.deepEqual(library.importer.get_state().drafts.map(({ tracks }) => tracks.length), [2])
+})
+
+test('a track is stored under an ASCII name with the extension of its content, and a protected part fails its book', async (test_context) => {
+  const library = await open_library(test_context, (services) => ({ metadata_reader: create_fake_metadata_reader(services) }))
+  const { books: [book, ...other_books], errors } = await import_inputs(test_context, {
+    'A/1 é.M4B': encode_fake_audio({ format: 'mp4' }),
+    'A/2 #%.aac': encode_fake_audio({ format: 'mp4' }),
+    'A/3.m4b': encode_fake_audio({ format: 'aac', is_duration_estimated: true }),
+    'B/1.m4b': encode_fake_audio({ format: 'mp4' }),
+    'B/2.m4b': encode_fake_audio({ error_code: 'drm_protected' })
+  }, library)
+  const tracks = library.storage.tracks.get(book.id)
+  assert.deepEqual(tracks.map(({ filePath }) => filePath), ['0001.m4b', '0002.m4a', '0003.aac'].map((name) => `books/${book.id}/${name}`))
+  assert.deepEqual(tracks.map(({ isDurationEstimated }) => isDurationEstimated), [false, false, true])
+  assert.deepEqual([other_books, errors], [[], [['2.m4b', 'drm_protected']]])
 })

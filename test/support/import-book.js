@@ -34,3 +34,9 @@ export const import_files = async (page, paths) => {
   await choose_files(page, paths)
   await add_to_shelf(page)
 }
+
+/** Resolves with `[title, ...track names]` for each stored book. */
+export const read_outline = (page) => page.evaluate(() => {
+  const { books, tracks } = window.flyleaf.context.storage
+  return books.list_records().map(({ id, title }) => [title, ...tracks.get(id).map(({ fileName }) => fileName)])
+})

@@ -1,6 +1,6 @@
 // Builds a book's chapter list from its tracks: sorted, gapless, and starting at 0.
 
-import { count_distinct, sum_by } from '#app/common/collections.js'
+import { sum_by } from '#app/common/collections.js'
 
 import { clean_line } from './detect-details.js'
 import { get_stem } from './file-names.js'
@@ -22,19 +22,24 @@ const is_continuation = (chapter, previous_chapter) =>
   CONTINUATION_SUFFIX_PATTERN.test(chapter.title) &&
   get_marker_name(chapter.title) === get_marker_name(previous_chapter.title)
 
-/** Returns `{ title, startMs, endMs, source }` for each chapter of `tracks`; a single track without chapters gives none. */
-export const build_chapters = ({ tracks }) => {
+/** Names each of `tracks` by its title tag, or by its file name where the tag is absent or all tags are equal. */
+export const list_track_titles = (tracks) => {
   const title_tags = tracks.map(({ tags }) => clean_line(tags.title))
   const present_tags = title_tags.filter(Boolean)
-  const are_tags_equal = present_tags.length > 1 && count_distinct(present_tags, (title) => title) === 1
+  const are_tags_equal = present_tags.length > 1 && new Set(present_tags).size === 1
+  return tracks.map(({ name }, index) => (!are_tags_equal && title_tags[index]) || clean_line(get_stem(name)))
+}
 
+/** Returns `{ title, startMs, endMs, source }` for each chapter of `tracks`; a single track without chapters gives none. */
+export const build_chapters = ({ tracks }) => {
+  const track_titles = list_track_titles(tracks)
   let next_offset_ms = 0
   const chapters = tracks.flatMap((track, index) => {
     const offset_ms = next_offset_ms
     next_offset_ms += track.duration_ms
     const embedded_chapters = list_track_chapters(track)
     if (embedded_chapters.length === 0 && tracks.length > 1) {
-      return { title: (!are_tags_equal && title_tags[index]) || clean_line(get_stem(track.name)), start_ms: offset_ms, source: 'track' }
+      return { title: track_titles[index], start_ms: offset_ms, source: 'track' }
     }
     const is_overdrive_marker = track.chapter_kind === 'overdrive'
     return embedded_chapters.map(({ title, start_ms }) => ({ title, start_ms: offset_ms + start_ms, source: 'embedded', is_overdrive_marker }))

@@ -3,8 +3,7 @@
 import { count_distinct, list_groups } from '#app/common/collections.js'
 import { get_max_year, MAX_LENGTHS, MAX_SERIES_INDEX, MIN_YEAR } from '#app/library/book-details.js'
 
-import { get_stem, split_disc_marker } from './file-names.js'
-import { find_title_index } from './group-directories.js'
+import { find_title_index, get_stem, split_disc_marker } from './file-names.js'
 
 const FALLBACK_TITLE = 'Untitled'
 
@@ -19,7 +18,7 @@ const find_most_frequent = (values) => list_groups(values.filter((value) => valu
   .reduce((largest_group, group) => group.length > largest_group.length ? group : largest_group, [])[0] ?? null
 
 /** `names` holds one name per track. They lose their disc marker only where they differ in it. */
-const choose_title = (names) => {
+export const choose_title = (names) => {
   const present_names = names.filter((name) => name?.trim())
   const parsed_names = present_names.map(split_disc_marker)
   const has_several_discs = count_distinct(parsed_names, ({ disc_number }) => disc_number) > 1

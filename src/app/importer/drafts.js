@@ -2,11 +2,11 @@
 
 import { v4 as create_uuid } from 'uuid'
 
-import { count_distinct, list_groups, sum_by } from '#app/common/collections.js'
+import { count_distinct, group_by, list_groups, sum_by } from '#app/common/collections.js'
 import { author_schema, title_schema } from '#app/library/book-details.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
 
-import { build_chapters } from './build-chapters.js'
+import { build_chapters, list_track_titles } from './build-chapters.js'
 import { detect_details } from './detect-details.js'
 import { get_album_key } from './group-tracks.js'
 import { check_limit, LIMITS } from './limits.js'
@@ -52,25 +52,27 @@ export const list_split_options = (tracks) => [
   { name: 'by_file', track_groups: tracks.map((track) => [track]) }
 ]
 
-/** Returns the draft of `tracks` that replaces `drafts`, with the first one's id and whatever was typed in them. */
-const replace_drafts = ({ clock, drafts, tracks }) => {
-  const next_draft = create_draft({ clock, tracks })
-  const get_field = (name) => (drafts.find((draft) => draft[name] !== draft.details[name]) ?? next_draft)[name]
-  return { ...next_draft, id: drafts[0].id, title: get_field('title'), author: get_field('author') }
+/** Gives `draft` the id of the first of `previous_drafts`, and whatever was typed in them. */
+const inherit_edits = ({ draft, previous_drafts }) => {
+  const get_field = (name) => (previous_drafts.find((previous) => previous[name] !== previous.details[name]) ?? draft)[name]
+  return { ...draft, id: previous_drafts[0].id, title: get_field('title'), author: get_field('author') }
 }
 
 export const merge_drafts = ({ clock, drafts }) => {
   const { cover_path, sidecar_image } = drafts.find((draft) => draft.cover_path !== null) ?? drafts[0]
-  return { ...replace_drafts({ clock, drafts, tracks: drafts.flatMap(({ tracks }) => tracks) }), cover_path, sidecar_image }
+  const draft = create_draft({ clock, tracks: drafts.flatMap(({ tracks }) => tracks) })
+  return { ...inherit_edits({ draft, previous_drafts: drafts }), cover_path, sidecar_image }
 }
 
 /** The parts have no cover yet, because their tracks can embed different ones. */
 export const split_draft = ({ clock, draft, track_groups }) => {
-  const is_directory_shared = count_distinct(track_groups, ([track]) => get_directory_path(track)) < track_groups.length
-  return track_groups.map((group_tracks, index) => {
-    const tracks = is_directory_shared ? group_tracks.map((track) => ({ ...track, is_directory_shared })) : group_tracks
-    const part = index === 0 ? replace_drafts({ clock, drafts: [draft], tracks }) : create_draft({ clock, tracks })
-    // The original tracks are kept, so that merging the parts again restores the original details.
-    return { ...part, tracks: group_tracks, sidecar_image: draft.sidecar_image }
+  const parts = track_groups.map((tracks) => ({ ...create_draft({ clock, tracks }), sidecar_image: draft.sidecar_image }))
+  const parts_by_title = group_by(parts, ({ title }) => title)
+  const track_titles = list_track_titles(track_groups.map(([track]) => track))
+  return parts.map((part, index) => {
+    // Single tracks that share an album or a directory are told apart by their own names.
+    const title = part.tracks.length === 1 && parts_by_title.get(part.title).length > 1 ? track_titles[index] : part.title
+    const named_part = { ...part, title, details: { ...part.details, title } }
+    return index === 0 ? inherit_edits({ draft: named_part, previous_drafts: [draft] }) : named_part
   })
 }

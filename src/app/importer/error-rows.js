@@ -6,7 +6,7 @@ import { UserError } from '#app/common/user-error.js'
 import { ImportError } from '#app/metadata/import-error.js'
 import { ServiceError } from '#app/services.js'
 
-import { find_title_index } from './group-directories.js'
+import { find_title_index } from './file-names.js'
 
 const SERVICE_ERROR_PARAMS = {
   corrupt_archive: { code: 'corrupt_file' },
@@ -28,7 +28,7 @@ export const create_error_row = ({ name, directory = [], error, other_file_count
 /** Returns the row for an `error` of the whole book of `files`, which names their ZIP or directory where they have one. */
 export const create_book_error_row = ({ files, error }) => {
   const [{ name, directory, archive }] = files
-  const title_index = Math.max(0, find_title_index(directory))
+  const title_index = find_title_index(directory)
   const is_whole_archive = archive?.audio_count === files.length
   if (is_whole_archive) return create_error_row({ ...archive, error })
   if (files.length === 1 || directory.length === 0) return create_error_row({ name, directory, error, other_file_count: files.length - 1 })

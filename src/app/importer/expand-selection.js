@@ -4,8 +4,9 @@ import { ImportError } from '#app/metadata/import-error.js'
 
 import { create_error_row } from './error-rows.js'
 import { get_file_kind, get_stem, is_ignored_name } from './file-names.js'
+import { identify_picked_file } from './identify-picked-file.js'
 import { check_limit, find_limit_error, LIMITS } from './limits.js'
-import { list_archive_files, open_archive } from './list-archive.js'
+import { list_archive_files } from './list-archive.js'
 
 /**
  * @typedef {object} SelectedFile Has either `uri`, or `archive` (`{ name, directory, location, audio_count }`) and `entry_name`.
@@ -15,14 +16,9 @@ import { list_archive_files, open_archive } from './list-archive.js'
  * @property {string} namespace Keeps apart directories of equal name: a ZIP and its unpacked copy, or two picked from different places.
  * @property {number} source_index The index of the picked source that holds the file.
  * @property {number | null} size_bytes
+ * @property {string} [path] Where the file is staged.
  * @property {Error} [error] Why the file cannot be imported.
  */
-
-// Audible's and Apple's protected formats, which get their own error without being copied.
-const PROTECTED_NAME_PATTERN = /\.(aa|aaxc?|m4p)$/i
-
-/** A provider can omit the extension of a picked file, or rename an M4B to `.mp4`; its content then decides. */
-const get_picked_file_kind = (name) => get_file_kind(name) ?? (/\.(?!mp4$)[a-z]\w{1,4}$/i.test(name) ? null : 'audio')
 
 /** Resolves with `files`, the `error_rows` of what could not be listed, and the `archive_paths` of staged ZIP copies. */
 export const expand_selection = async ({ file_system, archive_extractor, staging_area, signal, sources }) => {
@@ -33,15 +29,14 @@ export const expand_selection = async ({ file_system, archive_extractor, staging
   let audio_count = 0
   let source_index = -1
 
-  const find_selection_error = () => find_limit_error({ limit: LIMITS.selection_entries, count: entry_count })
-
   const add_file = (file) => {
     files.push({ ...file, source_index })
     if (file.kind === 'audio') audio_count += 1
   }
 
   const expand_archive = async ({ source, name, directory, namespace }) => {
-    const location = await open_archive({ file_system, archive_extractor, staging_area, source })
+    const is_readable = source.path === undefined && await archive_extractor.can_read_source({ uri: source.uri })
+    const location = is_readable ? { uri: source.uri } : { path: (await staging_area.stage_source(source)).path }
     if (location.path !== undefined) archive_paths.push(location.path)
     const listing = await list_archive_files({ archive_extractor, location, level_count: directory.length })
     entry_count += listing.entry_count
@@ -64,12 +59,11 @@ export const expand_selection = async ({ file_system, archive_extractor, staging
   const expand_source = async ({ source, directory, namespace }) => {
     if (signal.aborted || entry_count > LIMITS.selection_entries.max_count) return
     const name = source.name.normalize('NFC')
-    const kind = directory.length === 0 ? get_picked_file_kind(name) : get_file_kind(name)
     try {
-      if (source.is_directory) await expand_directory({ source, name, directory, namespace })
-      else if (kind === 'archive') await expand_archive({ source, name, directory, namespace })
-      else if (kind !== null) add_file({ name, kind, directory, namespace, uri: source.uri, size_bytes: source.size_bytes })
-      else if (directory.length === 0 && PROTECTED_NAME_PATTERN.test(name)) throw new ImportError({ code: 'drm_protected' })
+      if (source.is_directory) return await expand_directory({ source, name, directory, namespace })
+      const file = directory.length === 0 ? await identify_picked_file({ file_system, staging_area, source }) : { ...source, kind: get_file_kind(name) }
+      if (file.kind === 'archive') await expand_archive({ source: file, name, directory, namespace })
+      else if (file.kind !== null) add_file({ ...file, name, directory, namespace })
     } catch (error) {
       error_rows.push(create_error_row({ name, directory, error }))
     }
@@ -84,7 +78,7 @@ export const expand_selection = async ({ file_system, archive_extractor, staging
     name_counts.set(source.name, (name_counts.get(source.name) ?? 0) + 1)
     const namespace = String(name_counts.get(source.name))
     if (source.is_directory || !is_ignored_name(source.name)) await expand_source({ source, directory: [], namespace })
-    const error = find_selection_error()
+    const error = find_limit_error({ limit: LIMITS.selection_entries, count: entry_count })
     if (error !== null) return { files: [], error_rows: [create_error_row({ name: source.name, error })], archive_paths }
     if (audio_count + error_rows.length === result_count) empty_sources.push(source)
   }

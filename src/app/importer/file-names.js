@@ -40,6 +40,12 @@ export const split_disc_marker = (name) => {
 /** Returns a key that is equal for names that differ only in case, spacing or disc marker. */
 export const get_name_key = (name) => split_disc_marker(name).base_name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ')
 
+/** Returns the index of the segment of `directory` that names its book: the last that is no disc marker or format, else 0. */
+export const find_title_index = (directory) => Math.max(0, directory.findLastIndex((name) => {
+  const { base_name } = split_disc_marker(name)
+  return base_name !== '' && !is_format_name(base_name)
+}))
+
 /** Returns the text before the first number of a file's stem, which the tracks of a numbered sequence share, or null without a number. */
 export const get_sequence_prefix = (name) => /^(\D*)\d/.exec(get_stem(name).toLowerCase())?.[1] ?? null
 

@@ -3,17 +3,12 @@
 
 import { count_distinct, list_groups, sort_by, sum_by } from '#app/common/collections.js'
 
-import { get_name_key, get_stem, has_mp4_extension, is_format_name, is_numbered_sequence, split_disc_marker } from './file-names.js'
+import { choose_title } from './detect-details.js'
+import { find_title_index, get_name_key, get_stem, has_mp4_extension, is_numbered_sequence, split_disc_marker } from './file-names.js'
 import { sort_naturally } from './natural-sort.js'
 
 // Over three hours of speech. A numbered M4B of this size is more often a book of a series than a chapter.
 const WHOLE_BOOK_MIN_BYTES = 100_000_000
-
-/** Returns the index of the segment of `directory` that names its book, or -1 when all are disc markers or formats. */
-export const find_title_index = (directory) => directory.findLastIndex((name) => {
-  const { base_name } = split_disc_marker(name)
-  return base_name !== '' && !is_format_name(base_name)
-})
 
 /** Disc markers are left out, and so is a name that repeats its parent's, as in "Title/Title (Disc 1)". */
 const get_directory_key = ({ directory, namespace }) => {
@@ -45,10 +40,10 @@ export const list_candidates = ({ files, is_loose }) => {
   return file_groups.map((candidate_files) => {
     const [{ name, directory }] = candidate_files
     const is_named_by_file = is_loose || (file_groups.length > 1 && has_mp4_extension(name))
-    const title_index = is_named_by_file ? directory.length : Math.max(0, find_title_index(directory))
-    const title = directory[title_index] ?? get_stem(name)
+    const title_index = is_named_by_file ? directory.length : find_title_index(directory)
+    const names = candidate_files.map((file) => is_named_by_file ? get_stem(file.name) : file.directory[title_index])
     return {
-      title: (candidate_files.length > 1 && split_disc_marker(title).base_name) || title,
+      title: choose_title(names) || names[0],
       directory: directory.slice(0, title_index),
       files: candidate_files,
       size_bytes: sum_by(candidate_files, ({ size_bytes }) => size_bytes ?? 0)

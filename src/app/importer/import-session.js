@@ -19,8 +19,6 @@ export const create_import_session = ({ services, import_state, run_exclusively 
   const { get_state } = import_state
   const abort_controller = new AbortController()
   const { signal } = abort_controller
-  const staging_area = create_staging_area({ ...services, signal })
-  const params = { ...services, staging_area, signal }
   let job_count = 0
   let resolve_checklist = null
 
@@ -28,6 +26,11 @@ export const create_import_session = ({ services, import_state, run_exclusively 
   const patch_progress = (fields) => patch_state({ progress: { ...get_state().progress, ...fields } }, DEFERRED)
   const start_progress = ({ phase, items }) => patch_state({ phase, progress: { items, item_index: 0, fraction: 0 } })
   const patch_drafts = (draft_id, fields) => get_state().drafts.map((draft) => draft.id === draft_id ? { ...draft, ...fields } : draft)
+
+  const on_source_progress = ({ file: { name, size_bytes }, fraction }) =>
+    patch_progress({ items: [{ name, size_bytes }], item_index: 0, fraction })
+  const staging_area = create_staging_area({ ...services, signal, on_source_progress })
+  const params = { ...services, staging_area, signal }
 
   const run_job = (run_steps) => {
     job_count += 1
@@ -89,7 +92,7 @@ export const create_import_session = ({ services, import_state, run_exclusively 
   }
 
   const choose_books = ({ indexes }) => {
-    if (get_state().phase === 'choosing') patch_state({ phase: 'scanning', checklist: null })
+    if (get_state().phase === 'choosing') patch_state({ phase: 'scanning', checklist: null, progress: null })
     resolve_checklist?.(new Set(indexes))
   }
 

@@ -10,7 +10,7 @@ export const IDLE_IMPORT_STATE = {
   phase: 'idle',
   /** While choosing: `{ id, candidates: [{ title, directory, file_count, size_bytes }], free_bytes }`. */
   checklist: null,
-  /** While copying or saving: `{ items: [{ name, size_bytes }], item_index, fraction }`, where `fraction` is of the current item. */
+  /** `{ items: [{ name, size_bytes, directory_name? }], item_index, fraction }`, where `fraction` is of the current item. */
   progress: null,
   drafts: [],
   error_rows: [],

@@ -1,6 +1,7 @@
 // The limits of an import, and the errors that name them.
 
 import { format_bytes, format_integer } from '#app/common/format.js'
+import { MAX_CHAPTER_COUNT } from '#app/metadata/errors.js'
 import { ImportError } from '#app/metadata/import-error.js'
 
 // Covers, records and the system need room after the audio is copied.
@@ -13,7 +14,7 @@ export const LIMITS = {
   selection_entries: define_limit(200_000, (limit) => `One import can hold at most ${limit} files. Choose a smaller folder.`),
   directory_levels: define_limit(16, (limit) => `Folders can be at most ${limit} levels deep. Choose a folder closer to the audio.`),
   book_tracks: define_limit(5000, (limit) => `A book can have at most ${limit} tracks.`),
-  book_chapters: define_limit(10_000, (limit) => `A book can have at most ${limit} chapters.`)
+  book_chapters: define_limit(MAX_CHAPTER_COUNT, (limit) => `A book can have at most ${limit} chapters.`)
 }
 
 /** Returns the error for a `count` past `limit`, one of `LIMITS`, or null. */

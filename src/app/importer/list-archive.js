@@ -3,17 +3,7 @@
 import { ImportError } from '#app/metadata/import-error.js'
 
 import { get_file_kind, is_ignored_name } from './file-names.js'
-import { check_limit, create_space_error, find_limit_error, has_space, LIMITS } from './limits.js'
-
-/** Resolves with the `location` at which the extractor can read `source`, which is a staged copy where it cannot read the original. */
-export const open_archive = async ({ file_system, archive_extractor, staging_area, source }) => {
-  if (await archive_extractor.can_read_source({ uri: source.uri })) return { uri: source.uri }
-  const space = { size_bytes: source.size_bytes ?? 0, free_bytes: await file_system.get_free_bytes() }
-  if (!has_space(space)) throw create_space_error(space)
-  const [{ path, error }] = await staging_area.stage_files({ files: [source] })
-  if (error !== undefined) throw error
-  return { path }
-}
+import { check_limit, find_limit_error, LIMITS } from './limits.js'
 
 const describe_entry = ({ entry, level_count }) => {
   const segments = entry.name.normalize('NFC').split(/[\\/]/).filter((segment) => segment !== '' && segment !== '.')

@@ -2,8 +2,7 @@
 
 import { count_distinct, group_by } from '#app/common/collections.js'
 
-import { get_stem, split_disc_marker } from './file-names.js'
-import { find_title_index } from './group-directories.js'
+import { find_title_index, get_name_key, get_stem, split_disc_marker } from './file-names.js'
 
 const COVER_STEM_PATTERNS = [/^cover$/, /^folder$/, /^front$/, /^(?!.*back)(.*[^a-z])?(cover|front)([^a-z]|$)/]
 
@@ -13,22 +12,26 @@ const get_path_key = ({ namespace, directory }, depth = directory.length) => dep
 
 const is_named_after = (file, track) => [get_lower_stem(track), track.name.toLowerCase()].includes(get_lower_stem(file))
 
+const is_part_of_parent = ({ name, parent_name }) =>
+  split_disc_marker(name).disc_number !== null || get_name_key(name) === get_name_key(parent_name)
+
 /** `files` is the whole selection, and `groups` is its `group_directories` result. */
 export const create_sidecar_index = ({ files, groups }) => {
   const files_by_directory = group_by(files, (file) => `${file.kind}:${get_path_key(file)}`)
   const list_files = (kind, path_key) => files_by_directory.get(`${kind}:${path_key}`) ?? []
   const get_stem_key = (file) => `${get_path_key(file)}/${get_lower_stem(file)}`
   const audio_stem_keys = new Set(files.filter(({ kind }) => kind === 'audio').map(get_stem_key))
-  const groups_by_parent = group_by(groups, ({ files: [file] }) => get_path_key(file, Math.max(0, find_title_index(file.directory))))
+  const groups_by_parent = group_by(groups, ({ files: [file] }) => get_path_key(file, find_title_index(file.directory)))
 
   // From the book's directory down to the track's. The parent of "Title (Disc 1)" counts when it holds no other book.
   const list_cover_directories = (track) => {
-    const title_index = find_title_index(track.directory)
-    const parent_key = get_path_key(track, Math.max(0, title_index))
-    const is_parent_included = title_index > 0 && split_disc_marker(track.directory[title_index]).disc_number !== null &&
-      (groups_by_parent.get(parent_key)?.length ?? 0) <= 1
-    const min_depth = is_parent_included ? title_index : title_index + 1
-    return Array.from({ length: track.directory.length - min_depth + 1 }, (_, index) => get_path_key(track, min_depth + index))
+    const { directory } = track
+    const title_index = find_title_index(directory)
+    const is_parent_included = title_index > 0 &&
+      is_part_of_parent({ name: directory[title_index], parent_name: directory[title_index - 1] }) &&
+      (groups_by_parent.get(get_path_key(track, title_index))?.length ?? 0) <= 1
+    const min_depth = is_parent_included ? title_index : Math.min(title_index + 1, directory.length)
+    return Array.from({ length: directory.length - min_depth + 1 }, (_, index) => get_path_key(track, min_depth + index))
   }
 
   /** Returns the images that may be the cover of the book of `tracks`, best first. */

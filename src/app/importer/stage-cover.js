@@ -6,10 +6,10 @@ import { MAX_COVER_BYTES } from '#app/library/set-cover.js'
 // Tracks mostly embed the same image, so an undecodable one is not tried on every track.
 const MAX_ATTEMPT_COUNT = 3
 
-/** Stages `file` unless it has a `path`. Resolves with the staged `file` and its `bytes`, which are null when it is unusable. */
+/** Resolves with the staged `file` and its `bytes`, which are null when it is unusable. */
 export const read_sidecar_file = async ({ file_system, staging_area, file, max_bytes }) => {
   if (file.size_bytes > max_bytes) return { file, bytes: null }
-  const [staged_file] = file.path === undefined ? await staging_area.stage_files({ files: [file] }) : [file]
+  const [staged_file] = await staging_area.stage_files({ files: [file] })
   const { path, size_bytes, error } = staged_file
   // A damaged sidecar is skipped. A failed transfer fails the book, because another attempt can succeed.
   if (error !== undefined && !['corrupt_archive', 'corrupt_file'].includes(error.code)) throw error

@@ -6,6 +6,7 @@ import { list_groups } from '#app/common/collections.js'
 
 import { analyze_group } from './analyze-group.js'
 import { expand_selection } from './expand-selection.js'
+import { find_title_index } from './file-names.js'
 import { group_directories, list_candidates } from './group-directories.js'
 import { create_space_error, find_limit_error, has_space, LIMITS } from './limits.js'
 import { create_sidecar_index } from './sidecar-files.js'
@@ -32,6 +33,9 @@ const check_candidates = ({ candidates, free_bytes }) => {
   return errors_by_file
 }
 
+const describe_progress_item = ({ name, size_bytes, directory }) =>
+  ({ name, size_bytes, directory_name: directory[find_title_index(directory)] })
+
 const stage_groups = async ({ groups, errors_by_file, on_files, on_progress, on_results, ...params }) => {
   const { staging_area, signal } = params
   const is_accepted = (file) => errors_by_file.get(file) === null
@@ -39,7 +43,7 @@ const stage_groups = async ({ groups, errors_by_file, on_files, on_progress, on_
   const indexes_by_file = new Map(accepted_files.map((file, index) => [file, index]))
   const report_progress = ({ file, fraction }) => on_progress({ file_index: indexes_by_file.get(file), fraction })
   const run_limited = create_limiter(ANALYSIS_CONCURRENCY)
-  if (accepted_files.length > 0) on_files(accepted_files.map(({ name, size_bytes }) => ({ name, size_bytes })))
+  if (accepted_files.length > 0) on_files(accepted_files.map(describe_progress_item))
 
   // A group is analyzed while the next one is staged, and results are reported in order.
   let report_promise = Promise.resolve()

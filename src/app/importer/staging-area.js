@@ -8,7 +8,7 @@ import { ImportError } from '#app/metadata/import-error.js'
 import { ServiceError } from '#app/services.js'
 import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 
-import { create_space_error } from './limits.js'
+import { create_space_error, has_space } from './limits.js'
 
 /** Splits `files` into transfers: one per copied file, and one per run of entries of the same archive. */
 const list_transfers = (files) => {
@@ -30,7 +30,8 @@ const locate_progress = ({ files, fraction }) => {
   return { file: files.at(-1), fraction: 1 }
 }
 
-export const create_staging_area = ({ file_system, archive_extractor, signal }) => {
+/** `on_source_progress` receives `{ file, fraction }` during `stage_source`. */
+export const create_staging_area = ({ file_system, archive_extractor, signal, on_source_progress }) => {
   const root_path = `${TEMPORARY_DIRECTORY}/import-${create_uuid()}`
   const run_exclusively = create_limiter(1)
   let root_promise = null
@@ -97,16 +98,28 @@ export const create_staging_area = ({ file_system, archive_extractor, signal }) 
     }
   }
 
+  /** Resolves with `files`, each with its staged `path` and real `size_bytes`, or with an `error`. It never rejects. */
+  const stage_files = async ({ files, on_progress = () => {} }) => {
+    const results = []
+    for (const transfer_files of list_transfers(files)) {
+      const is_staged = transfer_files[0].path !== undefined
+      results.push(is_staged ? transfer_files : await run_exclusively(run_transfer, { files: transfer_files, on_progress }))
+    }
+    return results.flat()
+  }
+
   return {
     allocate_path,
     discard_path,
-    /** Resolves with `files`, each with its staged `path` and real `size_bytes`, or with an `error`. It never rejects. */
-    stage_files: async ({ files, on_progress = () => {} }) => {
-      const results = []
-      for (const transfer_files of list_transfers(files)) {
-        results.push(await run_exclusively(run_transfer, { files: transfer_files, on_progress }))
-      }
-      return results.flat()
+    stage_files,
+    /** Stages one file ahead of its selection's space check, and rejects with its error. */
+    stage_source: async (source) => {
+      if (source.path !== undefined) return source
+      const space = { size_bytes: source.size_bytes ?? 0, free_bytes: await file_system.get_free_bytes() }
+      if (!has_space(space)) throw create_space_error(space)
+      const [file] = await stage_files({ files: [source], on_progress: on_source_progress })
+      if (file.error !== undefined) throw file.error
+      return file
     },
     clear_files: async () => {
       root_promise = null

@@ -23,7 +23,7 @@ test('order_by_track_number applies only where the numbers give another, unambig
   assert.equal(get_order(['a', 2], ['b', 1], ['c', 1]), undefined)
 })
 
-test('splitting a directory names each part by its file, and merging the parts restores the book', () => {
+test('splitting a directory names each single track by its file, and merging the parts restores the book', () => {
   const draft = create_draft({ clock, tracks: ['Tales/Fox.mp3', 'Tales/Owl.mp3'].map((path) => build_track(path)) })
   const parts = split_draft({ clock, draft, track_groups: draft.tracks.map((track) => [track]) })
   assert.deepEqual(parts.map(({ title }) => title), ['Fox', 'Owl'])

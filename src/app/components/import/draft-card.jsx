@@ -29,6 +29,8 @@ import { TrackList } from './track-list.jsx'
 const SUMMARY_COVER_SIZE_PT = 56
 // The height of the two fields beside the cover.
 const COVER_MAX_SIZE_PT = 140
+// Below this width the three actions share a row only without their icons.
+const ACTION_ICONS_MIN_WIDTH_PT = 340
 
 const format_facts = ({ tracks, chapter_count, duration_ms, size_bytes }) => [
   format_count(tracks.length, 'track'),
@@ -81,6 +83,8 @@ export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
   const [is_merging, set_is_merging] = useState(false)
   const shelf_book = useTableValue('books', (table) => find_shelf_match({ books: table.list_records(), draft }))
   const { id, title, author, tracks, is_included } = draft
+  const has_icons = usePageLayout().content_width >= ACTION_ICONS_MIN_WIDTH_PT
+  const get_action_props = (label, icon) => ({ label, accessible_label: `${label} ${title}`, variant: 'plain', icon: has_icons ? icon : undefined })
   const cover_book = { title, author, coverPath: draft.cover_path }
   const notice = get_notice({ draft, shelf_book })
   const is_attachment = shelf_book?.hasAudio === false
@@ -102,14 +106,11 @@ export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
           <Divider />
           <ButtonRow style={styles.actions}>
             <Button
-              variant='plain'
-              icon={is_included ? XIcon : PlusIcon}
-              label={is_included ? 'Leave out' : 'Include'}
-              accessible_label={`${is_included ? 'Leave out' : 'Include'} ${title}`}
+              {...(is_included ? get_action_props('Leave out', XIcon) : get_action_props('Include', PlusIcon))}
               on_press={() => importer.set_book_included({ draft_id: id, is_included: !is_included })}
             />
-            {can_merge && <Button variant='plain' icon={MergeIcon} label='Merge' accessible_label={`Merge ${title}`} on_press={() => set_is_merging(true)} />}
-            {tracks.length > 1 && <SplitButton variant='plain' icon={SplitIcon} draft={draft} />}
+            {can_merge && <Button {...get_action_props('Merge', MergeIcon)} on_press={() => set_is_merging(true)} />}
+            {tracks.length > 1 && <SplitButton {...get_action_props('Split', SplitIcon)} draft={draft} />}
           </ButtonRow>
         </View>
       </Section>

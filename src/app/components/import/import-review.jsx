@@ -1,11 +1,11 @@
 // Progress, errors and the drafts under review, with the button that confirms them.
 
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import { sum_by } from '#app/common/collections.js'
 import { format_bytes, format_count, format_integer } from '#app/common/format.js'
-import { Button } from '#app/components/common/button.jsx'
+import { Button, ButtonRow } from '#app/components/common/button.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Page, usePageLayout } from '#app/components/layout/page.jsx'
@@ -28,6 +28,10 @@ const format_summary = ({ drafts, included_drafts }) => [
   included_drafts.length < drafts.length && `${format_integer(drafts.length - included_drafts.length)} left out`
 ].filter(Boolean).join(' · ')
 
+const NextStep = ({ has_drafts }) => has_drafts
+  ? <Section label='Add more' style={styles.item}><SourceButtons /></Section>
+  : <Text color='text_muted'>Nothing from these files was kept, and your originals are unchanged. Try again, or choose another copy.</Text>
+
 /** Other props go to `Page`. */
 export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
   const show_toast = useToast()
@@ -38,6 +42,9 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
   const error_rows = useImportField('error_rows')
   const included_drafts = drafts.filter(({ is_included }) => is_included)
   const is_reviewing = phase === 'review'
+
+  // Sources can be added from the end of the list, while their progress is shown at its top.
+  useEffect(() => { if (!is_reviewing) list_ref.current.scrollToOffset({ offset: 0, animated: false }) }, [is_reviewing])
 
   const confirm_drafts = () => {
     const index = drafts.findIndex(is_invalid)
@@ -54,16 +61,19 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
   )
 
   const confirm_footer = (
-    <>
-      {drafts.length > 1 && <Text aria-live='polite' variant='secondary' color='text_muted'>{format_summary({ drafts, included_drafts })}</Text>}
+    <ButtonRow style={styles.footer}>
+      {drafts.length > 1 && (
+        <Text aria-live='polite' variant='secondary' color='text_muted' style={styles.footer_item}>{format_summary({ drafts, included_drafts })}</Text>
+      )}
       <Button
         label='Add to shelf'
         variant='primary'
         is_busy={phase === 'saving'}
         is_disabled={!is_reviewing || included_drafts.length === 0}
         on_press={confirm_drafts}
+        style={styles.footer_item}
       />
-    </>
+    </ButtonRow>
   )
   const footer = is_reviewing && drafts.length === 0 ? <SourceButtons is_primary /> : confirm_footer
 
@@ -75,7 +85,7 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
         data={phase === 'saving' ? [] : drafts}
         renderItem={({ item }) => <View style={styles.item}><DraftCard draft={item} can_merge={drafts.length > 1} /></View>}
         ListHeaderComponent={header}
-        ListFooterComponent={is_reviewing && drafts.length > 0 ? <Section label='Add more' style={styles.item}><SourceButtons /></Section> : null}
+        ListFooterComponent={is_reviewing ? <NextStep has_drafts={drafts.length > 0} /> : null}
         onScrollToIndexFailed={({ index, averageItemLength }) => list_ref.current.scrollToOffset({ offset: index * averageItemLength })}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
@@ -89,5 +99,7 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingBottom: SPACE.md }
+  item: { paddingBottom: SPACE.md },
+  footer: { alignItems: 'center' },
+  footer_item: { flexGrow: 1, flexBasis: 260 }
 })

@@ -31,13 +31,22 @@ export const MergeDialog = ({ draft, on_dismiss }) => {
 
   // The other parts of a book mostly follow it, so those drafts are listed first.
   const draft_index = drafts.findIndex(({ id }) => id === draft.id)
+  const other_drafts = [...drafts.slice(draft_index + 1), ...drafts.slice(0, draft_index)]
+
+  const actions = (
+    <>
+      {other_drafts.length > 1 && <Button label='Select all' on_press={() => set_checked_ids(other_drafts.map(({ id }) => id))} />}
+      <Button label='Merge' variant='primary' is_disabled={checked_ids.length === 0} on_press={merge_books} />
+    </>
+  )
+
   return (
     <ListDialog
       title='Merge books'
       message={`Choose the other parts of “${draft.title}”. You can reorder the tracks afterwards.`}
-      data={[...drafts.slice(draft_index + 1), ...drafts.slice(0, draft_index)]}
+      data={other_drafts}
       renderItem={render_row}
-      actions={<Button label='Merge' variant='primary' is_disabled={checked_ids.length === 0} on_press={merge_books} />}
+      actions={actions}
       on_dismiss={on_dismiss}
     />
   )

@@ -55,7 +55,10 @@ const TransferProgress = ({ verb, progress }) => {
   return (
     <>
       <View style={styles.row}>
-        <Text variant='label' style={styles.fill}>{`${verb} ${format_integer(item_index + 1)} of ${format_integer(items.length)}`}</Text>
+        <View style={styles.fill}>
+          <Text variant='label' color='text_muted'>{`${verb} ${format_integer(item_index + 1)} of ${format_integer(items.length)}`}</Text>
+          <Text numberOfLines={1}>{items[item_index].directory_name ?? items[item_index].name}</Text>
+        </View>
         <Text variant='display'>{format_percent(total_fraction)}</Text>
       </View>
       <ProgressBar label='Import progress' fraction={total_fraction} height={6} style={styles.bar} />

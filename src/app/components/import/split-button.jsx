@@ -12,9 +12,14 @@ import { list_split_options } from '#app/importer/drafts.js'
 import { ListDialog } from './list-dialog.jsx'
 import { describe_track } from './track-list.jsx'
 
-const OPTION_LABELS = { by_directory: 'One book per folder', by_album: 'One book per album', by_format: 'One book per format', by_file: 'One book per track' }
+const OPTION_LABELS = {
+  by_directory: 'One book per folder',
+  by_album: 'One book per album',
+  by_format: 'One book per format',
+  by_file: 'One book per track'
+}
 
-export const SplitButton = ({ draft: { id, title, tracks, has_several_directories }, ...button_props }) => {
+export const SplitButton = ({ draft: { id, tracks, has_several_directories }, ...button_props }) => {
   const run_command = useCommand()
   const [step, set_step] = useState(null)
 
@@ -40,7 +45,7 @@ export const SplitButton = ({ draft: { id, title, tracks, has_several_directorie
 
   return (
     <>
-      <Button {...button_props} label='Split' accessible_label={`Split ${title}`} on_press={() => set_step('menu')} />
+      <Button {...button_props} on_press={() => set_step('menu')} />
       {step === 'menu' && <ActionMenu title='Split book' items={list_menu_items()} on_dismiss={() => set_step(null)} />}
       {step === 'track' && <ListDialog title='Start a new book at' data={tracks.slice(1)} renderItem={render_track} on_dismiss={() => set_step(null)} />}
     </>
