@@ -2,14 +2,19 @@
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb.js'
 import wasm_url from 'canvaskit-wasm/bin/full/canvaskit.wasm?url'
+import { parseBuffer } from 'music-metadata'
 import { createRoot } from 'react-dom/client'
 
 import { create_browser_services } from './browser/create-services.js'
 
+// music-metadata fetches each parser on first use, which would fail offline. A phone's bundle holds them all.
+const load_tag_parsers = () =>
+  Promise.allSettled(['mp3', 'm4a', 'flac'].map((extension) => parseBuffer(new Uint8Array(), { path: `empty.${extension}` })))
+
 /** Each `device_name` has its own storage. An empty `server_url` is a build without a server address. */
 export const mount_app = async ({ device_name, server_url }) => {
   // Fonts load up front, as a phone's bundled fonts do. Skia captures CanvasKit on import, so the app is imported afterwards.
-  await Promise.all([LoadSkiaWeb({ locateFile: () => wasm_url }), ...[...document.fonts].map((font) => font.load())])
+  await Promise.all([LoadSkiaWeb({ locateFile: () => wasm_url }), load_tag_parsers(), ...[...document.fonts].map((font) => font.load())])
   const { create_app } = await import('#app/create-app.jsx')
 
   const { services, controls } = await create_browser_services({ device_name })
