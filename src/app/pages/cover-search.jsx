@@ -3,12 +3,12 @@
 import ImageOffIcon from 'lucide-react-native/icons/image-off'
 import SearchIcon from 'lucide-react-native/icons/search'
 import { useEffect, useState } from 'react'
-import { Keyboard, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNavigate } from 'react-router-native'
 
 import { RouteBook } from '#app/components/book/route-book.jsx'
-import { Button } from '#app/components/common/button.jsx'
+import { IconButton } from '#app/components/common/button.jsx'
 import { LoadingPlaceholder, Placeholder } from '#app/components/common/placeholder.jsx'
 import { SearchField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -20,7 +20,11 @@ import { download_cover } from '#app/discover/covers.js'
 import { useCatalogQuery } from '#app/hooks/use-catalog-query.js'
 import { useCommand, useToast } from '#app/hooks/use-command.js'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
-import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { useLoadedBook } from '#app/hooks/use-playback.js'
+import { useScreenActive } from '#app/hooks/use-screen-active.js'
+import { useTokens } from '#app/hooks/use-styles.js'
+import { SPACE } from '#app/styles/metrics.js'
+import { player_theme } from '#app/styles/themes.js'
 
 const OFFLINE_MESSAGE = 'Covers appear here as soon as you are back online. Your books still play.'
 
@@ -31,12 +35,13 @@ const SearchResults = ({ book, params }) => {
   const run_command = useCommand()
   const show_toast = useToast()
   const { content_width } = usePageLayout({ is_wide: true })
-  const { data: results, error, is_loading, retry_request } = useCatalogQuery({ endpoint_name: 'covers', params })
+  const { data: results, error, retry_request } = useCatalogQuery({ endpoint_name: 'covers', params })
   const [downloading_url, set_downloading_url] = useState(null)
   const [is_saved, set_is_saved] = useState(false)
 
-  // An effect does not run once the listener has left, so a late download closes no other screen.
-  useEffect(() => { if (is_saved) navigate(-1) }, [is_saved, navigate])
+  // A download can end after the listener has moved on, and must then close no other screen.
+  const should_leave = useScreenActive() && is_saved
+  useEffect(() => { if (should_leave) navigate(-1) }, [should_leave, navigate])
 
   const choose_cover = async (url) => {
     set_downloading_url(url)
@@ -46,8 +51,9 @@ const SearchResults = ({ book, params }) => {
     set_downloading_url(null)
   }
 
-  if (is_loading) return <LoadingPlaceholder label='Searching for covers…' />
+  // No button leads to Settings, because that would discard the text of an Edit Book screen beneath this one.
   if (error) return <FailurePlaceholder error={error} title='Could not search' offline_message={OFFLINE_MESSAGE} on_retry={retry_request} />
+  if (results === undefined) return <LoadingPlaceholder label='Searching for covers…' />
   if (results.length === 0) return <Placeholder icon={ImageOffIcon} title='No covers found' message='Check the spelling, or try the title alone.' />
   return (
     <>
@@ -67,8 +73,11 @@ const CoverSearch = ({ book }) => {
   }
 
   return (
-    <Page title='Find cover' has_back_button is_wide actions={<Button label='Search' on_press={submit_search} />}>
-      <SearchField label='Title and author' value={text} on_change={set_text} onSubmitEditing={submit_search} />
+    <Page title='Find cover' has_back_button is_wide>
+      <View style={styles.search_row}>
+        <SearchField label='Title and author' value={text} on_change={set_text} onSubmitEditing={submit_search} leading={null} style={styles.fill} />
+        <IconButton icon={SearchIcon} size={20} label='Search' variant='primary' on_press={submit_search} />
+      </View>
       {params === null
         ? <Placeholder icon={SearchIcon} title='Search for a cover' message='Type a title, an author or both.' />
         : <SearchResults book={book} params={params} />}
@@ -79,16 +88,21 @@ const CoverSearch = ({ book }) => {
 export const CoverSearchPage = () => {
   const insets = useSafeAreaInsets()
   const is_keyboard_visible = useKeyboardVisible()
+  const tokens = useTokens()
+  const has_mini_player = useLoadedBook() !== null && !is_keyboard_visible
+  // The bottom inset takes the color of whatever is above it.
+  const inset_style = { paddingBottom: insets.bottom, backgroundColor: (has_mini_player ? player_theme.tokens : tokens).background }
   return (
-    <View style={[useStyles().screen, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.fill, inset_style]}>
       <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
         <RouteBook screen={CoverSearch} />
       </SafeAreaInsetsContext>
-      {!is_keyboard_visible && <MiniPlayer />}
+      {has_mini_player && <MiniPlayer />}
     </View>
   )
 }
 
-const useStyles = create_styles_hook((tokens) => ({
-  screen: { flex: 1, backgroundColor: tokens.background }
-}))
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search_row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm }
+})

@@ -36,16 +36,20 @@ const TypographicCover = ({ title, author, size }) => {
   )
 }
 
-/** Shows the image at `url`. It is typographic when `url` is null or fails to load, and blank while `url` is undefined. */
-export const CoverFrame = ({ url, title, author, size }) => {
+/**
+ * Shows the image at `url`. It is typographic when `url` is null or fails to load, and blank
+ * while `url` is undefined. A failed image is requested again when `retry_key` changes.
+ */
+export const CoverFrame = ({ url, title, author, size, retry_key }) => {
   const styles = useStyles()
-  const [failed_url, set_failed_url] = useState(null)
-  const is_typographic = url === null || url === failed_url
+  const [failed_attempt, set_failed_attempt] = useState(null)
+  const attempt = `${url} ${retry_key}`
+  const is_typographic = url === null || attempt === failed_attempt
   return (
     <View aria-hidden style={[styles.frame, size < COMPACT_SIZE_PT && styles.compact_frame, { width: size, height: size }]}>
       {is_typographic
         ? <TypographicCover title={title} author={author} size={size} />
-        : url !== undefined && <Image source={{ uri: url }} resizeMode='contain' fadeDuration={0} accessibilityIgnoresInvertColors onError={() => set_failed_url(url)} style={styles.art} />}
+        : url !== undefined && <Image source={{ uri: url }} resizeMode='contain' fadeDuration={0} accessibilityIgnoresInvertColors onError={() => set_failed_attempt(attempt)} style={styles.art} />}
     </View>
   )
 }

@@ -3,35 +3,30 @@
 import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert'
 import ServerIcon from 'lucide-react-native/icons/server'
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off'
-import { useNavigate } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
-import { ROUTES } from '#app/routes.js'
 
 const get_error_icon = ({ code }) => ({ offline: WifiOffIcon, no_server_address: ServerIcon })[code] ?? CloudAlertIcon
 
-const ResolveButton = ({ error, variant, on_retry }) => {
-  const navigate = useNavigate()
-  return error.code === 'no_server_address'
-    ? <Button label='Open Settings' variant={variant} on_press={() => navigate(ROUTES.settings, { replace: true })} />
-    : <Button label='Try again' variant={variant} on_press={on_retry} />
-}
+const ResolveButton = ({ error, variant, on_retry, on_open_settings }) => error.code === 'no_server_address'
+  ? on_open_settings && <Button label='Open Settings' variant={variant} on_press={on_open_settings} />
+  : <Button label='Try again' variant={variant} on_press={on_retry} />
 
 /** Replaces the results. */
-export const FailurePlaceholder = ({ error, title, offline_message, on_retry }) => {
+export const FailurePlaceholder = ({ error, title, offline_message, ...handlers }) => {
   const text_props = error.code === 'offline' ? { title: error.message, message: offline_message } : { title, message: error.message }
   return (
     <Placeholder icon={get_error_icon(error)} {...text_props}>
-      <ResolveButton error={error} variant='primary' on_retry={on_retry} />
+      <ResolveButton error={error} variant='primary' {...handlers} />
     </Placeholder>
   )
 }
 
 /** Precedes cached results. Offline it has no button, because reconnecting retries. */
-export const FailureNotice = ({ error, cache_message, on_retry }) => (
+export const FailureNotice = ({ error, cache_message, ...handlers }) => (
   <Notice icon={get_error_icon(error)} message={`${error.code === 'offline' ? 'You are offline.' : error.message} ${cache_message}`}>
-    {error.code !== 'offline' && <ResolveButton error={error} on_retry={on_retry} />}
+    {error.code !== 'offline' && <ResolveButton error={error} {...handlers} />}
   </Notice>
 )

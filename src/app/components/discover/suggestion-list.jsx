@@ -17,7 +17,7 @@ const COVER_SIZE_PT = 88
 const MIN_COLUMN_WIDTH_PT = 340
 const COLUMN_GAP_PT = SPACE.xl
 
-const SuggestionRow = ({ item: { title, author, coverUrl, link }, width }) => {
+const SuggestionRow = ({ item: { title, author, coverUrl, link }, fetched_at, width }) => {
   const styles = useStyles()
   const run_command = useCommand()
   return (
@@ -28,7 +28,7 @@ const SuggestionRow = ({ item: { title, author, coverUrl, link }, width }) => {
       on_press={() => run_command(open_link, { url: link })}
       style={[styles.row, { width }]}
     >
-      <CoverFrame url={coverUrl} title={title} author={author} size={COVER_SIZE_PT} />
+      <CoverFrame url={coverUrl} title={title} author={author} size={COVER_SIZE_PT} retry_key={fetched_at} />
       <View style={styles.text}>
         <Text variant='strong' numberOfLines={3}>{title}</Text>
         <Text variant='secondary' color='text_muted' numberOfLines={2}>{format_author(author)}</Text>
@@ -38,13 +38,13 @@ const SuggestionRow = ({ item: { title, author, coverUrl, link }, width }) => {
   )
 }
 
-export const SuggestionList = ({ items, width }) => {
+export const SuggestionList = ({ cached_page: { items, fetchedAt }, width }) => {
   const { fontScale: font_scale } = useWindowDimensions()
   const column_count = Math.max(1, Math.floor((width + COLUMN_GAP_PT) / (MIN_COLUMN_WIDTH_PT * font_scale + COLUMN_GAP_PT)))
   const row_width = Math.floor((width + COLUMN_GAP_PT) / column_count - COLUMN_GAP_PT)
   return (
     <View style={useStyles().list}>
-      {items.map((item, index) => <SuggestionRow key={`${index} ${item.link}`} item={item} width={row_width} />)}
+      {items.map((item, index) => <SuggestionRow key={`${index} ${item.link}`} item={item} fetched_at={fetchedAt} width={row_width} />)}
     </View>
   )
 }
