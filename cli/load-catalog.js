@@ -41,7 +41,7 @@ const print_file_report = ({ path, record_count, row_counts, skips }) => {
 const run_load = async () => {
   const { values: options, positionals } = parseArgs({ options: { help: { type: 'boolean', short: 'h' } }, allowPositionals: true })
   if (options.help) return console.log(USAGE)
-  if (positionals.length === 0) throw new Error(USAGE)
+  if (positionals.length === 0) throw new Error(`Expected at least one FILE.\n\n${USAGE}`)
 
   const { database_url } = read_config({ DATABASE_URL: process.env.DATABASE_URL })
   await migrate_database({ database_url })
@@ -54,6 +54,6 @@ const run_load = async () => {
 }
 
 await run_load().catch((error) => {
-  console.error(`${CLEAR_LINE}${error.message || error.code}\nThe catalog is unchanged.`)
+  console.error(`${CLEAR_LINE}Nothing was loaded. ${error.message || error.code}`)
   process.exit(1)
 })

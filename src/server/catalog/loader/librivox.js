@@ -3,7 +3,7 @@
 import { JSONParser } from '@streamparser/json'
 import { z } from 'zod'
 
-import { normalize_author, normalize_title } from '#server/catalog/search-text.js'
+import { normalize_author, normalize_title, split_words } from '#server/catalog/search-text.js'
 import { MOODS, web_url_schema } from '#shared/catalog-api.js'
 
 // Genre names repeat, so genres map by id. Genre 4, "Classics", is Greek and Latin antiquity and not this app's Classic.
@@ -41,7 +41,7 @@ const format_title = ({ title, title_prefix }) => {
 }
 
 /** Discover is in English; recordings in other languages serve cover search only. */
-const list_moods = ({ language, genres }) => ['English', ''].includes(language)
+const list_moods = ({ language, genres }) => split_words(language).every((word) => word === 'english')
   ? MOODS.filter((mood) => genres.some(({ id }) => GENRE_IDS_BY_MOOD[mood].includes(id)))
   : []
 
