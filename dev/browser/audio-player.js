@@ -3,6 +3,10 @@
 import { create_emitter } from '#app/common/emitter.js'
 
 import { create_media_session } from './media-session.js'
+import { is_duration_misjudged, slice_track } from './track-source.js'
+
+// `timeupdate` fires every 250 ms; this allows for the highest speed on a busy machine.
+const MAX_TIME_UPDATE_STEP_MS = 3000
 
 export const create_audio_player = ({ file_system }) => {
   const emitter = create_emitter()
@@ -12,12 +16,16 @@ export const create_audio_player = ({ file_system }) => {
   let queue = null
   // The track in the element, as `{ queue_id, track_index }`; null while one is being opened.
   let source = null
+  // Where in its track the element's source starts; null for a whole file.
+  let slice_start_ms = null
+  let played_offset_ms = 0
   let open_count = 0
   let is_play_requested = false
   let reported_second = null
 
-  const get_second = () => Math.floor(audio.currentTime / audio.playbackRate)
-  const emit_track_event = (fields) => source && emitter.emit({ ...source, offset_ms: Math.round(audio.currentTime * 1000), ...fields })
+  const get_offset = () => Math.round((slice_start_ms ?? 0) + audio.currentTime * 1000)
+  const get_second = () => Math.floor(get_offset() / 1000 / audio.playbackRate)
+  const emit_track_event = (fields) => source && emitter.emit({ ...source, offset_ms: get_offset(), ...fields })
 
   const report_progress = () => {
     reported_second = get_second()
@@ -45,33 +53,51 @@ export const create_audio_player = ({ file_system }) => {
     return (open_count += 1)
   }
 
-  const open_track = async ({ track_index, offset_ms }) => {
-    const open_id = close_track()
-    const url = await file_system.get_file_url({ path: queue.paths[track_index] }).catch(() => null)
-    if (open_id !== open_count) return URL.revokeObjectURL(url)
-    if (url === null) return emitter.emit({ type: 'error', queue_id: queue.queue_id, code: 'not_found' })
-    source = { queue_id: queue.queue_id, track_index }
+  const load_metadata = (url) => new Promise((resolve) => {
     audio.src = url
-    audio.currentTime = offset_ms / 1000
+    audio.onloadedmetadata = audio.onerror = resolve
+  })
+
+  const open_track = async ({ track_index, offset_ms, is_sliced = false }) => {
+    const open_id = close_track()
+    const { queue_id, paths: { [track_index]: path }, durations_ms: { [track_index]: duration_ms } } = queue
+    const opening = is_sliced ? slice_track({ file_system, path, offset_ms }) : file_system.get_file_url({ path }).then((url) => ({ url }))
+    const { url, start_ms = null } = await opening.catch(() => ({}))
+    if (open_id === open_count && url) await load_metadata(url)
+    if (open_id !== open_count) return URL.revokeObjectURL(url)
+    if (!url || audio.error) return emitter.emit({ type: 'error', queue_id, code: url ? 'unplayable' : 'not_found' })
+    if (!is_sliced && is_duration_misjudged({ path, duration_ms, element_duration_ms: audio.duration * 1000 })) {
+      return open_track({ track_index, offset_ms, is_sliced: true })
+    }
+    source = { queue_id, track_index }
+    slice_start_ms = start_ms
+    played_offset_ms = start_ms
+    if (!is_sliced) audio.currentTime = offset_ms / 1000
     if (is_play_requested) play_element()
   }
 
   audio.addEventListener('playing', report_progress)
-  audio.addEventListener('timeupdate', () => { if (!audio.paused && !audio.seeking && !audio.ended && get_second() !== reported_second) report_progress() })
+  audio.addEventListener('timeupdate', () => {
+    if (audio.paused || audio.seeking || audio.ended) return
+    played_offset_ms = get_offset()
+    if (get_second() !== reported_second) report_progress()
+  })
   audio.addEventListener('error', () => emit_track_event({ type: 'error', code: 'unplayable' }))
   audio.addEventListener('pause', () => { if (is_play_requested && source && audio.paused && !audio.ended && !audio.error) pause_by_system('system_pause') })
   audio.addEventListener('ended', () => {
     if (source === null || !audio.ended) return
     const track_index = source.track_index + 1
-    emit_track_event({ type: 'track_ended' })
+    // At its end the element reports its guessed duration, if that is longer than the audio.
+    const is_guess = slice_start_ms !== null && get_offset() - played_offset_ms > MAX_TIME_UPDATE_STEP_MS
+    emit_track_event({ type: 'track_ended', offset_ms: is_guess ? Math.round(played_offset_ms) : get_offset() })
     if (track_index < queue.paths.length) open_track({ track_index, offset_ms: 0 })
   })
 
   return {
     audio_player: {
-      load_queue: async ({ queue_id, paths, now_playing, ...location }) => {
+      load_queue: async ({ queue_id, paths, durations_ms, now_playing, ...location }) => {
         pause_element()
-        queue = { queue_id, paths }
+        queue = { queue_id, paths, durations_ms }
         await Promise.all([open_track(location), media_session.set_now_playing(now_playing)])
       },
       clear_queue: async () => {
@@ -80,7 +106,7 @@ export const create_audio_player = ({ file_system }) => {
         await media_session.set_now_playing(null)
       },
       seek_to: async ({ track_index, offset_ms }) => {
-        if (track_index !== source?.track_index) return open_track({ track_index, offset_ms })
+        if (track_index !== source?.track_index || slice_start_ms !== null) return open_track({ track_index, offset_ms })
         reported_second = null
         audio.currentTime = offset_ms / 1000
         if (is_play_requested && audio.paused) play_element()

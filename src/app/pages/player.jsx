@@ -9,6 +9,7 @@ import { useNavigate } from 'react-router-native'
 import { Button } from '#app/components/common/button.jsx'
 import { BookCover } from '#app/components/common/cover.jsx'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
+import { NearbyChapters } from '#app/components/player/chapter-lists.jsx'
 import { PlayerHeader } from '#app/components/player/player-header.jsx'
 import { PlayerTitles } from '#app/components/player/player-titles.jsx'
 import { PlayerTools } from '#app/components/player/player-tools.jsx'
@@ -44,20 +45,23 @@ const PlayerContent = ({ book }) => {
   const is_compact = height < COMPACT_MAX_HEIGHT_PT
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, is_side_by_side && styles.row, is_compact && styles.compact_content]}>
-      <View style={[styles.artwork, is_side_by_side && styles.artwork_column]}>
-        <FittedCover book={book} />
-        <ErrorPrompt />
-        <SyncPrompt book={book} />
-        <SleepPrompt book={book} />
-        {book.status === 'finished' && <FinishPrompt book={book} />}
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scroll_content}>
+      <View style={[styles.content, is_side_by_side && styles.row, is_compact && styles.compact_content]}>
+        <View style={[styles.artwork, is_side_by_side && styles.artwork_column]}>
+          <FittedCover book={book} />
+          <ErrorPrompt />
+          <SyncPrompt book={book} />
+          <SleepPrompt book={book} />
+          {book.status === 'finished' && <FinishPrompt book={book} />}
+        </View>
+        <View style={[styles.controls, is_side_by_side && styles.controls_column, is_compact && styles.compact_controls]}>
+          <PlayerTitles book={book} is_compact={is_compact} />
+          <Scrubber book={book} />
+          <TransportButtons is_compact={is_compact} />
+          <PlayerTools book={book} />
+        </View>
       </View>
-      <View style={[styles.controls, is_side_by_side && styles.controls_column, is_compact && styles.compact_controls]}>
-        <PlayerTitles book={book} is_compact={is_compact} />
-        <Scrubber book={book} />
-        <TransportButtons is_compact={is_compact} />
-        <PlayerTools book={book} />
-      </View>
+      {is_side_by_side && height > width && <NearbyChapters style={styles.chapters} />}
     </ScrollView>
   )
 }
@@ -82,6 +86,8 @@ export const PlayerPage = () => {
 
 const useStyles = create_styles_hook((tokens) => ({
   page: { flex: 1, backgroundColor: tokens.background },
+  scroll_content: { flexGrow: 1 },
+  chapters: { marginHorizontal: SPACE.xl, marginBottom: 2 * SPACE.xl },
   content: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   row: { flexDirection: 'row', justifyContent: 'center', gap: 40, paddingHorizontal: SPACE.xl, paddingBottom: 52 },
   compact_content: { rowGap: 12, columnGap: SPACE.lg, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },

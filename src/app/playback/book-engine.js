@@ -35,7 +35,8 @@ export const create_book_engine = ({ storage, clock, audio_player, get_state, tr
     const start_location = locate_position({ tracks, position_ms })
     if (driver.get_queue_id() === null) {
       queue_count += 1
-      driver.update_engine({ queue: { queue_id: `${get_state().book_id}/${queue_count}`, paths: tracks.map((track) => track.filePath) } })
+      const queue_id = `${get_state().book_id}/${queue_count}`
+      driver.update_engine({ queue: { queue_id, paths: tracks.map((track) => track.filePath), durations_ms: tracks.map((track) => track.durationMs) } })
     }
     playhead = create_playhead({ clock, get_tracks, get_speed: () => get_state().speed, start_location })
     driver.request_seek(start_location)
@@ -70,7 +71,7 @@ export const create_book_engine = ({ storage, clock, audio_player, get_state, tr
   const handle_track_end = ({ track_index, offset_ms }) => {
     const result = playhead.accept_track_end({ track_index, offset_ms })
     if (result === null) return
-    if (result.is_measured) resize_estimated_track({ track_index, duration_ms: offset_ms, is_estimated: false })
+    if (result.is_measured) resize_estimated_track({ track_index, duration_ms: offset_ms, is_estimated: !result.is_exact })
     report_progress({ listened_ms: result.listened_ms, has_ended: track_index === get_tracks().length - 1 })
   }
 

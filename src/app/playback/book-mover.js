@@ -15,7 +15,10 @@ export const create_book_mover = ({ storage, clock, device_id, get_state, try_wr
   }
 
   const store_move = ({ position, origin_ms }) => try_write(() => {
-    if (position.positionMs < storage.books.get(position.bookId).durationMs) store_position({ storage, position })
+    const book = storage.books.get(position.bookId)
+    // A new `updatedAt` on an unchanged position would override real progress from another device.
+    if (position.positionMs === origin_ms && book.status !== 'finished') return
+    if (position.positionMs < book.durationMs) store_position({ storage, position })
     else finish_book({ storage, position, return_position_ms: origin_ms })
   })
 

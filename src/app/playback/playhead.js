@@ -51,7 +51,10 @@ export const create_playhead = ({ clock, get_tracks, get_speed, start_location }
     return advance_location(target)
   }
 
-  /** Returns null for a stale event. `is_measured` means that playback ran up to `offset_ms`, which is then the track's duration. */
+  /**
+   * Returns null for a stale event. `is_measured` means that playback ran up to `offset_ms`, which is then the track's
+   * duration, and `is_exact` that it ran from the track's start, so that no inexact seek is part of the measurement.
+   */
   const accept_track_end = ({ track_index, offset_ms }) => {
     if (track_index !== location.track_index) return null
     const has_played = accepted_at_ms !== null
@@ -59,7 +62,8 @@ export const create_playhead = ({ clock, get_tracks, get_speed, start_location }
     const listened_ms = accept_progress({ track_index, offset_ms })
     rejected_since_ms = null
     if (track_index + 1 < get_tracks().length) location = { track_index: track_index + 1, offset_ms: 0 }
-    return { listened_ms: listened_ms ?? 0, is_measured: has_played && listened_ms !== null && offset_ms > 0 }
+    const is_exact = track_index > start_location.track_index || start_location.offset_ms === 0
+    return { listened_ms: listened_ms ?? 0, is_measured: has_played && listened_ms !== null && offset_ms > 0, is_exact }
   }
 
   /** Advances by the audio played since the last report, within the same track, and returns its listening time. */

@@ -34,7 +34,7 @@ export const resize_track = ({ storage, book_id, track_index, duration_ms, is_es
       .filter((chapter) => chapter.startMs < chapter.endMs),
     books: (book) => {
       const durationMs = book.durationMs + delta_ms
-      return { ...book, durationMs, syncKey: is_estimated ? book.syncKey : compute_sync_key({ ...book, duration_ms: durationMs }) }
+      return { ...book, durationMs, syncKey: compute_sync_key({ ...book, duration_ms: durationMs }) }
     },
     positions: shift_record,
     bookmarks: shift_records,

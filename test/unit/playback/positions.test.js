@@ -181,3 +181,12 @@ test('a book without audio is refused, and unloading closes the queue', async ()
   assert.deepEqual([engine.queue_id, playback.get_state().book_id], [null, null])
   assert.equal((await force_quit()).playback.get_state().book_id, null)
 })
+
+test('a skip back at the start of a new book writes no position', async () => {
+  const { playback, storage, book_id } = await start_player()
+  playback.play_book({ book_id })
+  playback.pause_playback()
+  playback.skip_back()
+  playback.step_chapter({ direction: -1 })
+  assert.equal(storage.positions.has(book_id), false)
+})

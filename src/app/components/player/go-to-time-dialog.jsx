@@ -11,7 +11,7 @@ import { find_chapter } from '#app/playback/timeline.js'
 const describe_target = ({ chapters, position_ms }) =>
   [`${format_duration(position_ms)} into the book`, find_chapter({ chapters, position_ms })?.title].filter(Boolean).join(' · ')
 
-export const GoToTimeDialog = ({ book, on_close }) => {
+export const GoToTimeDialog = ({ book, on_dismiss }) => {
   const { jump_to_position } = usePlaybackCommands()
   const chapters = useRecord('chapters', book.id)
   const current_text = usePlayback((state) => format_position(state.position_ms))
@@ -23,7 +23,7 @@ export const GoToTimeDialog = ({ book, on_close }) => {
     set_submitted_text(text)
     if (error) return
     jump_to_position({ position_ms, reason: 'time' })
-    on_close()
+    on_dismiss()
   }
 
   return (
@@ -32,7 +32,7 @@ export const GoToTimeDialog = ({ book, on_close }) => {
       message={`You are at ${current_text} of ${format_position(book.durationMs)}.`}
       confirm_label='Go'
       on_confirm={submit_position}
-      on_dismiss={on_close}
+      on_dismiss={on_dismiss}
     >
       <TextField
         label='Time'

@@ -48,7 +48,7 @@ const HistoryRow = ({ entry, chapters, on_press }) => {
   )
 }
 
-export const HistorySheet = ({ book, on_close }) => {
+export const HistorySheet = ({ book, on_dismiss }) => {
   const entries = useRecord('position_history', book.id)
   const chapters = useRecord('chapters', book.id)
   const { return_to_position } = usePlaybackCommands()
@@ -67,7 +67,7 @@ export const HistorySheet = ({ book, on_close }) => {
     </View>
   )
 
-  return <Sheet title='Position history' on_close={on_close}>{entries.length > 0 ? render_list : render_placeholder}</Sheet>
+  return <Sheet title='Position history' on_close={on_dismiss}>{entries.length > 0 ? render_list : render_placeholder}</Sheet>
 }
 
 const styles = StyleSheet.create({

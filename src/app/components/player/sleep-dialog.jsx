@@ -13,31 +13,31 @@ const DURATION_OPTIONS = SLEEP_DURATIONS_MIN.map((value) => ({ value, label: `${
 /** Returns the text that describes the running sleep timer, or null. */
 export const useSleepStatus = () => usePlayback(({ sleep_timer }) => sleep_timer && `Sleep in ${format_position(sleep_timer.remaining_ms)}`)
 
-export const SleepDialog = ({ on_close }) => {
+export const SleepDialog = ({ on_dismiss }) => {
   const { start_sleep_timer, extend_sleep_timer, cancel_sleep_timer } = usePlaybackCommands()
   const { sleepChoice } = useRecord('player')
   const status = useSleepStatus()
   const options = [...DURATION_OPTIONS, { value: END_OF_CHAPTER, label: useCurrentChapter().chapter ? 'End of chapter' : 'End of book' }]
 
-  const start_timer = (choice) => start_sleep_timer({ choice }).then(on_close)
+  const start_timer = (choice) => start_sleep_timer({ choice }).then(on_dismiss)
 
   const actions = status === null
     ? (
       <>
-        <Button label='Cancel' on_press={on_close} />
+        <Button label='Cancel' on_press={on_dismiss} />
         <Button label='Start' variant='primary' on_press={() => start_timer(sleepChoice)} />
       </>
       )
     : (
       <>
-        <Button label='Turn off' on_press={() => cancel_sleep_timer().then(on_close)} />
+        <Button label='Turn off' on_press={() => cancel_sleep_timer().then(on_dismiss)} />
         <Button label='+5 min' on_press={extend_sleep_timer} />
-        <Button label='Done' variant='primary' on_press={on_close} />
+        <Button label='Done' variant='primary' on_press={on_dismiss} />
       </>
       )
 
   return (
-    <Dialog title='Sleep timer' message={status ?? 'Playback fades out and pauses.'} actions={actions} on_dismiss={on_close}>
+    <Dialog title='Sleep timer' message={status ?? 'Playback fades out and pauses.'} actions={actions} on_dismiss={on_dismiss}>
       <ChoiceChips label='Length' options={options} min_width={78} value={sleepChoice} on_change={start_timer} />
     </Dialog>
   )
