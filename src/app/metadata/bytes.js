@@ -1,5 +1,6 @@
 // Bounds-checked access to binary fields.
 
+import { sum_by } from '#app/common/collections.js'
 import { create_corrupt_error } from './errors.js'
 
 const check_bounds = (bytes, offset, length) => {
@@ -30,7 +31,7 @@ export const encode_uint32 = (value, bits_per_byte = 8) =>
 
 /** Joins `parts`, each a Uint8Array or an array of byte values. */
 export const concat_bytes = (parts) => {
-  const bytes = new Uint8Array(parts.reduce((total_length, part) => total_length + part.length, 0))
+  const bytes = new Uint8Array(sum_by(parts, (part) => part.length))
   let offset = 0
   for (const part of parts) {
     bytes.set(part, offset)

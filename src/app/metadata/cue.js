@@ -1,5 +1,6 @@
 // Chapters from a CUE sheet.
 
+import { sort_by } from '#app/common/collections.js'
 import { check_chapter_count } from './errors.js'
 import { clean_text, decode_text } from './text.js'
 
@@ -28,7 +29,7 @@ export const parse_cue_text = (text) => {
     check_chapter_count(tracks.length)
   }
   if (file_names.size > 1) return []
-  return tracks.filter(({ start_ms }) => start_ms !== null).sort((left, right) => left.start_ms - right.start_ms)
+  return sort_by(tracks.filter(({ start_ms }) => start_ms !== null), ({ start_ms }) => start_ms)
 }
 
 /** `parse_cue_text` for a file in UTF-8, or in UTF-16 with a byte-order mark. */

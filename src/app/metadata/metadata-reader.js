@@ -1,5 +1,6 @@
 // Reads the format, duration, tags, chapters and cover of an audio file with a few ranged reads. Content decides the format.
 
+import { sort_by } from '#app/common/collections.js'
 import { read_identifier } from './bytes.js'
 import { check_chapter_count, create_corrupt_error, ignore_corruption } from './errors.js'
 import { FLAC_SIGNATURE, read_flac } from './flac/read-flac.js'
@@ -48,10 +49,9 @@ const select_chapters = ({ sections, tag_blocks }) => {
   check_chapter_count(chapters.length)
   return {
     chapter_kind: !standard_chapters && chapters.length > 0 ? 'overdrive' : 'standard',
-    chapters: chapters
+    chapters: sort_by(chapters, ({ start_ms }) => start_ms)
       .filter(({ start_ms }) => start_ms <= MAX_TIME_MS)
       .map(({ title, start_ms }) => ({ title: clean_text(title), start_ms: Math.round(start_ms) }))
-      .sort((left, right) => left.start_ms - right.start_ms)
   }
 }
 

@@ -14,6 +14,12 @@ const TIMING_BYTES = 16
 const PREFIX_BYTES = 2048
 const MAX_FRAME_BYTES = 8 * 1024 * 1024
 
+const decode_title = (content) => {
+  const [encoding, bytes] = [TEXT_ENCODINGS[content[0]], content.subarray(1)]
+  // Some taggers terminate UTF-16 with a single zero byte.
+  return decode_text(encoding?.startsWith('utf-16') ? bytes.subarray(0, bytes.length & ~1) : bytes, encoding)
+}
+
 const read_chapter = async ({ frame, max_bytes }) => {
   const bytes = await read_frame_content({ frame, max_bytes })
   const timing_offset = bytes.indexOf(0) + 1
@@ -24,8 +30,7 @@ const read_chapter = async ({ frame, max_bytes }) => {
   const is_prefix = max_bytes === PREFIX_BYTES && frame.end - frame.start > PREFIX_BYTES
   if (is_prefix && (!title_frame || title_frame.end === bytes.length)) return read_chapter({ frame, max_bytes: MAX_FRAME_BYTES })
   if (!title_frame) return { title: '', start_ms }
-  const content = await read_frame_content({ frame: title_frame })
-  return { title: decode_text(content.subarray(1), TEXT_ENCODINGS[content[0]]), start_ms }
+  return { title: decode_title(await read_frame_content({ frame: title_frame })), start_ms }
 }
 
 export const read_id3_chapters = async (frames) => {

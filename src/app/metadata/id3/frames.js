@@ -10,8 +10,8 @@ import { MAX_COVER_BYTES } from '#app/metadata/tag-decoder.js'
 export const TAG_HEADER_BYTES = 10
 // Above the chapter limit, so that a tag with too many chapters is refused, not shortened.
 const MAX_FRAME_COUNT = 2 * MAX_CHAPTER_COUNT
-// Text and images compress far less; output beyond this ratio is cut off.
-const MAX_COMPRESSION_RATIO = 8
+// Bounds decompressed output by the input, not by the size that a frame claims. Text and images compress far less.
+const MAX_COMPRESSION_RATIO = 16
 const TAG_FLAGS = { unsynchronized: 0x80, extended_header: 0x40, footer: 0x10 }
 // By major version. The flag masks apply to the last byte of the frame header.
 const FRAME_LAYOUTS = {

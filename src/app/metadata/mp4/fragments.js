@@ -1,5 +1,6 @@
 // The duration of a fragmented MP4. A long book has tens of thousands of fragments, so the first and last are used where they suffice.
 
+import { sum_by } from '#app/common/collections.js'
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 import { create_corrupt_error } from '#app/metadata/errors.js'
 import { get_time_field_bytes, list_boxes, read_box, read_payload } from './boxes.js'
@@ -92,5 +93,5 @@ export const read_fragments_duration = async ({ reader, offset, extends_box, tra
   if (has_start_times && last_fragment.start_time > first_fragment.start_time) {
     return last_fragment.start_time + last_fragment.duration - first_fragment.start_time
   }
-  return (await list_fragments({ ...params, offset })).reduce((total, { duration }) => total + duration, 0)
+  return sum_by(await list_fragments({ ...params, offset }), ({ duration }) => duration)
 }

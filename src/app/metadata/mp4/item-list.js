@@ -29,10 +29,10 @@ const list_item_fields = async ({ reader, item }) => (await list_boxes({ reader,
 
 // music-metadata does not read a keys box, so an item named by one is encoded as a freeform item.
 const encode_item = async ({ reader, item }) => {
-  const name_fields = item.key_box ? [encode_box('name', await read_payload({ reader, box: item.key_box, max_bytes: MAX_KEY_BYTES }))] : []
-  const fields = []
+  const key = item.key_box && await read_payload({ reader, box: item.key_box, max_bytes: MAX_KEY_BYTES })
+  const fields = key ? [encode_box('name', concat_bytes([new Uint8Array(PREFIX_BYTES.name), key]))] : []
   for (const box of await list_item_fields({ reader, item })) fields.push(encode_box(box.type, await read_payload({ reader, box })))
-  return encode_box(item.key_box ? '----' : item.type, concat_bytes([...name_fields, ...fields]))
+  return encode_box(key ? '----' : item.type, concat_bytes(fields))
 }
 
 const build_container = async ({ reader, items }) => {

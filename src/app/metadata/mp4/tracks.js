@@ -1,5 +1,6 @@
 // The headers and the duration of an MP4 track.
 
+import { sum_by } from '#app/common/collections.js'
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 import { create_corrupt_error } from '#app/metadata/errors.js'
 import { get_time_field_bytes, index_boxes, list_boxes, list_entry_offsets, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
@@ -37,7 +38,7 @@ export const read_track = async ({ reader, box }) => {
 /** Returns the duration of the samples in the sample table of `track`, in its time scale. */
 export const read_media_duration = async ({ reader, track: { table, duration } }) => {
   if (table.stts && table.stts.end - table.stts.start > MAX_SUMMED_TABLE_BYTES) return duration
-  return (await read_time_runs({ reader, table })).reduce((total, run) => total + run.sample_count * run.sample_duration, 0)
+  return sum_by(await read_time_runs({ reader, table }), (run) => run.sample_count * run.sample_duration)
 }
 
 /** Returns the duration of the media that the edit list of `track` selects, or 0 if it states none. */
@@ -47,8 +48,7 @@ export const read_edited_duration_ms = async ({ reader, track, movie_header_box 
   const { time_scale } = parse_media_header(await read_payload({ reader, box: movie_header_box }))
   const payload = await read_payload({ reader, box: elst })
   const field_bytes = get_time_field_bytes(payload)
-  return list_entry_offsets({ payload, entry_bytes: 2 * field_bytes + 4 })
-    // A media time of -1 marks an empty edit.
-    .filter((offset) => read_uint(payload, offset + field_bytes) !== 0xffffffff)
-    .reduce((total_ms, offset) => total_ms + read_uint(payload, offset, field_bytes) * 1000 / time_scale, 0)
+  // A media time of -1 marks an empty edit.
+  const get_edit_duration = (offset) => read_uint(payload, offset + field_bytes) === 0xffffffff ? 0 : read_uint(payload, offset, field_bytes)
+  return sum_by(list_entry_offsets({ payload, entry_bytes: 2 * field_bytes + 4 }), get_edit_duration) * 1000 / time_scale
 }

@@ -58,15 +58,15 @@ export const find_first_frame = async (stream) => {
 
 /** Probes the end of the stream, then bisects, because an incomplete download can end in any amount of zeros. */
 export const find_last_frame = async ({ stream, first_frame }) => {
-  let last_frame = first_frame
-  let search_end = stream.end
-  let start = Math.max(first_frame.offset, search_end - PROBE_BYTES)
-  while (true) {
+  let [search_start, search_end] = [first_frame.offset, Math.max(first_frame.offset, stream.end - PROBE_BYTES)]
+  const { last_frame } = await scan_frames({ stream, start: search_end, length: PROBE_BYTES })
+  if (last_frame) return last_frame
+  while (search_end - search_start > 2 * PROBE_BYTES) {
+    const start = Math.floor((search_start + search_end) / 2)
     const scan = await scan_frames({ stream, start, length: PROBE_BYTES })
-    const is_final_probe = start + PROBE_BYTES >= search_end && (scan.last_frame !== null || start === last_frame.offset)
-    last_frame = scan.last_frame ?? last_frame
-    if (is_final_probe) return last_frame
-    if (!scan.last_frame) search_end = start
-    start = search_end - last_frame.offset <= PROBE_BYTES ? last_frame.offset : Math.floor((last_frame.offset + search_end) / 2)
+    if (scan.first_frame) search_start = scan.first_frame.offset
+    else search_end = start
   }
+  // A probe at `search_end` misses final frames that are too few to synchronize on.
+  return (await scan_frames({ stream, start: search_start, length: search_end - search_start + PROBE_BYTES })).last_frame ?? first_frame
 }

@@ -1,5 +1,6 @@
 // The duration of a stream from its frames: by arithmetic at a constant bitrate, by counting if it is short, else by sampling.
 
+import { sum_by } from '#app/common/collections.js'
 import { get_frame_duration_ms } from './frame-header.js'
 import { PROBE_BYTES, scan_frames } from './frame-scan.js'
 
@@ -21,7 +22,7 @@ const MIN_STRATUM_BYTES = 1.5 * SAMPLE_WINDOW_BYTES
 const EDGE_BYTES = 64 * 1024
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2
 
-const sum_values = (values) => values.reduce((total, value) => total + value, 0)
+const sum_durations_ms = (scans) => sum_by(scans, (scan) => scan.duration_ms)
 
 const has_constant_bitrate = ({ scans, first_frame: { bitrate_kbps } }) =>
   bitrate_kbps !== null && scans.every(({ bitrates_kbps }) => bitrates_kbps.size === 1 && bitrates_kbps.has(bitrate_kbps))
@@ -38,7 +39,7 @@ const count_range = async ({ stream, start, end }) => {
     return { start: window_start, length: Math.min(COUNT_WINDOW_BYTES, end - window_start) }
   }
   const scans = await scan_windows({ stream, window_count: Math.ceil((end - start) / COUNT_WINDOW_BYTES), get_window })
-  return { scans, duration_ms: sum_values(scans.map((scan) => scan.duration_ms)) }
+  return { scans, duration_ms: sum_durations_ms(scans) }
 }
 
 // Stratified sampling. The offset within each stratum varies, so that periodic audio cannot alias with the strata.
@@ -50,15 +51,14 @@ const sample_range = async ({ stream, start, end, window_count }) => {
     length: SAMPLE_WINDOW_BYTES
   })
   const scans = await scan_windows({ stream, window_count, get_window })
-  return { scans, duration_ms: sum_values(scans.map((scan) => scan.duration_ms)) * stratum_bytes / SAMPLE_WINDOW_BYTES }
+  return { scans, duration_ms: sum_durations_ms(scans) * stratum_bytes / SAMPLE_WINDOW_BYTES }
 }
 
 // Uses the successive-difference estimator of variance, which suits one sample per stratum.
 const get_required_window_count = (scans) => {
-  const durations_ms = scans.map((scan) => scan.duration_ms)
-  const squared_differences = durations_ms.slice(1).map((duration_ms, index) => (duration_ms - durations_ms[index]) ** 2)
-  const variance = sum_values(squared_differences) / (2 * squared_differences.length)
-  const target_error_ms = TARGET_RELATIVE_ERROR * sum_values(durations_ms) / durations_ms.length
+  const differences_ms = scans.slice(1).map((scan, index) => scan.duration_ms - scans[index].duration_ms)
+  const variance = sum_by(differences_ms, (difference_ms) => difference_ms ** 2) / (2 * differences_ms.length)
+  const target_error_ms = TARGET_RELATIVE_ERROR * sum_durations_ms(scans) / scans.length
   return variance === 0 ? 0 : Math.min(MAX_WINDOW_COUNT, Math.ceil(variance / target_error_ms ** 2))
 }
 
