@@ -13,7 +13,7 @@ import { load_catalog } from '#server/catalog/loader/load-catalog.js'
 import { create_postgres_stores } from '#server/postgres-stores.js'
 import { wait_until } from '#test/contracts/run-contract.js'
 import { build_author_line, build_recording, build_redirect_line, build_work_line, list_cover_ids } from '#test/support/catalog-files.js'
-import { create_test_database } from '#test/support/database.js'
+import { create_test_database, query_database } from '#test/support/database.js'
 import { create_scratch_directory } from '#test/support/scratch-file-system.js'
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../../cli/load-catalog.js', import.meta.url))
@@ -115,6 +115,14 @@ test('every search during a load sees either the old or the new catalog', async 
   }
   await Promise.all([search_until_replaced(), search_until_replaced(), load_contents(build_salt_road_line(2))])
   assert.deepEqual([...answers], ['1', '2'])
+})
+
+test('a load builds exactly the indexes of the schema, so the exchange builds none under its lock', async () => {
+  await load_contents(build_salt_road_line(1))
+  const list_indexes = (table) => query_database({ database_url, text: 'SELECT indexname FROM pg_indexes WHERE tablename = $1', values: [table] })
+  const indexes = await list_indexes('catalog_books_openlibrary')
+  assert.equal(indexes.length, (await list_indexes('catalog_books')).length)
+  for (const { indexname } of indexes) assert.match(indexname, /_next_/)
 })
 
 test('a load that waits for a long reader blocks no search, excludes a second load, and changes nothing when it is killed', async (test_context) => {

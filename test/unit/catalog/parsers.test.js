@@ -70,7 +70,7 @@ test('a recording gets its article back, loses its version note, and has clean H
   const fields = { title: 'Salt Road (Version 2)', title_prefix: 'The ', coverart_jpg: ' http://images.test/a b.jpg', coverart_thumbnail: null }
   const { row } = parse_librivox_book(build_recording({ id: 1, ...fields }))
   assert.deepEqual([row.title, row.author, row.thumbnail_url], ['The Salt Road', 'Ada Winterbourne', 'https://images.test/a%20b.jpg'])
-  assert.equal(parse_librivox_book(build_recording({ id: 1, title: 'Été', title_prefix: "L'" })).row.title, "L'Été")
+  assert.equal(parse_librivox_book(build_recording({ id: 1, title: 'Été, Version 3', title_prefix: "L'" })).row.title, "L'Été")
 })
 
 test('genres map to moods by id, for English recordings only', () => {

@@ -11,6 +11,11 @@ const MIN_SAMPLE_OCCURRENCE_COUNT = 3
 
 const AUTHOR_ALIASES = Array.from({ length: MAX_AUTHOR_COUNT }, (_, index) => `author_${index + 1}`)
 
+// An absent author gets a distinct key that matches nothing: null keys would share one hash bucket, which cannot spill to disk.
+const AUTHOR_JOINS_SQL = AUTHOR_ALIASES
+  .map((alias, index) => `LEFT JOIN resolved_authors AS ${alias} ON ${alias}.id = coalesce(author_ids[${index + 1}], -works.id)`)
+  .join('\n')
+
 // Redirects are followed backward from each author. An id has one record, so a loop is never entered.
 const RESOLVE_AUTHORS_SQL = `
   CREATE TEMPORARY TABLE latest_authors ON COMMIT DROP AS
@@ -38,10 +43,10 @@ const insert_works = async ({ client, table }) => {
       concat_ws(' ', ${AUTHOR_ALIASES.map((alias) => `${alias}.author_text`)}),
       cover_ids
     FROM (
-      SELECT DISTINCT ON (id) revision, title_key, title_text, author_ids, cover_ids
+      SELECT DISTINCT ON (id) id, revision, title_key, title_text, author_ids, cover_ids
       FROM staged_records WHERE kind = 'work' ORDER BY id, revision DESC
     ) AS works
-    ${AUTHOR_ALIASES.map((alias, index) => `LEFT JOIN resolved_authors AS ${alias} ON ${alias}.id = author_ids[${index + 1}]`).join('\n')}`)
+    ${AUTHOR_JOINS_SQL}`)
 }
 
 const insert_recordings = ({ client, table }) => {

@@ -16,8 +16,8 @@ const GENRE_IDS_BY_MOOD = {
   Funny: [19, 29, 89] // Humorous Fiction; Satire; Humor
 }
 
-// Distinguishes recordings of one book, as in "(version 2)".
-const RECORDING_NOTE_PATTERN = /\s*[([](?:ver(?:sion|\.)? ?\d|dramatic reading)[^)\]]*[)\]]/gi
+// Distinguishes recordings of one book, as in "(version 2)" and ", Version 2".
+const RECORDING_NOTE_PATTERN = /\s*[([](?:ver(?:sion|\.)? ?\d|dramatic reading)[^)\]]*[)\]]|(?:,| -)? version \d+\b/gi
 
 const text_schema = z.string().max(2000).catch('').transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
 
