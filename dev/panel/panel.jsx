@@ -9,6 +9,7 @@ import { VIEWPORTS } from '#dev/viewports.js'
 import { BackendSection } from './backend-section.jsx'
 import { LibrarySection } from './library-section.jsx'
 import { LockScreen } from './lock-screen.jsx'
+import { SamplesSection } from './samples-section.jsx'
 
 const Panel = () => {
   const devices_ref = useRef(null)
@@ -27,6 +28,7 @@ const Panel = () => {
       </div>
       <aside className='panel' aria-label='Dev panel'>
         <h1>Flyleaf dev</h1>
+        <SamplesSection get_device={get_device} />
         <fieldset>
           <legend>Device</legend>
           <label>

@@ -11,7 +11,7 @@ const create_number_parser = (pattern) => ([text]) => {
 
 const parse_ordinal = create_number_parser(/^\d{1,9}/)
 
-// The keys of a field are in order of preference.
+// The keys of a field are in order of preference. No format defines a series, so taggers also use the movement and TV show keys.
 const FIELDS = {
   title: { keys: ['TIT2', '©NAM', 'TITLE'] },
   artist: { keys: ['TPE1', '©ART', 'ARTIST', '©AUT', 'AUTHOR'], parse_texts: join_names },
@@ -19,9 +19,9 @@ const FIELDS = {
   album_artist: { keys: ['TPE2', 'AART', 'ALBUMARTIST'], parse_texts: join_names },
   narrator: { keys: ['©NRT', 'NARRATOR', 'NARRATEDBY'], parse_texts: join_names },
   composer: { keys: ['TCOM', '©WRT', 'COMPOSER'], parse_texts: join_names },
-  series: { keys: ['SERIES', 'MVNM', '©MVN', 'MOVEMENTNAME'] },
+  series: { keys: ['SERIES', 'MVNM', '©MVN', 'MOVEMENTNAME', 'TVSH'] },
   series_index: {
-    keys: ['SERIESPART', 'SERIESINDEX', 'PART', 'MVIN', '©MVI', 'MOVEMENT'],
+    keys: ['SERIESPART', 'SERIESINDEX', 'PART', 'MVIN', '©MVI', 'MOVEMENT', 'TVEN'],
     parse_texts: create_number_parser(/\d{1,9}([.,]\d{1,9})?/)
   },
   year: { keys: ['TDRC', 'TYER', '©DAY', 'DATE', 'YEAR', 'TDRL'], parse_texts: create_number_parser(/[12]\d{3}/) },

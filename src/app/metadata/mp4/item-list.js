@@ -5,7 +5,8 @@ import { decode_tags, limit_ranges, MAX_COVER_BYTES, MAX_TEXT_BYTES } from '#app
 import { BOX_HEADER_BYTES, index_boxes, list_boxes, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
 
 const TEXT_ITEM_TYPES = new Set([
-  '©nam', '©ART', '©aut', '©alb', 'aART', '©nrt', '©wrt', '©mvn', '©mvi', '©day', 'ldes', 'desc', '©des', '©cmt', 'trkn', 'disk', '----'
+  '©nam', '©ART', '©aut', '©alb', 'aART', '©nrt', '©wrt', '©mvn', '©mvi', 'tvsh', 'tven',
+  '©day', 'ldes', 'desc', '©des', '©cmt', 'trkn', 'disk', '----'
 ])
 // The fields before the value: a type and a locale in a data box, a version in the name box of a freeform item.
 const PREFIX_BYTES = { data: 8, name: 4 }
