@@ -26,4 +26,5 @@ const create_project = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`]
 })
 
-export default { projects: ['ios', 'android'].map(create_project), testTimeout: 60_000 }
+// Most of a cold run is the transformation of the app, once per platform.
+export default { projects: ['ios', 'android'].map(create_project), maxWorkers: 2, testTimeout: 60_000 }

@@ -11,9 +11,10 @@ export const INCOMING_URI_PREFIX = 'file://'
 const INBOX_PATH = resolve_path('Inbox')
 const ICLOUD_PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/
 
+/** An unreadable source is still described, so that its failure is reported under its name. */
 export const describe_source = async (uri) => {
-  const stats = await stat(decode_file_url(uri))
-  return { uri, name: get_uri_name(uri), size_bytes: stats.size, is_directory: stats.isDirectory() }
+  const stats = await stat(decode_file_url(uri)).catch(() => null)
+  return { uri, name: get_uri_name(uri), size_bytes: stats?.size ?? null, is_directory: stats?.isDirectory() ?? false }
 }
 
 /** A file that iCloud has not downloaded is listed under its real name, so that its copy fails and no book loses a track unnoticed. */

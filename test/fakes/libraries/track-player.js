@@ -1,5 +1,5 @@
 // The native module of react-native-track-player. Audio plays only inside `advance_audio`, which uses no JavaScript timer.
-// A playable file is one from `build_silent_mp3`, whose size in bytes is its duration in milliseconds.
+// A file is playable when music-metadata finds its duration with the parser for its extension.
 
 import { existsSync, readFileSync } from 'node:fs'
 import { setImmediate as wait_for_next_task } from 'node:timers/promises'
@@ -49,12 +49,17 @@ const activate_track = (index) => {
   start_seek(0)
 }
 
-const complete_seek = () => {
+const read_duration = async (path) => {
+  const { parseBuffer } = await import('music-metadata')
+  return parseBuffer(readFileSync(path), { path }, { duration: true }).then(({ format }) => format.duration ?? 0, () => 0)
+}
+
+const complete_seek = async () => {
   const path = fileURLToPath(player.tracks[player.index].url)
-  const bytes = existsSync(path) ? readFileSync(path) : null
-  Object.assign(player, { position: player.seek_target, seek_target: null, duration: (bytes?.length ?? 0) / 1000 })
-  if (bytes === null) set_state('error', { code: IS_IOS ? 'ios_failed_to_load_resource' : 'android-io-file-not-found' })
-  else if (bytes[0] !== 0xff) set_state('error', { code: IS_IOS ? 'ios_track_unplayable' : 'android-parsing-container-unsupported' })
+  Object.assign(player, { position: player.seek_target, seek_target: null })
+  player.duration = existsSync(path) ? await read_duration(path) : 0
+  if (!existsSync(path)) set_state('error', { code: IS_IOS ? 'ios_failed_to_load_resource' : 'android-io-file-not-found' })
+  else if (player.duration === 0) set_state('error', { code: IS_IOS ? 'ios_track_unplayable' : 'android-parsing-container-unsupported' })
   else set_state(player.playWhenReady ? 'playing' : 'ready')
 }
 
@@ -86,7 +91,7 @@ export const advance_audio = async (elapsed_ms, on_step) => {
   await deliver_events()
   for (let remaining_ms = elapsed_ms; remaining_ms > 0; remaining_ms -= STEP_MS) {
     on_step?.(STEP_MS)
-    if (player.seek_target !== null) complete_seek()
+    if (player.seek_target !== null) await complete_seek()
     if (is_audible()) play_step()
     await deliver_events()
   }

@@ -4,3 +4,7 @@
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller.js'
 
 Object.assign(globalThis, { AbortController, AbortSignal })
+
+// The app runs until its process ends, so a pending timer, such as a cache expiry, must not keep Jest running.
+const set_node_timeout = globalThis.setTimeout
+globalThis.setTimeout = (...timer_arguments) => set_node_timeout(...timer_arguments).unref()
