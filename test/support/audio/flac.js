@@ -38,7 +38,9 @@ export const build_cue_block = (tracks) => ({
   ])]
 })
 
-export const build_flac = ({ frame_count = 10, first_index = 0, sample_count = (first_index + frame_count) * BLOCK_SIZE, blocks = [], is_variable }) => {
+export const build_flac = ({
+  frame_count = 10, first_index = 0, sample_count = (first_index + frame_count) * BLOCK_SIZE, blocks = [], is_variable
+}) => {
   const stream_info = [encode_uint(BLOCK_SIZE, 2), encode_uint(BLOCK_SIZE, 2), Buffer.alloc(6), encode_uints(0x01f400f0, sample_count, 0, 0, 0, 0)]
   const encoded_blocks = [{ type: 0, payload: stream_info }, ...blocks]
     .map(({ type, payload }, index) => [type | (index === blocks.length ? 0x80 : 0), encode_uint(join_bytes(payload).length, 3), payload])

@@ -8,6 +8,7 @@ export const build_box = (type, ...content) => {
   return join_bytes(encode_uint(payload.length + 8), type, payload)
 }
 
+const MEDIA_HEADER = encode_uints(0, 0, 0, 1000, 0)
 const FILE_TYPE_BOX = build_box('ftyp', 'M4B ', encode_uint(0))
 
 const build_table = (type, entries) => build_box(type, encode_uints(0, entries.length, entries))
@@ -35,7 +36,7 @@ const build_track = ({ id, handler_type, entry_type, time_runs = [], sizes = [],
   'trak',
   build_box('tkhd', encode_uints(0, 0, 0, id)),
   boxes,
-  build_box('mdia', build_box('mdhd', encode_uints(0, 0, 0, 1000, 0)), build_box('hdlr', encode_uints(0, 0), handler_type), build_box('minf', build_box(
+  build_box('mdia', build_box('mdhd', MEDIA_HEADER), build_box('hdlr', encode_uints(0, 0), handler_type), build_box('minf', build_box(
     'stbl',
     build_box('stsd', encode_uints(0, 1), build_box(entry_type, Buffer.alloc(28))),
     build_table('stts', time_runs),
@@ -45,7 +46,7 @@ const build_track = ({ id, handler_type, entry_type, time_runs = [], sizes = [],
   )))
 )
 
-const build_movie_box = (...boxes) => build_box('moov', build_box('mvhd', encode_uints(0, 0, 0, 1000, 0)), boxes)
+const build_movie_box = (...boxes) => build_box('moov', build_box('mvhd', MEDIA_HEADER), boxes)
 
 /**
  * Returns the parts of a virtual file in which the audio comes first, then the samples of `chapters`, then moov.

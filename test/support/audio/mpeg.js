@@ -22,7 +22,10 @@ export const build_mp3_frames = ({ frame_count, get_bitrate_kbps = () => 128, is
 /** `gapless` is `[encoder delay, padding]` in samples. */
 export const build_xing_frame = ({ frame_count, size_bytes, gapless = [0, 0] }) => build_mp3_frame({
   bitrate_kbps: 64,
-  content: [Buffer.alloc(17), 'Xing', encode_uints(3, frame_count, size_bytes), 'LAME'.padEnd(21, '\0'), encode_uint(gapless[0] << 12 | gapless[1], 3)]
+  content: [
+    [Buffer.alloc(17), 'Xing', encode_uints(3, frame_count, size_bytes)],
+    ['LAME'.padEnd(21, '\0'), encode_uint(gapless[0] << 12 | gapless[1], 3)]
+  ]
 })
 
 export const build_vbri_frame = ({ frame_count, size_bytes }) =>

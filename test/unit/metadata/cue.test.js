@@ -21,7 +21,9 @@ FILE "book.mp3" MP3
     TITLE Closing Time
     INDEX 01 605:05:30
 `
-const EXPECTED_CHAPTERS = [{ title: 'The "Crêpe" Stall', start_ms: 0 }, { title: '', start_ms: 20_800 }, { title: 'Closing Time', start_ms: 36_305_400 }]
+const EXPECTED_CHAPTERS = [
+  { title: 'The "Crêpe" Stall', start_ms: 0 }, { title: '', start_ms: 20_800 }, { title: 'Closing Time', start_ms: 36_305_400 }
+]
 
 const parse_content = (content) => parse_cue_sheet({ bytes: new Uint8Array(Buffer.from(content)) })
 
@@ -32,7 +34,8 @@ const VARIANTS = {
   'UTF-16LE': Buffer.from(`\ufeff${CUE_TEXT}`, 'utf16le'),
   'UTF-16BE': encode_utf16be(`\ufeff${CUE_TEXT}`),
   'decomposed accents': CUE_TEXT.normalize('NFD'),
-  'lower-case commands, tabs and blank lines': CUE_TEXT.replace(/(TRACK|TITLE|INDEX) /g, (command) => `${command.toLowerCase()}\t`).replaceAll('\n', ' \n\n')
+  'lower-case commands, tabs and blank lines':
+    CUE_TEXT.replace(/(TRACK|TITLE|INDEX) /g, (command) => `${command.toLowerCase()}\t`).replaceAll('\n', ' \n\n')
 }
 
 for (const [description, content] of Object.entries(VARIANTS)) {

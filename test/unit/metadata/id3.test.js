@@ -2,6 +2,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { deflateSync } from 'node:zlib'
 
+import { parseBuffer } from 'music-metadata'
+
 import { build_image, encode_uint, encode_uints, encode_utf16be, join_bytes } from '#test/support/audio/bytes.js'
 import {
   apply_unsynchronization, build_ape_tag, build_chapter_frame, build_frame, build_id3v1, build_id3v2, build_picture_frame, build_text_frame
@@ -126,4 +128,11 @@ test('reads OverDrive markers', async () => {
   assert.deepEqual(metadata.chapters, [
     { title: 'Rope & Tar – 1', start_ms: 0 }, { title: 'Either/Or', start_ms: 4_502_500 }, { title: '', start_ms: 7_201_250 }
   ])
+})
+
+test('reads every value of a tag, while the list that music-metadata searches for duplicates stays bounded', async () => {
+  const names = Array.from({ length: 1000 }, (_value, index) => `Name ${index}`)
+  const tag = { frames: [build_text_frame('TCOM', names.join('\0'))] }
+  assert.equal((await read_tag(tag)).tags.composer, names.join(', '))
+  assert.equal((await parseBuffer(build_id3v2(tag), { path: 'tag.mp3' })).common.composer.length, 100)
 })

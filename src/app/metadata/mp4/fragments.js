@@ -9,6 +9,7 @@ import { get_time_field_bytes, list_boxes, read_box, read_payload } from './boxe
 const TAIL_WINDOWS_BYTES = [256 * 1024, 4 * 1024 * 1024]
 // Two boxes for each second of a 55-hour book.
 const MAX_BOX_COUNT = 400_000
+const MOOF_FIRST_BYTE = 'moof'.charCodeAt(0)
 const HEADER_FLAGS = { base_data_offset: 0x1, description_index: 0x2, default_duration: 0x8 }
 const RUN_FLAGS = { data_offset: 0x1, first_sample_flags: 0x4, sample_duration: 0x100 }
 const SAMPLE_FIELD_FLAGS = [0x100, 0x200, 0x400, 0x800]
@@ -77,7 +78,7 @@ const find_last_fragment_offset = async (reader) => {
     const start = Math.max(0, reader.size_bytes - window_bytes)
     const bytes = await reader.read_bytes({ start, end: reader.size_bytes })
     for (let offset = bytes.length - 16; offset >= 0; offset -= 1) {
-      if (bytes[offset + 4] !== bytes[offset + 12]) continue
+      if (bytes[offset + 4] !== MOOF_FIRST_BYTE) continue
       if (read_identifier(bytes, offset + 4) === 'moof' && read_identifier(bytes, offset + 12) === 'mfhd') return start + offset
     }
   }
