@@ -42,6 +42,11 @@ const SORT_ORDERS = {
   progress: { get_key: get_progress_key, direction: -1 }
 }
 
+/** Computes every key of `books` ahead of the first search or sort that needs it. */
+export const precompute_keys = ({ storage, books }) => {
+  for (const get_key of [get_search_text, get_author_key, get_progress_key]) books.forEach((book) => get_key(book, storage))
+}
+
 const compare_keys = (left, right) => left < right ? -1 : left === right ? 0 : 1
 
 /** Returns `books` in the order that `sort` names. Equal keys are ordered by title and id, so the order is the same after a restart. */
