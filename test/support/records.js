@@ -47,3 +47,6 @@ export const store_book = ({ storage, track_durations_ms = [3_600_000], ...field
   )))
   return storage.books.set(id, build_book({ durationMs: end_ms, sizeBytes: 1000 * track_durations_ms.length, ...fields, id }))
 }
+
+export const store_position = ({ storage, book_id, position_ms }) =>
+  storage.positions.set(book_id, { bookId: book_id, positionMs: position_ms, updatedAt: '2026-02-01T00:00:00.000Z', deviceId: 'device' })
