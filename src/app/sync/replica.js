@@ -26,7 +26,7 @@ export const create_replica = ({ storage, clock, playback, on_error }) => {
   /** Returns true when the position of `book_id` needs to be pushed. */
   const handle_position_write = (book_id) => {
     changed_book_ids.add(book_id)
-    return (find_unstamped_position({ storage, book_id })?.deviceId ?? 'sync') !== 'sync'
+    return find_unstamped_position({ storage, book_id }) !== null
   }
 
   /** Applies held entries to an imported or edited book. Returns true when the keys of `book_id` have changed. */

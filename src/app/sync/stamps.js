@@ -14,10 +14,13 @@ export const find_stamped_entry = ({ storage, position }) => {
   return stamp.position.positionMs === position.positionMs || !is_listener_move(position) ? stamp.entry : null
 }
 
-/** Returns the Position record of `book_id` if it has not been stamped, else null. */
+/**
+ * Returns the Position record of `book_id` if it needs the server's time, else null. One that
+ * a sync stored never does: without a stamp its application was interrupted, and is repeated.
+ */
 export const find_unstamped_position = ({ storage, book_id }) => {
   const position = storage.positions.get(book_id)
-  return position !== null && find_stamped_entry({ storage, position }) === null ? position : null
+  return position !== null && position.deviceId !== 'sync' && find_stamped_entry({ storage, position }) === null ? position : null
 }
 
 /**
