@@ -8,6 +8,7 @@ export const create_engine_driver = ({ audio_player, on_idle, on_failure }) => {
   const desired = { queue: null, seek_target: null, speed: 1, volume: 1, skip_intervals: null, now_playing: null, is_playing: false }
   let applied = { queue: null }
   let drain_promise = null
+  let seek_count = 0
 
   // In order of priority: playback starts only when everything else is applied.
   const commands = {
@@ -48,8 +49,6 @@ export const create_engine_driver = ({ audio_player, on_idle, on_failure }) => {
     Object.assign(desired, fields)
     return (drain_promise ??= Promise.resolve().then(drain_commands))
   }
-
-  let seek_count = 0
 
   return {
     update_engine,

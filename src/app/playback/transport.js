@@ -11,7 +11,7 @@ import { clamp_position, is_end_position, locate_position } from './timeline.js'
 const RESUME_REWIND_MS = 2000
 
 const describe_failure = ({ code, file_name }) => code === 'not_found'
-  ? `“${file_name}” is missing from this device. Your position is saved. Import the book’s audio again to carry on.`
+  ? `“${file_name}” is missing from this device. Your position is saved. Skip this part, or use “Free up space” and import the book again.`
   : `“${file_name}” could not be played. Your position is saved. Try again, or skip past this part.`
 
 export const create_transport = ({ storage, clock, device_id, audio_player, get_state, set_state, try_write }) => {

@@ -24,6 +24,8 @@ export const mirror_playback = ({ playback, store }) => {
   mirror_state(playback.get_state())
   playback.subscribe(mirror_state)
   playback.subscribe_jumps((jump) => {
+    // The error can be that this very jump was not saved.
+    if (store.getState().toast?.is_error) return
     const action = { label: 'Undo', on_press: () => store.dispatch(run_command(jump.undo_jump)) }
     store.dispatch(show_toast({ message: describe_jump(jump), action }))
   })

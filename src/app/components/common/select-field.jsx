@@ -65,7 +65,13 @@ const useStyles = create_styles_hook((tokens) => ({
     borderColor: tokens.control_border
   },
   active_box: { borderColor: tokens.accent, outlineWidth: 1, outlineStyle: 'solid', outlineColor: tokens.accent },
-  // The picker receives the taps on the box. Screen readers skip a view whose opacity is 0.
-  overlay: { width: '100%', height: '100%', opacity: 0.01, color: tokens.text, backgroundColor: tokens.background_overlay },
+  // The picker receives the taps on the box. TalkBack skips a view whose opacity is 0.
+  overlay: {
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+    color: tokens.text,
+    backgroundColor: tokens.background_overlay
+  },
   wheel_item: { color: tokens.text, fontFamily: FONTS.regular }
 }))
