@@ -21,21 +21,25 @@ const list_path_segments = (entry_name) => {
  * `load_zip_library()` resolves with zip.js, and `file_system` must also have `open_writable`.
  */
 export const create_zip_extractor = ({ file_system, open_file, load_zip_library }) => {
-  const read_archive = async (location, use_entries) => {
+  const read_archive = async ({ max_count = Infinity, ...location }, use_entries) => {
     const { configure, Reader, ZipReader } = await load_zip_library()
     configure({ useWebWorkers: false, chunkSize: CHUNK_SIZE_BYTES })
     const { size_bytes, read_bytes, close_file } = await open_file(location)
     try {
       const readUint8Array = (offset, length) => read_bytes(offset, Math.max(0, Math.min(length, size_bytes - offset)))
       const reader = Object.assign(new Reader(), { size: size_bytes, readUint8Array })
+      const entries = []
       // Like the phone's library, it lists every name and refuses an unsafe one only on extraction.
-      return await use_entries(await new ZipReader(reader, { filenameValidation: 'tolerant' }).getEntries())
+      for await (const entry of new ZipReader(reader, { filenameValidation: 'tolerant' }).getEntriesGenerator()) {
+        if (entries.push(entry) > max_count) break
+      }
+      return await use_entries(entries)
     } finally {
       await close_file?.()
     }
   }
 
-  const list_entries = (location) => read_archive(location, (entries) => entries.map((entry) => (
+  const list_entries = (params) => read_archive(params, (entries) => entries.map((entry) => (
     { name: entry.filename, size_bytes: entry.uncompressedSize, is_directory: entry.directory, is_encrypted: entry.encrypted }
   )))
 

@@ -73,7 +73,7 @@
  * @typedef {object} ArchiveExtractor Rejects with a `ServiceError`: `corrupt_archive`, `no_space` or `aborted`. Calls never overlap.
  * An archive is given either by `path`, or by a `uri` for which `can_read_source` is true.
  * @property {(params: { uri: string }) => Promise<boolean>} can_read_source False when the archive must first be copied to a `path`.
- * @property {(params: { path?: string, uri?: string }) => Promise<{ name: string, size_bytes: number, is_directory: boolean, is_encrypted: boolean }[]>} list_entries
+ * @property {(params: { path?: string, uri?: string, max_count?: number }) => Promise<{ name: string, size_bytes: number, is_directory: boolean, is_encrypted: boolean }[]>} list_entries May stop once it has more than `max_count` entries.
  * @property {(params: { path?: string, uri?: string, entry_names: string[], output_directory: string, on_progress?: (fraction: number) => void, signal?: AbortSignal }) => Promise<void>} extract_entries
  * Writes each entry to `output_directory/name`, where a backslash may become a separator. A symbolic link is skipped, and a failure leaves partial output.
  */

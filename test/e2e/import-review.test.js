@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { get_button, press_button, wait_for_text } from '#test/support/browser.js'
-import { add_to_shelf, choose_files, open_import, read_outline, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
+import { add_to_shelf, choose_files, M4B_FIXTURE_PATH, open_import, read_outline, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
 import { build_audio, write_inputs } from '#test/support/import-inputs.js'
 
 const { open_device } = await start_browser_suite()
@@ -18,13 +18,15 @@ const open_review = async (paths) => {
 const get_field = (page, name) => page.getByRole('textbox', { name })
 
 test('the title and author are edited, and an empty title is refused', async () => {
-  const page = await open_review([ZIP_FIXTURE_PATH])
-  await get_field(page, 'Title').fill('  ')
+  const page = await open_review([M4B_FIXTURE_PATH, ZIP_FIXTURE_PATH])
+  await get_field(page.getByRole('group', { name: 'The Salt Road' }), 'Title').fill('  ')
   await press_button(page, 'Add to shelf')
   await wait_for_text(page, 'Enter a title')
-  await wait_for_text(page, 'Check the title and author of “The Salt Road”.')
+  await wait_for_text(page, 'Check the title and author below')
   await get_field(page, 'Title').fill(' Salt <b>Road</b> ')
   await get_field(page, 'Author').fill('P. Ashgrove')
+  await press_button(page, 'Show all books')
+  await page.getByRole('group', { name: 'The Lantern Keeper' }).waitFor()
   await add_to_shelf(page)
   await page.getByRole('button', { name: /^Salt <b>Road<\/b>/ }).getByText('P. Ashgrove').waitFor()
 })
@@ -37,7 +39,7 @@ test('tracks are reordered by track number, by arrows and by position', async (t
   await press_button(page, 'Move g.mp3 down')
   await press_button(page, 'Show all 7 tracks')
   await press_button(page, 'Move b.mp3 up')
-  await press_button(page, 'Track 7, a.mp3')
+  await page.getByRole('button', { name: /^7 a\.mp3/ }).click()
   await get_field(page, 'New position').fill('8')
   await press_button(page, 'Move')
   await wait_for_text(page, 'Enter a number from 1 to 7')

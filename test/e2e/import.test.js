@@ -160,7 +160,7 @@ test('incoming files open Import, join a review, and return to the interrupted s
   await open_incoming_file(page, 'First.mp3')
   await page.getByRole('textbox', { name: 'Title' }).fill('Typed')
   await open_incoming_file(page, 'Second.mp3')
-  await page.getByRole('group', { name: 'Second', exact: true }).waitFor()
+  await get_button(page, 'Leave out Second').waitFor()
   await press_button(page, 'Add to shelf')
   await get_button(page.getByRole('main'), 'Pause').waitFor()
   assert.equal(await page.evaluate(() => document.querySelector('audio').paused), false)

@@ -12,14 +12,17 @@ import { build_chapters } from './build-chapters.js'
 import { match_stored_tracks } from './match-stored-tracks.js'
 import { resolve_pending_import } from './recover-import.js'
 import { find_shelf_match } from './shelf-match.js'
+import { check_signal } from './staging-area.js'
 
 // ASCII, with the extension of the detected format, by which iOS selects its parser.
 const get_stored_name = (track, order) => `${String(order + 1).padStart(4, '0')}.${track.format}`
 
-const move_tracks = async ({ file_system, staging_area, book_id, tracks }) => {
+const move_tracks = async ({ file_system, staging_area, signal, on_progress, book_id, tracks }) => {
   const directory = await staging_area.allocate_path()
   await file_system.create_directory({ path: directory })
   for (const [order, track] of tracks.entries()) {
+    check_signal(signal)
+    on_progress(order / tracks.length)
     await file_system.move_path({ source_path: track.path, target_path: `${directory}/${get_stored_name(track, order)}` })
   }
   await file_system.move_path({ source_path: directory, target_path: get_audio_directory(book_id) })
@@ -101,10 +104,10 @@ const attach_audio = async ({ draft, book, ...params }) => {
 }
 
 /** Adds `draft` as a book, or attaches it to a matching book without audio. Resolves with the Book record; a failure changes nothing. */
-export const commit_import = async ({ storage, file_system, clock, staging_area, draft }) => {
+export const commit_import = async ({ storage, file_system, clock, staging_area, signal, on_progress, draft }) => {
   const book = find_shelf_match({ books: storage.books.list_records(), draft })
   const is_attachment = book?.hasAudio === false
-  const params = { storage, file_system, clock, staging_area, book_id: is_attachment ? book.id : create_uuid() }
+  const params = { storage, file_system, clock, staging_area, signal, on_progress, book_id: is_attachment ? book.id : create_uuid() }
   try {
     return await (is_attachment ? attach_audio({ ...params, draft, book }) : add_book({ ...params, draft }))
   } finally {

@@ -81,6 +81,7 @@ export const create_import_session = ({ services, import_state, run_exclusively 
           choose_candidates,
           on_files: (items) => start_progress({ phase: 'copying', items }),
           on_progress: ({ file_index, fraction }) => patch_progress({ item_index: file_index, fraction }),
+          on_staged: () => patch_state({ progress: null }, DEFERRED),
           on_results: add_results
         })
       } catch (error) {
@@ -122,11 +123,11 @@ export const create_import_session = ({ services, import_state, run_exclusively 
     const error_rows = []
     for (const [item_index, draft] of drafts.entries()) {
       if (signal.aborted) break
-      patch_progress({ item_index })
+      const on_progress = (fraction) => patch_progress({ item_index, fraction })
       try {
-        commits.push({ draft, book: await commit_import({ ...params, draft }) })
+        commits.push({ draft, book: await commit_import({ ...params, draft, on_progress }) })
       } catch (error) {
-        error_rows.push(create_book_error_row({ files: draft.tracks, error }))
+        if (!signal.aborted) error_rows.push(create_book_error_row({ files: draft.tracks, error }))
       }
     }
     patch_state({ drafts: [], error_rows, has_edits: false }, DEFERRED)

@@ -27,7 +27,7 @@ const describe_entry = ({ entry, level_count }) => {
  * `level_count` is the number of selected directories above the archive.
  */
 export const list_archive_files = async ({ archive_extractor, location, level_count }) => {
-  const entries = await archive_extractor.list_entries(location)
+  const entries = await archive_extractor.list_entries({ ...location, max_count: LIMITS.archive_entries.max_count })
   check_limit({ limit: LIMITS.archive_entries, count: entries.length })
   const files = entries.map((entry) => describe_entry({ entry, level_count })).filter((file) => file !== null)
   // Of entries with the same path, extraction leaves the last.

@@ -2,7 +2,7 @@
 
 import create_limiter from 'p-limit'
 
-import { list_groups } from '#app/common/collections.js'
+import { list_groups, sum_by } from '#app/common/collections.js'
 
 import { analyze_group } from './analyze-group.js'
 import { expand_selection } from './expand-selection.js'
@@ -22,7 +22,9 @@ const has_container_of_several_books = (candidates) => {
 /** Returns a Map from each file of `candidates` to the error that refuses its book, or to null. Earlier books get the space first. */
 const check_candidates = ({ candidates, free_bytes }) => {
   const errors_by_file = new Map()
-  for (const { files, size_bytes } of candidates) {
+  for (const { files } of candidates) {
+    const size_bytes = sum_by(files.filter(({ path }) => path === undefined), (file) => file.size_bytes ?? 0)
+    // Loose files can be several books, so their track limit is checked after their tags are read.
     const is_loose = files[0].directory.length === 0
     const error = files.find((file) => file.error !== undefined)?.error ??
       (is_loose ? null : find_limit_error({ limit: LIMITS.book_tracks, count: files.length })) ??
@@ -36,7 +38,7 @@ const check_candidates = ({ candidates, free_bytes }) => {
 const describe_progress_item = ({ name, size_bytes, directory }) =>
   ({ name, size_bytes, directory_name: directory[find_title_index(directory)] })
 
-const stage_groups = async ({ groups, errors_by_file, on_files, on_progress, on_results, ...params }) => {
+const stage_groups = async ({ groups, errors_by_file, on_files, on_progress, on_staged, on_results, ...params }) => {
   const { staging_area, signal } = params
   const is_accepted = (file) => errors_by_file.get(file) === null
   const accepted_files = groups.flatMap(({ files }) => files.filter(is_accepted))
@@ -54,12 +56,13 @@ const stage_groups = async ({ groups, errors_by_file, on_files, on_progress, on_
     const results_promise = analyze_group({ ...params, run_limited, is_loose, files: [...staged_files, ...refused_files] })
     report_promise = Promise.all([results_promise, report_promise]).then(([results]) => on_results(results))
   }
+  on_staged()
   await report_promise
 }
 
 /**
  * `choose_candidates(candidates)` resolves with those to import. `on_files` receives the files to stage, `on_progress` receives
- * `{ file_index, fraction }`, and `on_results` receives arrays of `{ draft }` and `{ error_row }`.
+ * `{ file_index, fraction }`, `on_staged` follows the last file, and `on_results` receives arrays of `{ draft }` and `{ error_row }`.
  */
 export const stage_selection = async ({ sources, choose_candidates, ...params }) => {
   const { file_system, staging_area, signal, on_results } = params

@@ -10,6 +10,11 @@ import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 
 import { create_space_error, has_space } from './limits.js'
 
+/** `signal.throwIfAborted`, which React Native lacks. */
+export const check_signal = (signal) => {
+  if (signal.aborted) throw new ServiceError({ code: 'aborted', message: 'signal is aborted' })
+}
+
 /** Splits `files` into transfers: one per copied file, and one per run of entries of the same archive. */
 const list_transfers = (files) => {
   const transfers = []
@@ -80,7 +85,7 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
   const run_transfer = async ({ files, on_progress }) => {
     let path = null
     try {
-      if (signal.aborted) throw new ServiceError({ code: 'aborted', message: 'signal was aborted before the transfer' })
+      check_signal(signal)
       on_progress({ file: files[0], fraction: 0 })
       path = await allocate_path()
       return await (files[0].archive === undefined ? copy_file : extract_files)({ files, path, on_progress })

@@ -17,6 +17,8 @@ import { useImporter } from '#app/hooks/use-importer.js'
 import { create_space_error, has_space } from '#app/importer/limits.js'
 import { SPACE } from '#app/styles/metrics.js'
 
+import { ImportFooter } from './import-footer.jsx'
+
 // A shorter list fits on one screen.
 const SEARCH_MIN_BOOK_COUNT = 12
 
@@ -77,10 +79,9 @@ export const BookChecklist = ({ checklist: { candidates, free_bytes }, ...page_p
 
   const footer = (
     <>
-      {is_too_large
-        ? <ErrorText message={create_space_error(space).message} />
-        : <Text aria-live='polite' variant='secondary' color='text_muted'>{summary}</Text>}
-      <Button
+      {is_too_large && <ErrorText message={create_space_error(space).message} />}
+      <ImportFooter
+        summary={!is_too_large && summary}
         label={checked_indexes.size === 0 ? 'Skip these books' : 'Continue'}
         variant={checked_indexes.size === 0 ? 'outline' : 'primary'}
         is_disabled={is_too_large}

@@ -1,15 +1,15 @@
 // Progress, errors and the drafts under review, with the button that confirms them.
 
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import { sum_by } from '#app/common/collections.js'
 import { format_bytes, format_count, format_integer } from '#app/common/format.js'
-import { Button, ButtonRow } from '#app/components/common/button.jsx'
+import { Button } from '#app/components/common/button.jsx'
+import { Notice } from '#app/components/common/notice.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Page, usePageLayout } from '#app/components/layout/page.jsx'
-import { useToast } from '#app/hooks/use-command.js'
 import { useImportField } from '#app/hooks/use-importer.js'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
 import { get_field_errors } from '#app/importer/drafts.js'
@@ -17,6 +17,7 @@ import { SPACE } from '#app/styles/metrics.js'
 
 import { DraftCard } from './draft-card.jsx'
 import { ErrorList } from './error-list.jsx'
+import { ImportFooter } from './import-footer.jsx'
 import { SourceButtons } from './import-start.jsx'
 import { ProgressPanel } from './progress-panel.jsx'
 
@@ -34,46 +35,49 @@ const NextStep = ({ has_drafts }) => has_drafts
 
 /** Other props go to `Page`. */
 export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
-  const show_toast = useToast()
   const { margin_style } = usePageLayout()
   const is_keyboard_visible = useKeyboardVisible()
   const list_ref = useRef(null)
   const drafts = useImportField('drafts')
   const error_rows = useImportField('error_rows')
   const included_drafts = drafts.filter(({ is_included }) => is_included)
+  // An invalid draft can be far down a virtualized list, so a refused confirmation hides the valid ones.
+  const [hidden_ids, set_hidden_ids] = useState(null)
   const is_reviewing = phase === 'review'
 
   // Sources can be added from the end of the list, while their progress is shown at its top.
-  useEffect(() => { if (!is_reviewing) list_ref.current.scrollToOffset({ offset: 0, animated: false }) }, [is_reviewing])
+  useEffect(() => {
+    if (!is_reviewing || hidden_ids !== null) list_ref.current.scrollToOffset({ offset: 0, animated: false })
+  }, [is_reviewing, hidden_ids])
 
   const confirm_drafts = () => {
-    const index = drafts.findIndex(is_invalid)
-    if (index === -1) return on_confirm()
-    list_ref.current.scrollToIndex({ index, viewPosition: 0.5 })
-    show_toast({ message: `Check the title and author of “${drafts[index].details.title}”.`, is_error: true })
+    if (drafts.some(is_invalid)) return set_hidden_ids(new Set(drafts.filter((draft) => !is_invalid(draft)).map(({ id }) => id)))
+    set_hidden_ids(null)
+    on_confirm()
   }
 
   const header = (
     <>
       {!is_reviewing && <View style={styles.item}><ProgressPanel phase={phase} /></View>}
+      {hidden_ids !== null && (
+        <View style={styles.item}>
+          <Notice message='Check the title and author below, then tap Add to shelf again.'>
+            {hidden_ids.size > 0 && <Button label='Show all books' on_press={() => set_hidden_ids(null)} />}
+          </Notice>
+        </View>
+      )}
       {error_rows.length > 0 && phase !== 'saving' && <View style={styles.item}><ErrorList error_rows={error_rows} /></View>}
     </>
   )
 
   const confirm_footer = (
-    <ButtonRow style={styles.footer}>
-      {drafts.length > 1 && (
-        <Text aria-live='polite' variant='secondary' color='text_muted' style={styles.footer_item}>{format_summary({ drafts, included_drafts })}</Text>
-      )}
-      <Button
-        label='Add to shelf'
-        variant='primary'
-        is_busy={phase === 'saving'}
-        is_disabled={!is_reviewing || included_drafts.length === 0}
-        on_press={confirm_drafts}
-        style={styles.footer_item}
-      />
-    </ButtonRow>
+    <ImportFooter
+      summary={drafts.length > 1 && format_summary({ drafts, included_drafts })}
+      label='Add to shelf'
+      is_busy={phase === 'saving'}
+      is_disabled={!is_reviewing || included_drafts.length === 0}
+      on_press={confirm_drafts}
+    />
   )
   const footer = is_reviewing && drafts.length === 0 ? <SourceButtons is_primary /> : confirm_footer
 
@@ -82,11 +86,10 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
       <FlatList
         ref={list_ref}
         tabIndex={0}
-        data={phase === 'saving' ? [] : drafts}
+        data={phase === 'saving' ? [] : drafts.filter(({ id }) => !hidden_ids?.has(id))}
         renderItem={({ item }) => <View style={styles.item}><DraftCard draft={item} can_merge={drafts.length > 1} /></View>}
         ListHeaderComponent={header}
         ListFooterComponent={is_reviewing ? <NextStep has_drafts={drafts.length > 0} /> : null}
-        onScrollToIndexFailed={({ index, averageItemLength }) => list_ref.current.scrollToOffset({ offset: index * averageItemLength })}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={7}
@@ -99,7 +102,5 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingBottom: SPACE.md },
-  footer: { alignItems: 'center' },
-  footer_item: { flexGrow: 1, flexBasis: 260 }
+  item: { paddingBottom: SPACE.md }
 })

@@ -83,10 +83,11 @@ const TransferProgress = ({ verb, progress }) => {
 const PanelContent = ({ phase }) => {
   const styles = useStyles()
   const progress = useImportField('progress')
+  const status_text = phase === 'scanning' ? 'Looking for audiobooks…' : 'Reading chapters and covers…'
   return (
     <View style={styles.panel}>
       {progress === null
-        ? <View style={styles.row}><Spinner /><Text role='status' style={styles.fill}>Looking for audiobooks…</Text></View>
+        ? <View style={styles.row}><Spinner /><Text role='status' style={styles.fill}>{status_text}</Text></View>
         : <TransferProgress verb={phase === 'saving' ? 'Adding' : 'Copying'} progress={progress} />}
     </View>
   )

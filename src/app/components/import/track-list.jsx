@@ -31,12 +31,7 @@ const TrackRow = ({ tracks, index, has_several_directories, on_move, on_press })
   const get_move_props = (to_index) => ({ size: 20, is_disabled: tracks[to_index] === undefined, on_press: () => on_move(index, to_index) })
   return (
     <View style={styles.row}>
-      <Touchable
-        label={`Track ${index + 1}, ${track.name}`}
-        accessibilityHint='Moves the track to another position'
-        on_press={() => on_press(index)}
-        style={[styles.row, styles.track]}
-      >
+      <Touchable accessibilityHint='Moves the track to another position' on_press={() => on_press(index)} style={[styles.row, styles.track]}>
         <Text variant='secondary' color='text_muted'>{String(index + 1).padStart(String(tracks.length).length, '0')}</Text>
         <View style={styles.fill}>
           <Text numberOfLines={3}>{track.name}</Text>
