@@ -7,7 +7,7 @@ import { find_offer, record_position_history, remove_offer, store_offer } from '
 import { clamp_position, is_end_position } from './timeline.js'
 
 // A device dates its Completion up to a few seconds before it stores the last position of that listen.
-const SAME_FINISH_TOLERANCE_MS = 10_000
+export const SAME_FINISH_TOLERANCE_MS = 10_000
 
 export const create_progress_commands = ({ storage, clock, mover }) => {
   const mark_unfinished = ({ book_id, keep_completion }) => {

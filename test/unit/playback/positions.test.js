@@ -119,7 +119,10 @@ test('ten quick skips move ten intervals across a track boundary, despite stale 
   await player.advance_playback(0)
   assert.deepEqual([player.get_stored_position(), player.get_engine_position()], [13 * MINUTE_MS, 13 * MINUTE_MS])
 
-  for (let index = 0; index < 16; index += 1) player.playback.skip_back()
+  for (let index = 0; index < 16; index += 1) {
+    player.playback.skip_back()
+    emit_progress(player, { track_index: 1, offset_ms: 3 * MINUTE_MS })
+  }
   await player.advance_playback(0)
   assert.deepEqual([player.engine.track_index, player.engine.offset_ms], [0, 9 * MINUTE_MS])
 })
