@@ -4,6 +4,7 @@ import { test } from 'node:test'
 
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { force_quit_and_reopen, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { import_files, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
 import { store_rating, VERSION_1_EXPORT_PATH } from '#test/support/journal.js'
 import { store_book } from '#test/support/records.js'
 import { seed_device } from '#test/support/seed-device.js'
@@ -71,6 +72,26 @@ test('a restore shows its preview, survives a force-quit, and fills every export
     await press_button(page, 'Export')
     assert.match((await capture_shared_file(page, () => page.getByRole('menuitem', { name }).click())).text, expected_pattern)
   }
+})
+
+test('a restored book resumes on another device once its audio is imported there', async () => {
+  const source_page = await open_device()
+  await import_files(source_page, ZIP_FIXTURE_PATH)
+  await source_page.evaluate(() => {
+    const { storage, playback } = window.flyleaf.context
+    playback.jump_to_position({ book_id: storage.books.list_ids()[0], position_ms: 30_000, reason: 'scrub' })
+  })
+  await open_tab(source_page, 'Settings')
+  const { text } = await capture_shared_file(source_page, () => press_button(source_page, 'Export library (JSON)'))
+
+  const page = await open_device()
+  await choose_export(page, text)
+  await press_button(page, 'Restore')
+  await open_tab(page, 'Shelf')
+  await import_files(page, ZIP_FIXTURE_PATH)
+  await page.getByRole('button', { name: /^The Salt Road/ }).click()
+  await press_button(page, 'Resume at 0:30')
+  await page.waitForFunction(() => window.flyleaf.context.playback.get_state().position_ms > 30_000)
 })
 
 test('a cut, foreign or newer file, or a cancelled preview, changes nothing, and a failed write can be retried', async () => {

@@ -6,6 +6,7 @@ import { append_sessions } from '#app/journal/session-log.js'
 import { generate_library } from '#dev/large-library.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { get_button, get_text, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { M4B_FIXTURE_PATH } from '#test/support/import-book.js'
 import { build_session, store_completion, store_note, store_rating } from '#test/support/journal.js'
 import { build_book, store_book } from '#test/support/records.js'
 import { seed_device } from '#test/support/seed-device.js'
@@ -100,7 +101,7 @@ test('Statistics shows every figure, and its chart, year selector and book filte
 })
 
 test('Notes searches, shares, edits, plays and deletes notes', async () => {
-  const page = await open_journal({ track_content: await readFile(new URL('../fixtures/imports/lantern-keeper.m4b', import.meta.url)) })
+  const page = await open_journal({ track_content: await readFile(M4B_FIXTURE_PATH) })
   const choose_option = async (name) => {
     await press_button(page, 'Options for quote at Chapter 2 · 27:00')
     await page.getByRole('menuitem', { name }).click()

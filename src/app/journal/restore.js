@@ -3,6 +3,7 @@
 
 import { filter_new_records, group_by, sort_by, sum_by } from '#app/common/collections.js'
 import { yield_thread } from '#app/common/yield-thread.js'
+import { SAME_FINISH_TOLERANCE_MS } from '#app/playback/progress-commands.js'
 
 import { match_books } from './match-books.js'
 import { add_book, classify_position, get_book_changes, merge_book } from './restore-book.js'
@@ -35,6 +36,14 @@ const plan_books = ({ storage, playback, library_export, get_local_id }) => {
   }
 }
 
+/** Sync gives each device its own Completion of one finish, so those match by book and time instead of by id. */
+const omit_synced_completions = ({ storage, library_export, completions }) => {
+  const exported_ids = new Set(library_export.completions.map((completion) => completion.id))
+  return completions.filter(({ originalBookId, finishedAt }) => !storage.completions.get(originalBookId).some((stored_completion) => (
+    !exported_ids.has(stored_completion.id) && Math.abs(Date.parse(stored_completion.finishedAt) - Date.parse(finishedAt)) <= SAME_FINISH_TOLERANCE_MS
+  )))
+}
+
 /** Returns the `counts` of what restoring `library_export` would add, and the `steps` that write it. It writes nothing itself. */
 export const plan_restore = ({ storage, playback, library_export }) => {
   const get_local_id = match_books({ storage, exported_books: library_export.books })
@@ -50,7 +59,7 @@ export const plan_restore = ({ storage, playback, library_export }) => {
   const quotes = list_new_records('quotes').map(link_record)
   const sessions = list_new_records('sessions').map(link_record)
   const ratings = list_new_records('ratings').map(link_history_entry)
-  const completions = list_new_records('completions').map(link_history_entry)
+  const completions = omit_synced_completions({ storage, library_export, completions: list_new_records('completions').map(link_history_entry) })
   const removed_books = library_export.removedBooks.filter(({ id }) => !shelf_ids.has(id) && storage.removed_books.get(id) === null)
 
   // A book's exported order is kept unless two lists are merged, because a wrong clock can misdate its latest rating.

@@ -76,6 +76,15 @@ test('a book that was imported before the restore keeps its audio and gets its j
   assert.deepEqual([...sum_listening_by_book(device)], [['local', MINUTE_MS]])
 })
 
+test('a finish that already arrived by sync is not added again', async () => {
+  const [source, device] = [await start_player(), await start_player()]
+  const { book_id } = source
+  source.playback.mark_finished({ book_id })
+  device.playback.apply_external_position({ book_id, position_ms: 30 * MINUTE_MS, updated_at: '2026-03-02T10:00:01.000Z', reason: 'sync' })
+  await restore_json_text({ device, text: await export_json_text(source) })
+  assert.deepEqual(device.storage.completions.get(book_id).map((completion) => completion.finishedAt), ['2026-03-02T10:00:01.000Z'])
+})
+
 test('a book that was removed after the export returns with its notes, and its ratings lose their tag', async () => {
   const device = await start_player()
   const book = device.storage.books.get(device.book_id)

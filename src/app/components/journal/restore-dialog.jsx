@@ -23,7 +23,7 @@ const COUNT_LABELS = {
   quotes: 'Quotes',
   ratings: 'Ratings',
   completions: 'Finish dates',
-  removed_books: 'Removed books',
+  removed_books: 'Books in History only',
   listened_ms: 'Listening time'
 }
 
