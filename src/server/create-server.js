@@ -23,7 +23,8 @@ const register_body_parsers = (server) => {
   }
   server.removeAllContentTypeParsers()
   for (const [content_type, parse_body] of Object.entries(parsers)) {
-    server.addContentTypeParser(content_type, { parseAs: 'string' }, (request, text, done) => text === '' ? done(null) : parse_body(request, text, done))
+    server.addContentTypeParser(content_type, { parseAs: 'string' }, (request, text, done) =>
+      text === '' ? done(null) : parse_body(request, text, done))
   }
 }
 
@@ -51,7 +52,9 @@ export const create_server = ({
 
   register_body_parsers(server)
   server.setErrorHandler(send_error)
-  server.setNotFoundHandler(async () => { throw new HttpError({ status_code: 404, code: 'not_found', message: 'No route has this method and path' }) })
+  server.setNotFoundHandler(async () => {
+    throw new HttpError({ status_code: 404, code: 'not_found', message: 'No route has this method and path' })
+  })
   server.register(cors, CORS_OPTIONS)
   register_general_limit({ server, limit_per_minute: rate_limit_per_minute })
 

@@ -14,8 +14,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000
 const IDLE_CHECK_INTERVAL_MS = 100
 const RETRY_INTERVAL_MS = 1000
 
-/** True for a network failure, and for SQLSTATE classes 08, 53 and 57; false for a wrong password, database or migration. */
-const is_transient_error = (error) => error.severity === undefined || /^(08|53|57)/.test(error.code)
+/** True for a socket error, SQLSTATE classes 08, 53 and 57, and pg's own connection failures, which have no code. */
+const is_transient_error = ({ code, message }) => code ? /^(E(?!RR_)|08|53|57)/.test(code) : /connection (terminated|error)|timeout/i.test(message)
 
 /** Lets running requests finish. npm forwards a signal that the whole process group has received, so a repeat must not abort them. */
 const register_shutdown = (server) => {

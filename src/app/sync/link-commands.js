@@ -1,6 +1,6 @@
 // Linking this device to a group by pairing code, and unlinking it.
 
-import { UserError } from '#app/common/user-error.js'
+import { get_user_message, UserError } from '#app/common/user-error.js'
 import {
   device_response_schema, normalize_pairing_code, PAIRING_CODE_LENGTH, PAIRING_CODE_LIFETIME_MS, pairing_code_response_schema, pairing_code_schema
 } from '#shared/sync-api.js'
@@ -9,6 +9,10 @@ const POLL_INTERVAL_MS = 2000
 
 const MALFORMED_CODE_MESSAGE = `Enter the ${PAIRING_CODE_LENGTH} letters and digits shown on the other device.`
 const OWN_CODE_MESSAGE = 'That is this device’s own code. Enter it on the other device.'
+
+const throw_unlink_error = (cause) => {
+  throw new UserError({ code: cause.code, message: `Sync is off, but this device is not unlinked yet. ${get_user_message(cause)}`, cause })
+}
 
 /** Splits a code into two groups for display. */
 export const format_pairing_code = (code) => `${code.slice(0, PAIRING_CODE_LENGTH / 2)}-${code.slice(PAIRING_CODE_LENGTH / 2)}`
@@ -61,7 +65,7 @@ export const create_link_commands = ({ storage, clock, run_exclusively, run_conn
       storage.settings.patch({ syncEnabled: false })
       await run_exclusively(async () => {
         const server_url = storage.sync_registration.get().serverUrl
-        if (server_url !== null) await open_connection(server_url).delete_device()
+        if (server_url !== null) await open_connection(server_url).delete_device().catch(throw_unlink_error)
         for (const table of [storage.sync_queue, storage.sync_remote]) table.list_ids().forEach((sync_key) => table.remove(sync_key))
         storage.sync_registration.remove()
       })

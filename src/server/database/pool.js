@@ -7,7 +7,7 @@ const CONNECTION_TIMEOUT_MS = 3000
 const QUERY_TIMEOUT_MS = 6000
 
 // A lost connection rejects its query and leaves the pool. Unhandled, its `error` event would also end the process.
-const ignore_error = () => {}
+export const ignore_error = () => {}
 
 export const get_connection_options = (database_url) => ({ connectionString: database_url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
 

@@ -35,7 +35,8 @@ const start_server = async ({ database_url }, environment) => {
 test('without a usable DATABASE_URL the server exits with one line that names it', async () => {
   const { database_url, drop_database } = await create_test_database()
   await drop_database()
-  for (const env of [{}, { DATABASE_URL: database_url, PORT: '0' }]) {
+  for (const DATABASE_URL of [undefined, 'postgres://localhost:port/flyleaf', database_url]) {
+    const env = { DATABASE_URL, PORT: '0' }
     const { status, stdout, stderr } = spawnSync(process.execPath, [SERVER_SCRIPT_PATH], { env, encoding: 'utf8', timeout: 30_000 })
     assert.equal(status, 1)
     assert.match(stdout + stderr, /^[^\n]*DATABASE_URL[^\n]*\n$/)

@@ -101,7 +101,7 @@ test('unlinking can be repeated after a lost response, removes the token and kee
   await sync_devices(phone)
   phone.network.requests.length = 0
   phone.network.get_fault = () => 'lose_response'
-  await assert.rejects(phone.sync.unlink_device(), { code: 'unreachable' })
+  await assert.rejects(phone.sync.unlink_device(), { code: 'unreachable', message: /^Sync is off, but this device is not unlinked/ })
   phone.network.get_fault = () => {}
   await advance_time(10_000)
   await phone.sync.unlink_device()

@@ -96,11 +96,11 @@ export const ServerAddressDialog = ({ on_dismiss }) => {
   )
 }
 
-export const UnlinkDialog = ({ device_count, on_dismiss }) => {
+export const UnlinkDialog = ({ registration, on_dismiss }) => {
   const run_command = useCommand()
   const show_toast = useToast()
   const [is_busy, set_is_busy] = useState(false)
-  const server_effect = device_count > 1
+  const server_effect = registration.deviceCount > 1
     ? 'the server forgets this device. It deletes your positions when the last device is unlinked.'
     : 'the server deletes this device and your positions.'
 

@@ -44,7 +44,7 @@ export const SyncSettings = () => {
       {registration.serverUrl !== null && (
         <>
           <Divider />
-          <ListRow icon={UnlinkIcon} color='error' title='Unlink this device' on_press={() => open_dialog(UnlinkDialog, { device_count: registration.deviceCount })} />
+          <ListRow icon={UnlinkIcon} color='error' title='Unlink this device' on_press={() => open_dialog(UnlinkDialog, { registration })} />
         </>
       )}
       {dialog}
