@@ -1,5 +1,5 @@
 // Many string items packed into one buffer. IndexedDB loads it far faster than as many
-// records, and a value is decoded only when it is read, as with MMKV's memory map.
+// records, and a value is decoded only when it is read.
 
 const text_decoder = new TextDecoder('utf-8', { ignoreBOM: true })
 const text_encoder = new TextEncoder()

@@ -1,64 +1,38 @@
 // `KeyValueStore` for browsers: a snapshot and the changes since it, in IndexedDB. IndexedDB commits
 // asynchronously, so each write also goes to localStorage until its transaction has completed.
 
-import { pack_snapshot, read_snapshot } from './item-snapshot.js'
+import DatabaseWorker from './item-database-worker.js?worker&inline'
+import { CHANGE_STORE_NAME, open_database } from './item-database.js'
+import { read_snapshot } from './item-snapshot.js'
 
-const STORE_NAMES = ['snapshots', 'changes']
-const SNAPSHOT_KEY = 'latest'
-// Each changed key is one more record to load at start-up.
-const MAX_UNCOMPACTED_KEY_COUNT = 500
-
-const await_request = (request) => new Promise((resolve, reject) => {
-  request.onsuccess = () => resolve(request.result)
-  request.onerror = () => reject(request.error)
-})
-
-const open_database = (database_name) => {
-  const request = indexedDB.open(database_name)
-  request.onupgradeneeded = () => STORE_NAMES.forEach((name) => request.result.createObjectStore(name))
-  return await_request(request)
-}
-
-const read_items = async (transaction) => {
-  const change_store = transaction.objectStore('changes')
-  const requests = [transaction.objectStore('snapshots').get(SNAPSHOT_KEY), change_store.getAllKeys(), change_store.getAll()]
-  const [snapshot, keys, values] = await Promise.all(requests.map(await_request))
-  const changes = new Map(keys.map((key, index) => [key, values[index]]))
-  return { changes, ...read_snapshot({ snapshot, changes }) }
-}
-
-/** Merges the stored changes into the snapshot, in one transaction. */
-const compact_database = async (database) => {
-  const transaction = database.transaction(STORE_NAMES, 'readwrite')
-  const { list_keys, get_item } = await read_items(transaction)
-  transaction.objectStore('snapshots').put(pack_snapshot(list_keys().map((key) => [key, get_item(key)])), SNAPSHOT_KEY)
-  transaction.objectStore('changes').clear()
+const load_in_worker = (database_name) => {
+  const worker = new DatabaseWorker()
+  return new Promise((resolve, reject) => {
+    worker.onmessage = (event) => resolve(event.data)
+    worker.onerror = (event) => reject(new Error(`Loading database ${database_name} failed: ${event.message}`))
+    worker.postMessage(database_name)
+  }).finally(() => worker.terminate())
 }
 
 const open_instance = async (database_name) => {
-  const database = await open_database(database_name)
-  const { changes, list_keys, get_item } = await read_items(database.transaction(STORE_NAMES))
-  const uncompacted_keys = new Set(changes.keys())
+  const [database, { snapshot, changes }] = await Promise.all([open_database(database_name), load_in_worker(database_name)])
+  const { list_keys, get_item } = read_snapshot({ snapshot, changes })
   const log_prefix = `${database_name}:`
   let unflushed_items = new Map()
 
   const flush_items = () => {
     const batch = unflushed_items
     unflushed_items = new Map()
-    const transaction = database.transaction('changes', 'readwrite')
-    for (const [key, value] of batch) transaction.objectStore('changes').put(value, key)
+    const transaction = database.transaction(CHANGE_STORE_NAME, 'readwrite')
+    for (const [key, value] of batch) transaction.objectStore(CHANGE_STORE_NAME).put(value, key)
     transaction.oncomplete = () => {
       for (const [key, value] of batch) if (changes.get(key) === value) localStorage.removeItem(log_prefix + key)
     }
     transaction.commit()
-    if (uncompacted_keys.size <= MAX_UNCOMPACTED_KEY_COUNT) return
-    uncompacted_keys.clear()
-    compact_database(database)
   }
 
   const apply_write = (key, value) => {
     changes.set(key, value)
-    uncompacted_keys.add(key)
     if (unflushed_items.size === 0) queueMicrotask(flush_items)
     unflushed_items.set(key, value)
   }

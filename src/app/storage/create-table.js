@@ -12,13 +12,15 @@ export const QUARANTINE_PREFIX = 'quarantine'
 const CORRUPT = Symbol('corrupt')
 
 export const create_table = ({ name, schema, default_value = null, instance, initial_ids, on_corrupt_record }) => {
-  const ids = new Set(initial_ids)
   const cache = new Map()
   const emitter = create_emitter()
+  let id_set = null
   let record_list = null
   let revision = 0
   let compiled_schema = null
 
+  // Built on first use, because start-up reads few of the tables.
+  const get_ids = () => (id_set ??= new Set(initial_ids))
   const get_key = (id) => `${name}/${id}`
 
   // A compiled schema parses about four times as fast; only the tables in use pay for compilation.
@@ -36,7 +38,7 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
     return cache.get(id)
   }
 
-  const is_corrupt = (id) => ids.has(id) && load_record(id) === CORRUPT
+  const is_corrupt = (id) => get_ids().has(id) && load_record(id) === CORRUPT
 
   // An unreadable record is copied before its key is reused, so its text is never destroyed.
   const quarantine_record = (id) => {
@@ -50,10 +52,10 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
     if (is_corrupt(id)) quarantine_record(id)
     write_item({ instance, key: get_key(id), text: record === undefined ? null : JSON.stringify(record) })
     if (record === undefined) {
-      ids.delete(id)
+      get_ids().delete(id)
       cache.delete(id)
     } else {
-      ids.add(id)
+      get_ids().add(id)
       cache.set(id, record)
     }
     record_list = null
@@ -63,7 +65,7 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
   }
 
   const get = (id) => {
-    const record = ids.has(id) ? load_record(id) : default_value
+    const record = get_ids().has(id) ? load_record(id) : default_value
     return record === CORRUPT ? default_value : record
   }
 
@@ -74,13 +76,13 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
     set,
     is_corrupt,
     /** True also for a corrupt record, for which `get` returns the default value. */
-    has: (id) => ids.has(id),
+    has: (id) => get_ids().has(id),
     update: (id, get_next_record) => set(id, get_next_record(get(id))),
     patch: (id, fields) => set(id, { ...get(id), ...fields }),
-    remove: (id) => { if (ids.has(id)) write_record(id, undefined) },
-    list_ids: () => [...ids],
+    remove: (id) => { if (get_ids().has(id)) write_record(id, undefined) },
+    list_ids: () => [...get_ids()],
     /** Returns the readable records; the array keeps its identity until the table changes. */
-    list_records: () => (record_list ??= [...ids].map(load_record).filter((record) => record !== CORRUPT)),
+    list_records: () => (record_list ??= [...get_ids()].map(load_record).filter((record) => record !== CORRUPT)),
     /** Returns the number of writes since the table was opened. */
     get_revision: () => revision,
     /** The listener receives the id of each written or removed record. */
