@@ -1,7 +1,7 @@
 // `FileSystem` for Node. The `uri` of a source is its absolute path.
 
-import { copyFile, mkdir, open, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises'
-import { basename, join } from 'node:path'
+import { copyFile, mkdir, open, readdir, readFile, realpath, rename, rm, stat, statfs, writeFile } from 'node:fs/promises'
+import { basename, join, sep } from 'node:path'
 import { Writable } from 'node:stream'
 import { pathToFileURL } from 'node:url'
 
@@ -17,10 +17,19 @@ export const describe_source = async (absolute_path) => {
 }
 
 // An entry that cannot be described, such as a dangling link, is listed without a size and fails when it is copied.
-const list_sources = async (directory) => Promise.all((await readdir(directory)).map((name) => {
-  const uri = join(directory, name)
-  return describe_source(uri).catch(() => ({ uri, name, size_bytes: null, is_directory: false }))
-}))
+// A link to one of its own ancestors is left out.
+const list_sources = async (directory) => {
+  const sources = await Promise.all((await readdir(directory, { withFileTypes: true })).map(async (entry) => {
+    const uri = join(directory, entry.name)
+    try {
+      const is_cycle = entry.isSymbolicLink() && join(await realpath(directory), sep).startsWith(join(await realpath(uri), sep))
+      return is_cycle ? [] : await describe_source(uri)
+    } catch {
+      return { uri, name: entry.name, size_bytes: null, is_directory: false }
+    }
+  }))
+  return sources.flat()
+}
 
 export const read_handle_range = async ({ handle, offset, length }) => {
   const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset)

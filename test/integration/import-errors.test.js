@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict'
-import { readdir } from 'node:fs/promises'
+import { readdir, symlink } from 'node:fs/promises'
+import { join } from 'node:path'
 import { test } from 'node:test'
 
 import { SPACE_MARGIN_BYTES } from '#app/importer/limits.js'
 import { ServiceError } from '#app/services.js'
-import { build_audio, build_zip } from '#test/support/import-inputs.js'
+import { import_paths } from '#dev/node/import-paths.js'
+import { build_audio, build_zip, write_inputs } from '#test/support/import-inputs.js'
 import { import_inputs, open_library } from '#test/support/import-library.js'
 
 const AUDIO = build_audio()
@@ -69,6 +71,15 @@ test('a disk that fills during a copy gives the space error', async (test_contex
   const copy_source = () => Promise.reject(new ServiceError({ code: 'no_space', message: 'Injected failure' }))
   const library = await open_library(test_context, () => ({ file_system: { copy_source } }))
   assert.deepEqual((await import_inputs(test_context, { 'a.mp3': AUDIO }, library)).errors, [['a.mp3', 'insufficient_space']])
+})
+
+test('a track that is listed but cannot be copied fails its book, and a link cycle adds nothing', async (test_context) => {
+  const paths = await write_inputs(test_context, { 'L/A/1.mp3': AUDIO, 'L/B/1.mp3': AUDIO })
+  await symlink('missing.mp3', join(paths[0], 'A/2.mp3'))
+  await symlink('..', join(paths[0], 'B/parent'))
+  const { commits, error_rows } = await import_paths({ ...await open_library(test_context), paths })
+  assert.deepEqual(commits.map(({ book }) => book.title), ['B'])
+  assert.deepEqual(error_rows.map(({ file_name, directory, code }) => [file_name, directory, code]), [['2.mp3', ['L', 'A'], 'transfer_failed']])
 })
 
 test('16 directory levels import, and a 17th is refused', async (test_context) => {

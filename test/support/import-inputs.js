@@ -6,6 +6,7 @@ import { dirname, join } from 'node:path'
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js'
 import sharp from 'sharp'
 
+import { build_id3v2, build_picture_frame, build_text_frame } from './audio/id3.js'
 import { create_scratch_directory } from './scratch-file-system.js'
 
 const FRAME_IDS = { title: 'TIT2', artist: 'TPE1', album: 'TALB', track: 'TRCK', disc: 'TPOS' }
@@ -14,16 +15,10 @@ const FRAME_IDS = { title: 'TIT2', artist: 'TPE1', album: 'TALB', track: 'TRCK',
 const SILENT_FRAME = Buffer.concat([Buffer.from([0xff, 0xfb, 0x14, 0xc0])], 96)
 const FRAME_DURATION_MS = 24
 
-const encode_size = (size) => Buffer.from([21, 14, 7, 0].map((shift) => (size >> shift) & 0x7f))
-
-const encode_frame = (id, body) => Buffer.concat([Buffer.from(id), encode_size(body.length), Buffer.alloc(2), body])
-
 /** Returns an ID3v2.4 tag with the image `cover` and the `tags` of `FRAME_IDS`. */
 export const build_tag = ({ cover, ...tags }) => {
-  const frames = Object.entries(tags).map(([name, value]) => encode_frame(FRAME_IDS[name], Buffer.from(`\x03${value}`)))
-  if (cover !== undefined) frames.push(encode_frame('APIC', Buffer.concat([Buffer.from('\0image/jpeg\0\x03\0'), cover])))
-  const body = Buffer.concat(frames)
-  return Buffer.concat([Buffer.from('ID3\x04\0\0'), encode_size(body.length), body])
+  const frames = Object.entries(tags).map(([name, value]) => build_text_frame(FRAME_IDS[name], String(value)))
+  return build_id3v2({ frames: cover === undefined ? frames : [...frames, build_picture_frame({ image: cover })] })
 }
 
 /** Returns a playable MP3. Books are grouped by extension, so it also stands in for an M4B. */
