@@ -72,6 +72,10 @@ const GROUPING_CASES = {
     { 'A/a.mp3': UNTAGGED, 'A/b.mp3': DAMAGED, 'A/c.mp3': '', 'B/a.mp3': UNTAGGED },
     [['B', 'a.mp3']], ['b.mp3']
   ],
+  'a damaged part ZIP fails the other parts of its book': [
+    { 'A Part 1.zip': await build_zip({ 'A/1.mp3': UNTAGGED }), 'A Part 2.zip': DAMAGED, 'B.zip': await build_zip({ '1.mp3': UNTAGGED }) },
+    [['B', '1.mp3']], ['A Part 2.zip']
+  ],
   'a damaged M4B fails its other parts and no other book': [
     { 'D/A Part 1.m4b': build_album('A'), 'D/A Part 2.m4b': DAMAGED, 'D/B.m4b': build_album('B'), 'D/C.m4b': DAMAGED },
     [['B', 'B.m4b']], ['A Part 2.m4b', 'C.m4b']

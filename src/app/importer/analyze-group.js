@@ -64,9 +64,10 @@ export const analyze_group = async ({ files, is_loose, run_limited, ...params })
   return run_limited.map(books, async (book_files) => {
     // A directory of several books names only the one that is not made of M4B files.
     const is_directory_shared = books.length > 1 && book_files.every(({ name }) => has_mp4_extension(name))
+    const named_files = book_files.map((file) => ({ ...file, is_directory_shared }))
     let error_row = find_error_row(book_files)
     try {
-      if (error_row === null) return { draft: await analyze_book({ ...params, files: book_files.map((file) => ({ ...file, is_directory_shared })) }) }
+      if (error_row === null) return { draft: await analyze_book({ ...params, files: named_files }) }
     } catch (error) {
       error_row = create_book_error_row({ files: book_files, error })
     }

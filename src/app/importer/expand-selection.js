@@ -4,6 +4,7 @@ import { ImportError } from '#app/metadata/import-error.js'
 
 import { create_error_row } from './error-rows.js'
 import { get_file_kind, get_stem, is_ignored_name } from './file-names.js'
+import { get_directory_key } from './group-directories.js'
 import { identify_picked_file } from './identify-picked-file.js'
 import { check_limit, find_limit_error, LIMITS } from './limits.js'
 import { list_archive_files } from './list-archive.js'
@@ -20,11 +21,15 @@ import { list_archive_files } from './list-archive.js'
  * @property {Error} [error] Why the file cannot be imported.
  */
 
+/** A ZIP counts as a directory of its name. */
+const locate_archive = ({ name, directory, namespace }) => ({ directory: [...directory, get_stem(name)], namespace: `${namespace}.zip` })
+
 /** Resolves with `files`, the `error_rows` of what could not be listed, and the `archive_paths` of staged ZIP copies. */
 export const expand_selection = async ({ file_system, archive_extractor, staging_area, signal, sources }) => {
   const files = []
   const error_rows = []
   const archive_paths = []
+  const failed_directory_keys = new Set()
   let entry_count = 0
   let audio_count = 0
   let source_index = -1
@@ -41,9 +46,8 @@ export const expand_selection = async ({ file_system, archive_extractor, staging
     const listing = await list_archive_files({ archive_extractor, location, level_count: directory.length })
     entry_count += listing.entry_count
     const archive = { name, directory, location, audio_count: listing.files.filter(({ kind }) => kind === 'audio').length }
-    for (const { segments, ...file } of listing.files) {
-      add_file({ ...file, archive, directory: [...directory, get_stem(name), ...segments], namespace: `${namespace}.zip` })
-    }
+    const root = locate_archive({ name, directory, namespace })
+    for (const { segments, ...file } of listing.files) add_file({ ...file, ...root, archive, directory: [...root.directory, ...segments] })
   }
 
   const expand_directory = async ({ source, name, directory, namespace }) => {
@@ -61,11 +65,15 @@ export const expand_selection = async ({ file_system, archive_extractor, staging
     const name = source.name.normalize('NFC')
     try {
       if (source.is_directory) return await expand_directory({ source, name, directory, namespace })
-      const file = directory.length === 0 ? await identify_picked_file({ file_system, staging_area, source }) : { ...source, kind: get_file_kind(name) }
+      const file = directory.length === 0
+        ? await identify_picked_file({ file_system, staging_area, source })
+        : { ...source, kind: get_file_kind(name) }
       if (file.kind === 'archive') await expand_archive({ source: file, name, directory, namespace })
       else if (file.kind !== null) add_file({ ...file, name, directory, namespace })
     } catch (error) {
       error_rows.push(create_error_row({ name, directory, error }))
+      if (source.is_directory) failed_directory_keys.add(get_directory_key({ directory: [...directory, name], namespace }))
+      else if (get_file_kind(name) === 'archive') failed_directory_keys.add(get_directory_key(locate_archive({ name, directory, namespace })))
     }
   }
 
@@ -89,5 +97,7 @@ export const expand_selection = async ({ file_system, archive_extractor, staging
     const is_container = (is_directory || get_file_kind(name) === 'archive') && !is_ignored_name(name)
     if (is_container || !has_result) error_rows.push(create_error_row({ name, error: new ImportError({ code: 'no_audio' }) }))
   }
-  return { files, error_rows, archive_paths }
+  // A disc that could not be listed fails the other discs of its book.
+  const whole_files = failed_directory_keys.size === 0 ? files : files.filter((file) => !failed_directory_keys.has(get_directory_key(file)))
+  return { files: whole_files, error_rows, archive_paths }
 }

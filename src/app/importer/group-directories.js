@@ -11,7 +11,7 @@ import { sort_naturally } from './natural-sort.js'
 const WHOLE_BOOK_MIN_BYTES = 100_000_000
 
 /** Disc markers are left out, and so is a name that repeats its parent's, as in "Title/Title (Disc 1)". */
-const get_directory_key = ({ directory, namespace }) => {
+export const get_directory_key = ({ directory, namespace }) => {
   if (directory.length === 0) return ''
   const name_keys = directory.map(get_name_key).filter((key, index, keys) => key !== '' && key !== keys[index - 1])
   return [namespace, ...name_keys].join('/')

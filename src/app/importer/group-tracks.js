@@ -11,7 +11,8 @@ const is_mp4_track = ({ name }) => has_mp4_extension(name)
 
 const get_file_key = ({ name }) => `${get_name_key(get_stem(name))}.${get_extension(name)}`
 
-const get_sequence_key = ({ name }) => get_sequence_prefix(name) === null ? null : `${get_sequence_prefix(name)}.${get_extension(name)}`
+const get_sequence_key = ({ name }) =>
+  get_sequence_prefix(name) === null ? null : `${get_sequence_prefix(name)}.${get_extension(name)}`
 
 const group_loose_tracks = (tracks) => list_groups(tracks, (track) => `${is_mp4_track(track)}/${get_album_key(track)}`).flatMap((album_tracks) => {
   const is_one_book = !is_mp4_track(album_tracks[0]) || (get_album_key(album_tracks[0]) !== '' && has_distinct_numbers(album_tracks))
@@ -55,7 +56,8 @@ const assign_failed_files = ({ books, failed_files, is_loose }) => {
     if (book === undefined) unassigned_files.push(file)
     else book.push(file)
   }
-  const get_failure_key = (file) => get_directory_key(file) ?? (get_extension(file.name) === 'm4b' ? null : get_sequence_key(file)) ?? get_file_key(file)
+  const get_failure_key = (file) =>
+    get_directory_key(file) ?? (get_extension(file.name) === 'm4b' ? null : get_sequence_key(file)) ?? get_file_key(file)
   return [...books, ...list_groups(unassigned_files, get_failure_key)]
 }
 

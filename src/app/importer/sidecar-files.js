@@ -8,7 +8,8 @@ const COVER_STEM_PATTERNS = [/^cover$/, /^folder$/, /^front$/, /^(?!.*back)(.*[^
 
 const get_lower_stem = ({ name }) => get_stem(name).toLowerCase()
 
-const get_path_key = ({ namespace, directory }, depth = directory.length) => depth === 0 ? '' : [namespace, ...directory.slice(0, depth)].join('/')
+const get_path_key = ({ namespace, directory }, depth = directory.length) =>
+  depth === 0 ? '' : [namespace, ...directory.slice(0, depth)].join('/')
 
 const is_named_after = (file, track) => [get_lower_stem(track), track.name.toLowerCase()].includes(get_lower_stem(file))
 

@@ -82,6 +82,12 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
     return Promise.all(files.map((file) => locate_entry({ file, output_directory })))
   }
 
+  // Files of unknown size need at least the space that proved too small.
+  const describe_full_disk = async (files) => {
+    const free_bytes = await file_system.get_free_bytes().catch(() => 0)
+    return create_space_error({ size_bytes: Math.max(free_bytes, sum_by(files, ({ size_bytes }) => size_bytes ?? 0)), free_bytes })
+  }
+
   const run_transfer = async ({ files, on_progress }) => {
     let path = null
     try {
@@ -97,8 +103,7 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
         const first_half = await run_transfer({ files: files.slice(0, middle_index), on_progress })
         return first_half.concat(await run_transfer({ files: files.slice(middle_index), on_progress }))
       }
-      const free_bytes = cause.code === 'no_space' ? await file_system.get_free_bytes().catch(() => 0) : null
-      const error = free_bytes === null ? cause : create_space_error({ size_bytes: Math.max(sum_by(files, ({ size_bytes }) => size_bytes), free_bytes), free_bytes })
+      const error = cause.code === 'no_space' ? await describe_full_disk(files) : cause
       return files.map((file) => ({ ...file, error }))
     }
   }

@@ -45,7 +45,10 @@ export const ImportPage = () => {
   }
 
   const request_cancel = () => has_edits ? set_is_confirming_cancel(true) : cancel_import()
-  const page_props = { title: 'Import', actions: <Button variant='plain' label='Cancel' on_press={request_cancel} style={styles.cancel_button} /> }
+  const page_props = {
+    title: 'Import',
+    actions: <Button variant='plain' label='Cancel' on_press={request_cancel} style={styles.cancel_button} />
+  }
 
   const render_step = () => {
     if (phase === 'idle') return <Page {...page_props} footer={<SourceButtons is_primary />}><ImportGuide /></Page>

@@ -10,4 +10,5 @@ export const import_slice = createSlice({
   reducers: { set_import_state: (state, { payload }) => payload }
 })
 
-export const mirror_importer = ({ importer, store }) => importer.subscribe((state) => store.dispatch(import_slice.actions.set_import_state(state)))
+export const mirror_importer = ({ importer, store }) =>
+  importer.subscribe((state) => store.dispatch(import_slice.actions.set_import_state(state)))

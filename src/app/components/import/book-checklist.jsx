@@ -66,7 +66,9 @@ export const BookChecklist = ({ checklist: { candidates, free_bytes }, ...page_p
       <Text color='text_muted'>Choose the books to copy. You can fix their details next.</Text>
       {candidates.length >= SEARCH_MIN_BOOK_COUNT && <SearchField label='Search these books' value={query} on_change={set_query} />}
       <View style={styles.count_row}>
-        <Text role='heading' aria-level={2} variant='label' color='text_muted' style={styles.count}>{`${format_count(rows.length, 'book')} found`}</Text>
+        <Text role='heading' aria-level={2} variant='label' color='text_muted' style={styles.count}>
+          {`${format_count(rows.length, 'book')} found`}
+        </Text>
         <Button
           variant='plain'
           label={are_all_checked ? 'Select none' : 'Select all'}

@@ -75,7 +75,9 @@ const DetailSummary = ({ book }) => (
 const get_notice = ({ draft, shelf_book }) => {
   if (shelf_book === null) return draft.is_repeated ? 'This book is in this import twice.' : null
   if (shelf_book.hasAudio) return draft.is_included ? 'This will add a second copy.' : 'Left out, so that you do not have it twice.'
-  return draft.is_included ? 'Its audio will be added back. Your position, notes and details stay as they are.' : 'Left out. The book stays without its audio.'
+  return draft.is_included
+    ? 'Its audio will be added back. Your position, notes and details stay as they are.'
+    : 'Left out. The book stays without its audio.'
 }
 
 export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
@@ -84,7 +86,8 @@ export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
   const shelf_book = useTableValue('books', (table) => find_shelf_match({ books: table.list_records(), draft }))
   const { id, title, author, tracks, is_included } = draft
   const has_icons = usePageLayout().content_width >= ACTION_ICONS_MIN_WIDTH_PT
-  const get_action_props = (label, icon) => ({ label, accessible_label: `${label} ${title}`, variant: 'plain', icon: has_icons ? icon : undefined })
+  const get_action_props = (label, icon) =>
+    ({ label, accessible_label: `${label} ${title}`, variant: 'plain', icon: has_icons ? icon : undefined })
   const cover_book = { title, author, coverPath: draft.cover_path }
   const notice = get_notice({ draft, shelf_book })
   const is_attachment = shelf_book?.hasAudio === false

@@ -27,6 +27,8 @@ const ErrorRow = ({ row: { file_name, directory, message, other_file_count }, ro
   </View>
 )
 
+const render_row = ({ item }) => <ErrorRow row={item} />
+
 export const ErrorList = ({ error_rows }) => {
   const [is_list_open, set_is_list_open] = useState(false)
   return (
@@ -36,7 +38,7 @@ export const ErrorList = ({ error_rows }) => {
         <Button label={`Show all ${format_count(error_rows.length, 'problem')}`} on_press={() => set_is_list_open(true)} />
       )}
       {is_list_open && (
-        <ListDialog title={TITLE} data={error_rows} renderItem={({ item }) => <ErrorRow row={item} />} on_dismiss={() => set_is_list_open(false)} />
+        <ListDialog title={TITLE} data={error_rows} renderItem={render_row} on_dismiss={() => set_is_list_open(false)} />
       )}
     </Section>
   )

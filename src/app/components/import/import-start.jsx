@@ -27,10 +27,11 @@ export const SourceButtons = ({ is_primary = false }) => {
     await run_command(({ importer }) => importer.add_sources({ sources }))
   }
 
+  const files_variant = is_primary ? 'primary' : 'outline'
   const button_props = { is_disabled: is_picking, style: styles.button }
   return (
     <ButtonRow>
-      <Button {...button_props} label='Choose files' icon={FileAudioIcon} variant={is_primary ? 'primary' : 'outline'} on_press={() => choose_sources(false)} />
+      <Button {...button_props} label='Choose files' icon={FileAudioIcon} variant={files_variant} on_press={() => choose_sources(false)} />
       <Button {...button_props} label='Choose a folder' icon={FolderOpenIcon} on_press={() => choose_sources(true)} />
     </ButtonRow>
   )

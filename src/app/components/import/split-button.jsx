@@ -47,7 +47,9 @@ export const SplitButton = ({ draft: { id, tracks, has_several_directories }, ..
     <>
       <Button {...button_props} on_press={() => set_step('menu')} />
       {step === 'menu' && <ActionMenu title='Split book' items={list_menu_items()} on_dismiss={() => set_step(null)} />}
-      {step === 'track' && <ListDialog title='Start a new book at' data={tracks.slice(1)} renderItem={render_track} on_dismiss={() => set_step(null)} />}
+      {step === 'track' && (
+        <ListDialog title='Start a new book at' data={tracks.slice(1)} renderItem={render_track} on_dismiss={() => set_step(null)} />
+      )}
     </>
   )
 }

@@ -89,7 +89,9 @@ export const TrackList = memo(function TrackList ({ draft_id, tracks, has_severa
         <View key={path}><Divider /><TrackRow {...row_props} index={index} /></View>
       ))}
       <ButtonRow>
-        {!is_inline && <Button label={`Show all ${format_count(tracks.length, 'track')}`} on_press={() => set_is_list_open(true)} style={styles.button} />}
+        {!is_inline && (
+          <Button label={`Show all ${format_count(tracks.length, 'track')}`} on_press={() => set_is_list_open(true)} style={styles.button} />
+        )}
         {numbered_tracks !== null && (
           <Button label='Order by track number' icon={ArrowDown01Icon} on_press={() => set_tracks(numbered_tracks)} style={styles.button} />
         )}
