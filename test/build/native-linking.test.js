@@ -48,7 +48,7 @@ for (const [platform, library_names] of Object.entries(EXPECTED_LIBRARIES)) {
 
 test('every patch is applied to the installed version of its library', () => {
   for (const file_name of readdirSync(join(PROJECT_DIRECTORY, 'patches'))) {
-    const [, package_name, version] = file_name.match(/^(.+)\+([^+]+)\.patch$/)
+    const [, package_name, version] = file_name.match(/^(.+?)\+(\d[^+]*)(\+.+)?\.patch$/)
     assert.equal(JSON.parse(read_project_file(`node_modules/${package_name.replace('+', '/')}/package.json`)).version, version)
     for (const file_diff of read_project_file(`patches/${file_name}`).split('\n+++ b/').slice(1)) {
       const [path, ...lines] = file_diff.split('\n')
