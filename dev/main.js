@@ -10,6 +10,7 @@ if (query.get('frame') !== 'off' && innerWidth >= PANEL_MIN_WIDTH_PX) {
   const { mount_panel } = await import('./panel/panel.jsx')
   mount_panel()
 } else {
-  const { mount_app } = await import('./mount-app.jsx')
+  const [{ mount_app }, { simulate_display }] = await Promise.all([import('./mount-app.jsx'), import('./display/simulate-display.js')])
+  simulate_display(query)
   await mount_app({ device_name: query.get('device') ?? 'first', server_url: query.get('server') ?? `${location.origin}/api` })
 }

@@ -7,6 +7,7 @@ import './panel.css'
 import { VIEWPORTS } from '#dev/viewports.js'
 
 import { BackendSection } from './backend-section.jsx'
+import { DisplaySection } from './display-section.jsx'
 import { LibrarySection } from './library-section.jsx'
 import { LockScreen } from './lock-screen.jsx'
 import { SamplesSection } from './samples-section.jsx'
@@ -15,7 +16,9 @@ const Panel = () => {
   const devices_ref = useRef(null)
   const [viewport_name, set_viewport_name] = useState('phone')
   const [has_second_device, set_has_second_device] = useState(false)
+  const [query, set_query] = useState({ frame: 'off' })
   const { width, height } = VIEWPORTS[viewport_name]
+  const app_url = `/?${new URLSearchParams(query)}`
 
   /** Returns `window.flyleaf` of the first device, which is undefined until its app has started. */
   const get_device = useCallback(() => devices_ref.current?.querySelector('iframe').contentWindow.flyleaf, [])
@@ -23,8 +26,8 @@ const Panel = () => {
   return (
     <div className='workbench'>
       <div className='devices' ref={devices_ref}>
-        <iframe title='Flyleaf' src='/?frame=off' allow='autoplay' style={{ width, height }} />
-        {has_second_device && <iframe title='Flyleaf on a second device' src='/?frame=off&device=second' allow='autoplay' style={{ width, height }} />}
+        <iframe title='Flyleaf' src={app_url} allow='autoplay' style={{ width, height }} />
+        {has_second_device && <iframe title='Flyleaf on a second device' src={`${app_url}&device=second`} allow='autoplay' style={{ width, height }} />}
       </div>
       <aside className='panel' aria-label='Dev panel'>
         <h1>Flyleaf dev</h1>
@@ -41,6 +44,7 @@ const Panel = () => {
           <label>Second device <input type='checkbox' checked={has_second_device} onChange={(event) => set_has_second_device(event.target.checked)} /></label>
           <button onClick={() => get_device().controls.press_back()}>Android back (Esc)</button>
         </fieldset>
+        <DisplaySection query={query} on_change={set_query} />
         <LibrarySection get_device={get_device} />
         <BackendSection />
         <LockScreen get_device={get_device} />
