@@ -81,6 +81,7 @@ const declare_position_tests = (sync_store) => {
     await api.put_positions(token, update)
     const body = { [build_sync_key(0)]: build_entry(6, 6), [KEY_A]: build_entry(1) }
     assert_error(await api.send_request('PUT /positions', { token, body }), 413, 'group_full')
+    assert_error(await api.send_request('PUT /positions', { token, body: { [KEY_A]: build_entry(1) } }), 413, 'group_full')
     await api.put_positions(other_token, body)
     assert_error(await api.redeem_code(other_token, await api.create_code(token)), 413, 'group_full')
     assert.deepEqual(await api.get_positions(token, `?keys=${Object.keys(body)}`), update)
