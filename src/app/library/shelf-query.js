@@ -52,10 +52,12 @@ const compare_keys = (left, right) => left < right ? -1 : left === right ? 0 : 1
 /** Returns `books` in the order that `sort` names. Equal keys are ordered by title and id, so the order is the same after a restart. */
 export const sort_books = ({ storage, books, sort }) => {
   const { get_key, direction } = SORT_ORDERS[sort]
+  // Most books tie on progress, and few on anything else.
+  const get_tie_key = (entry) => (entry.tie_key ??= get_title_key(entry.book))
   return books
-    .map((book) => ({ book, key: get_key(book, storage) }))
+    .map((book) => ({ book, key: get_key(book, storage), tie_key: null }))
     .sort((left, right) => direction * compare_keys(left.key, right.key) ||
-      compare_keys(get_title_key(left.book), get_title_key(right.book)) ||
+      compare_keys(get_tie_key(left), get_tie_key(right)) ||
       compare_keys(left.book.id, right.book.id))
     .map((entry) => entry.book)
 }
