@@ -152,7 +152,7 @@ export const generate_library = ({ storage, seed, book_count, week_count, end_ms
     }
     if (status === 'finished') store_history({ ...generator, book, is_removed })
     if (is_removed) {
-      storage.removed_books.set(book.id, { id: book.id, title: book.title, author: book.author, removedAt: book.finishedAt })
+      storage.removed_books.set(book.id, { ...book, removedAt: book.finishedAt })
       continue
     }
     store_contents({ ...generator, book })

@@ -11,7 +11,7 @@ import { compute_sync_key } from '#app/sync/sync-key.js'
 import { build_chapters } from './build-chapters.js'
 import { match_stored_tracks } from './match-stored-tracks.js'
 import { resolve_pending_import } from './recover-import.js'
-import { find_shelf_match } from './shelf-match.js'
+import { find_removed_match, find_shelf_match } from './shelf-match.js'
 import { check_signal } from './staging-area.js'
 
 // ASCII, with the extension of the detected format, by which iOS selects its parser.
@@ -25,6 +25,8 @@ const move_tracks = async ({ file_system, staging_area, signal, on_progress, boo
     on_progress(order / tracks.length)
     await file_system.move_path({ source_path: track.path, target_path: `${directory}/${get_stored_name(track, order)}` })
   }
+  // A failed deletion can have left earlier audio of `book_id`.
+  await file_system.remove_path({ path: get_audio_directory(book_id) })
   await file_system.move_path({ source_path: directory, target_path: get_audio_directory(book_id) })
 }
 
@@ -85,7 +87,6 @@ const attach_audio = async ({ draft, book, ...params }) => {
   const tracks = match_stored_tracks({ tracks: draft.tracks, stored_tracks: previous_records.tracks })
   const duration_ms = sum_by(tracks, ({ duration_ms }) => duration_ms)
   storage.pending_imports.set(book_id, { previousRecords: previous_records })
-  await file_system.remove_path({ path: get_audio_directory(book_id) })
   await move_tracks({ ...params, tracks })
 
   // A phone backup can restore `coverPath` without its file.
@@ -107,11 +108,13 @@ const attach_audio = async ({ draft, book, ...params }) => {
 export const commit_import = async ({ storage, file_system, clock, staging_area, signal, on_progress, draft }) => {
   const book = find_shelf_match({ books: storage.books.list_records(), draft })
   const is_attachment = book?.hasAudio === false
-  const params = { storage, file_system, clock, staging_area, signal, on_progress, book_id: is_attachment ? book.id : create_uuid() }
+  // A removed book gets its id back, under which its ratings, completions and sessions are stored.
+  const book_id = is_attachment ? book.id : find_removed_match({ storage, draft })?.id ?? create_uuid()
+  const params = { storage, file_system, clock, staging_area, signal, on_progress, book_id }
   try {
     return await (is_attachment ? attach_audio({ ...params, draft, book }) : add_book({ ...params, draft }))
   } finally {
     // If this fails too, the marker stays and the next launch resolves it.
-    if (storage.pending_imports.has(params.book_id)) await resolve_pending_import(params).catch(() => {})
+    if (storage.pending_imports.has(book_id)) await resolve_pending_import(params).catch(() => {})
   }
 }

@@ -36,6 +36,8 @@ export const create_draft = ({ clock, tracks }) => {
   }
 }
 
+export const has_detected_details = ({ title, author, details }) => title === details.title && author === details.author
+
 /** Returns the message for an invalid `title` or `author` of `draft`, under that name. */
 export const get_field_errors = ({ title, author }) => ({
   title: title_schema.safeParse(title).error?.issues[0].message,

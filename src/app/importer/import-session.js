@@ -3,10 +3,10 @@
 import { v4 as create_uuid } from 'uuid'
 
 import { commit_import } from './commit-import.js'
-import { merge_drafts, split_draft } from './drafts.js'
+import { has_detected_details, merge_drafts, split_draft } from './drafts.js'
 import { create_book_error_row, create_error_row } from './error-rows.js'
 import { IDLE_IMPORT_STATE } from './import-state.js'
-import { find_shelf_match } from './shelf-match.js'
+import { find_removed_match, find_shelf_match } from './shelf-match.js'
 import { stage_cover } from './stage-cover.js'
 import { stage_selection } from './stage-selection.js'
 import { create_staging_area } from './staging-area.js'
@@ -46,16 +46,17 @@ export const create_import_session = ({ services, import_state, run_exclusively 
     })
   }
 
-  /** A copy of a book on the shelf, or of one of `other_drafts`, starts left out. */
-  const exclude_duplicate = (draft, other_drafts = []) => {
+  /** A copy of a book on the shelf, or of one of `other_drafts`, starts left out. A removed book starts with its last title and author. */
+  const apply_matches = (draft, other_drafts = []) => {
     const is_on_shelf = find_shelf_match({ books: storage.books.list_records(), draft })?.hasAudio === true
     const is_repeated = other_drafts.some(({ detected_sync_key }) => detected_sync_key === draft.detected_sync_key)
-    return { ...draft, is_repeated, is_included: !is_on_shelf && !is_repeated }
+    const { title, author } = (has_detected_details(draft) && find_removed_match({ storage, draft })) || draft
+    return { ...draft, title, author, is_repeated, is_included: !is_on_shelf && !is_repeated }
   }
 
   const add_results = (results) => {
     const drafts = [...get_state().drafts]
-    for (const { draft } of results) if (draft !== undefined) drafts.push(exclude_duplicate(draft, drafts))
+    for (const { draft } of results) if (draft !== undefined) drafts.push(apply_matches(draft, drafts))
     patch_state({ drafts, error_rows: [...get_state().error_rows, ...results.flatMap(({ error_row }) => error_row ?? [])] }, DEFERRED)
   }
 
@@ -99,14 +100,14 @@ export const create_import_session = ({ services, import_state, run_exclusively 
 
   const merge_books = ({ draft_ids }) => {
     const { drafts } = get_state()
-    const merged_draft = exclude_duplicate(merge_drafts({ clock, drafts: drafts.filter(({ id }) => draft_ids.includes(id)) }))
+    const merged_draft = apply_matches(merge_drafts({ clock, drafts: drafts.filter(({ id }) => draft_ids.includes(id)) }))
     const remaining_drafts = drafts.filter(({ id }) => id === merged_draft.id || !draft_ids.includes(id))
     patch_state({ drafts: remaining_drafts.map((draft) => draft.id === merged_draft.id ? merged_draft : draft), has_edits: true })
   }
 
   const split_book = ({ draft_id, track_groups }) => {
     const { drafts } = get_state()
-    const parts = split_draft({ clock, draft: drafts.find(({ id }) => id === draft_id), track_groups }).map((part) => exclude_duplicate(part))
+    const parts = split_draft({ clock, draft: drafts.find(({ id }) => id === draft_id), track_groups }).map((part) => apply_matches(part))
     patch_state({ drafts: drafts.flatMap((draft) => draft.id === draft_id ? parts : draft), has_edits: true })
     return run_job(async () => {
       for (const { id, tracks, sidecar_image } of parts) {

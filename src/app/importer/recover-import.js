@@ -1,5 +1,6 @@
 // Finishes or undoes a commit. The Book record decides: it is written last, so a book with audio is whole.
 
+import { relink_history } from '#app/library/patch-history.js'
 import { get_audio_directory, get_cover_directory } from '#app/storage/paths.js'
 
 const undo_new_book = async ({ storage, file_system, book_id }) => {
@@ -24,6 +25,7 @@ export const resolve_pending_import = async ({ storage, file_system, book_id }) 
   const book = storage.books.get(book_id)
   if (!storage.books.has(book_id)) await undo_new_book({ storage, file_system, book_id })
   else if (book?.hasAudio === false) await undo_attachment({ storage, file_system, book })
+  else if (book !== null) relink_history({ storage, book })
   storage.pending_imports.remove(book_id)
 }
 

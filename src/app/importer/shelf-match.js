@@ -1,4 +1,4 @@
-// Finds the book on the shelf that a draft is a copy of.
+// Finds the book, on the shelf or removed, that a draft is a copy of.
 
 import { group_by } from '#app/common/collections.js'
 import { compute_sync_key, list_sync_keys } from '#app/sync/sync-key.js'
@@ -12,8 +12,16 @@ const index_books = (books) => {
   return index_cache.get(books)
 }
 
+const list_matches = ({ books, draft }) => [compute_sync_key(draft), draft.detected_sync_key]
+  .flatMap((key) => index_books(books).get(key) ?? [])
+  .map(({ book }) => book)
+
 /** Returns the one of `books` that shares a sync key with `draft`, preferring one without audio, or null. */
 export const find_shelf_match = ({ books, draft }) => {
-  const matches = [compute_sync_key(draft), draft.detected_sync_key].flatMap((key) => index_books(books).get(key) ?? [])
-  return (matches.find(({ book }) => !book.hasAudio) ?? matches[0])?.book ?? null
+  const matches = list_matches({ books, draft })
+  return matches.find((book) => !book.hasAudio) ?? matches[0] ?? null
 }
+
+/** Returns the record of a removed book that shares a sync key with `draft`, or null. */
+export const find_removed_match = ({ storage, draft }) =>
+  list_matches({ books: storage.removed_books.list_records(), draft }).find(({ id }) => !storage.books.has(id)) ?? null

@@ -10,6 +10,8 @@ import { bookmark_schema, completion_schema, quote_schema, rating_schema, sessio
 import { book_schema, chapter_schema, removed_book_schema, track_schema } from '#app/storage/schemas/library.js'
 import { position_schema } from '#app/storage/schemas/playback.js'
 
+import { list_sessions } from './session-log.js'
+
 export const EXPORT_FORMAT = 'flyleaf-library'
 export const EXPORT_SCHEMA_VERSION = 1
 
@@ -54,7 +56,7 @@ export const build_library_export = ({ storage, clock }) => {
     quotes: list_book_records(storage.quotes),
     ratings: list_all_records(storage.ratings),
     completions: list_all_records(storage.completions),
-    sessions: list_all_records(storage.sessions),
+    sessions: list_sessions({ storage }),
     removedBooks: list_all_records(storage.removed_books)
   }
   // Parsing drops every field that the schema omits.

@@ -1,24 +1,23 @@
 // Restores one exported book: adds it, or merges into the stored book whatever that one lacks.
 // `book_id` is the id on this device, and `position` is undefined for a book that was never played.
 
-import { patch_history } from '#app/library/patch-history.js'
+import { relink_history } from '#app/library/patch-history.js'
 import { clamp_position } from '#app/playback/timeline.js'
 
 const OPTIONAL_DETAIL_FIELDS = ['narrator', 'series', 'seriesIndex', 'year', 'description']
 
 /** The Book record is written last, so a second run repeats an interrupted addition. */
-export const add_book = ({ storage, exported_book, tracks, chapters, position }) => {
-  const { id } = exported_book
+export const add_book = ({ storage, book_id: id, exported_book, tracks, chapters, position }) => {
   // Only an unreadable Book record can be replaced here; its stored tracks still name its audio files.
   const has_audio = storage.books.has(id) && storage.tracks.get(id).some((track) => track.filePath !== null)
   if (!has_audio) {
-    storage.tracks.set(id, tracks.map((track) => ({ ...track, filePath: null })))
-    storage.chapters.set(id, chapters)
+    storage.tracks.set(id, tracks.map((track) => ({ ...track, bookId: id, filePath: null })))
+    storage.chapters.set(id, chapters.map((chapter) => ({ ...chapter, bookId: id })))
   }
-  if (position !== undefined && storage.positions.get(id) === null) storage.positions.set(id, { ...position, deviceId: 'restore' })
-  if (storage.removed_books.has(id)) patch_history({ storage, book: exported_book, fields: { bookId: id, removed: false } })
-  storage.removed_books.remove(id)
-  storage.books.set(id, { ...exported_book, coverPath: null, hasAudio: has_audio })
+  if (position !== undefined && storage.positions.get(id) === null) storage.positions.set(id, { ...position, bookId: id, deviceId: 'restore' })
+  const book = { ...exported_book, id, coverPath: null, hasAudio: has_audio }
+  relink_history({ storage, book })
+  storage.books.set(id, book)
 }
 
 /** Returns 'newer' when `position` wins, 'older' when it loses and position history lacks it, and otherwise null. */

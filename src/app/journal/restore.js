@@ -7,7 +7,7 @@ import { SAME_FINISH_TOLERANCE_MS } from '#app/playback/progress-commands.js'
 
 import { match_books } from './match-books.js'
 import { add_book, classify_position, get_book_changes, merge_book } from './restore-book.js'
-import { append_sessions } from './session-log.js'
+import { append_sessions, list_sessions } from './session-log.js'
 
 // How long a restore may block the thread before progress is painted and playback events are handled.
 const TIME_SLICE_MS = 250
@@ -25,11 +25,13 @@ const plan_books = ({ storage, playback, library_export, get_local_id }) => {
   }))
   const is_new = (entry) => storage.books.get(entry.book_id) === null
   const matched_entries = entries.filter((entry) => !is_new(entry))
+  const returning_count = entries.filter((entry) => is_new(entry) && storage.removed_books.has(entry.book_id)).length
   return {
     add_steps: entries.filter(is_new).map((entry) => () => add_book(entry)),
     merge_steps: entries.map((entry) => () => merge_book(entry)),
     counts: {
-      new_books: entries.length - matched_entries.length,
+      new_books: entries.length - matched_entries.length - returning_count,
+      returning_books: returning_count,
       updated_books: matched_entries.filter((entry) => classify_position(entry) === 'newer' || get_book_changes(entry) !== null).length,
       older_positions: matched_entries.filter((entry) => classify_position(entry) === 'older').length
     }
@@ -46,7 +48,7 @@ const omit_synced_completions = ({ storage, library_export, completions }) => {
 
 /** Returns the `counts` of what restoring `library_export` would add, and the `steps` that write it. It writes nothing itself. */
 export const plan_restore = ({ storage, playback, library_export }) => {
-  const get_local_id = match_books({ storage, exported_books: library_export.books })
+  const get_local_id = match_books({ storage, library_export })
   const shelf_ids = new Set([...storage.books.list_ids(), ...library_export.books.map((book) => get_local_id(book.id))])
   const list_new_records = (name) => filter_new_records({ records: library_export[name], stored_records: storage[name].list_records().flat() })
 
@@ -57,10 +59,12 @@ export const plan_restore = ({ storage, playback, library_export }) => {
   }
   const bookmarks = list_new_records('bookmarks').map(link_record)
   const quotes = list_new_records('quotes').map(link_record)
-  const sessions = list_new_records('sessions').map(link_record)
+  const stored_ms_by_id = new Map(list_sessions({ storage }).map(({ id, listenedMs }) => [id, listenedMs]))
+  const sessions = library_export.sessions.filter(({ id, listenedMs }) => listenedMs > (stored_ms_by_id.get(id) ?? -1)).map(link_record)
   const ratings = list_new_records('ratings').map(link_history_entry)
   const completions = omit_synced_completions({ storage, library_export, completions: list_new_records('completions').map(link_history_entry) })
-  const removed_books = library_export.removedBooks.filter(({ id }) => !shelf_ids.has(id) && storage.removed_books.get(id) === null)
+  const removed_books = library_export.removedBooks
+    .filter(({ id }) => get_local_id(id) === id && !shelf_ids.has(id) && storage.removed_books.get(id) === null)
 
   // A book's exported order is kept unless two lists are merged, because a wrong clock can misdate its latest rating.
   const plan_appends = ({ table, records, time_field }) => [...group_by(records, (record) => record.originalBookId ?? record.bookId)]
@@ -84,7 +88,7 @@ export const plan_restore = ({ storage, playback, library_export }) => {
     counts: {
       ...books_plan.counts,
       ...Object.fromEntries(Object.entries({ bookmarks, quotes, ratings, completions, removed_books }).map(([name, records]) => [name, records.length])),
-      listened_ms: sum_by(sessions, (session) => session.listenedMs)
+      listened_ms: sum_by(sessions, ({ id, listenedMs }) => listenedMs - (stored_ms_by_id.get(id) ?? 0))
     }
   }
 }

@@ -11,6 +11,10 @@ const list_open_sessions = ({ storage }) => {
   return session === null ? [] : filter_new_records({ records: [session], stored_records: storage.sessions.get(get_month(session.startedAt)) })
 }
 
+/** Returns every session by month, and last the one in progress. */
+export const list_sessions = ({ storage }) =>
+  [...storage.sessions.list_ids().sort().flatMap((month) => storage.sessions.get(month)), ...list_open_sessions({ storage })]
+
 /** Returns the sessions that started in the UTC month of `date` or later, and the one in progress. */
 export const list_recent_sessions = ({ storage, date }) => {
   const first_month = get_month(date.toISOString())
@@ -38,15 +42,16 @@ const update_summary = ({ storage, open_month }) => {
   storage.session_summary.set({ months, listenedMsByBook: [...extend_totals({ storage, months })] })
 }
 
-/** Stores each of `sessions` whose id is not stored yet, with one write per month. */
+/** Stores `sessions`, with one write per month. Of two with one id the longer stays, because an export can hold a session in progress. */
 export const append_sessions = ({ storage, sessions }) => {
   let open_month = null
   for (const [month, month_sessions] of group_by(sessions, (session) => get_month(session.startedAt))) {
-    const stored_sessions = storage.sessions.get(month)
-    const new_sessions = filter_new_records({ records: month_sessions, stored_records: stored_sessions })
+    const sessions_by_id = new Map(storage.sessions.get(month).map((session) => [session.id, session]))
+    const new_sessions = month_sessions.filter(({ id, listenedMs }) => listenedMs > (sessions_by_id.get(id)?.listenedMs ?? -1))
     if (new_sessions.length === 0) continue
+    for (const session of new_sessions) sessions_by_id.set(session.id, session)
     if (storage.session_summary.get().months.includes(month)) storage.session_summary.remove()
-    storage.sessions.set(month, [...stored_sessions, ...new_sessions])
+    storage.sessions.set(month, [...sessions_by_id.values()])
     open_month = month
   }
   if (open_month !== null) update_summary({ storage, open_month })

@@ -6,3 +6,12 @@ export const patch_history = ({ storage, book, fields }) => {
     if (entries.length > 0) table.set(book.id, entries)
   }
 }
+
+/** Links the history of a removed book to `book`, which has its id. Idempotent. */
+export const relink_history = ({ storage, book }) => {
+  if (!storage.removed_books.has(book.id)) return
+  // An incomplete removal would otherwise be repeated at start-up.
+  if (storage.pending_removals.has(book.id)) storage.pending_removals.set(book.id, { step: 'files' })
+  patch_history({ storage, book, fields: { bookId: book.id, removed: false } })
+  storage.removed_books.remove(book.id)
+}

@@ -15,7 +15,7 @@ const remove_records = ({ storage, clock, book_id }) => {
   const book = storage.books.get(book_id)
   if (book !== null) {
     patch_history({ storage, book, fields: { bookId: null, removed: true } })
-    storage.removed_books.set(book_id, { id: book_id, title: book.title, author: book.author, removedAt: get_timestamp(clock) })
+    storage.removed_books.set(book_id, { ...book, removedAt: get_timestamp(clock) })
   }
   // The Book record goes first, so that no listener sees a book that lacks its other records.
   storage.books.remove(book_id)

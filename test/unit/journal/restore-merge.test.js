@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { plan_restore } from '#app/journal/restore.js'
 import { sum_listening_by_book } from '#app/journal/session-log.js'
 import { save_book_details } from '#app/library/edit-book.js'
 import { remove_books } from '#app/library/remove-books.js'
-import { export_json_text, restore_json_text, start_empty_device, store_note, store_rating } from '#test/support/journal.js'
+import { export_json_text, parse_json_text, restore_json_text, start_empty_device, store_note, store_rating } from '#test/support/journal.js'
 import { MINUTE_MS, start_player } from '#test/support/playback.js'
 import { store_book } from '#test/support/records.js'
 
@@ -93,6 +94,8 @@ test('a book that was removed after the export returns with its notes, and its r
   device.playback.mark_finished({ book_id: book.id })
   const text = await export_json_text(device)
   await remove_book(device)
+  const { counts } = plan_restore({ ...device, library_export: parse_json_text(text) })
+  assert.deepEqual([counts.new_books, counts.returning_books], [0, 1])
   await restore_json_text({ device, text })
   assert.equal(await export_json_text(device), text)
 })
@@ -113,4 +116,43 @@ test('a restore repairs an unreadable Book record and keeps its audio', async ()
   const device = await source.force_quit()
   await restore_json_text({ device, text })
   for (const name of ['books', 'tracks']) assert.deepEqual(device.storage[name].list_records(), source.storage[name].list_records())
+})
+
+for (const [is_source_removed, is_local_removed] of [[true, false], [false, true], [true, true]]) {
+  test(`separate imports share one history (removed in the export: ${is_source_removed}, on the device: ${is_local_removed})`, async () => {
+    const source = await start_player()
+    const device = { ...await start_empty_device(), book_id: 'local' }
+    const { storage } = device
+    store_rating({ storage: source.storage, book: source.storage.books.get(source.book_id) })
+    store_rating({ storage, book: store_book({ storage, id: 'local', track_durations_ms: [30 * MINUTE_MS] }) })
+    if (is_source_removed) await remove_book(source)
+    if (is_local_removed) await remove_book(device)
+    const text = await export_json_text(source)
+    await restore_json_text({ device, text })
+    device.write_budget.count = 0
+    await restore_json_text({ device, text })
+
+    const is_removed = is_source_removed && is_local_removed
+    const { books, removedBooks, ratings } = parse_json_text(await export_json_text(device))
+    assert.equal(device.write_budget.count, 0)
+    assert.deepEqual([books.length, removedBooks.length], is_removed ? [0, 1] : [1, 0])
+    assert.deepEqual(ratings.map(({ originalBookId, removed }) => [originalBookId, removed]), Array(2).fill(['local', is_removed]))
+  })
+}
+
+test('a session in progress is exported, and a restore neither repeats nor shortens it', async () => {
+  const [source, device] = [await start_player(), await start_empty_device()]
+  source.playback.play_book({ book_id: source.book_id })
+  await source.advance_playback(MINUTE_MS)
+  const text = await export_json_text(source)
+  for (const target of [source, device]) {
+    await restore_json_text({ device: target, text })
+    assert.deepEqual([...sum_listening_by_book(target).values()], [MINUTE_MS])
+  }
+
+  await source.advance_playback(MINUTE_MS)
+  source.playback.pause_playback()
+  await restore_json_text({ device, text: await export_json_text(source) })
+  await restore_json_text({ device, text })
+  for (const target of [source, device]) assert.deepEqual([...sum_listening_by_book(target).values()], [2 * MINUTE_MS])
 })

@@ -18,7 +18,16 @@ test('the frozen version 1 export restores whole, as its preview says', async ()
   const device = await start_empty_device()
   device.write_budget.count = 0
   assert.deepEqual(plan_restore({ ...device, library_export: parse_json_text(version_1_text) }).counts, {
-    new_books: 3, updated_books: 0, older_positions: 0, bookmarks: 2, quotes: 1, ratings: 3, completions: 3, removed_books: 1, listened_ms: 9_000_000
+    new_books: 3,
+    returning_books: 0,
+    updated_books: 0,
+    older_positions: 0,
+    bookmarks: 2,
+    quotes: 1,
+    ratings: 3,
+    completions: 3,
+    removed_books: 1,
+    listened_ms: 9_000_000
   })
   device.write_budget.count = Infinity
   await restore_json_text({ device, text: version_1_text })

@@ -16,10 +16,11 @@ import { Section } from '#app/components/common/section.jsx'
 import { TextField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { usePageLayout } from '#app/components/layout/page.jsx'
+import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useImporter } from '#app/hooks/use-importer.js'
 import { useTableValue } from '#app/hooks/use-storage.js'
-import { get_field_errors } from '#app/importer/drafts.js'
-import { find_shelf_match } from '#app/importer/shelf-match.js'
+import { get_field_errors, has_detected_details } from '#app/importer/drafts.js'
+import { find_removed_match, find_shelf_match } from '#app/importer/shelf-match.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 import { MergeDialog } from './merge-dialog.jsx'
@@ -72,8 +73,9 @@ const DetailSummary = ({ book }) => (
   </View>
 )
 
-const get_notice = ({ draft, shelf_book }) => {
-  if (shelf_book === null) return draft.is_repeated ? 'This book is in this import twice.' : null
+const get_notice = ({ storage, draft, shelf_book }) => {
+  if (shelf_book === null && draft.is_repeated) return 'This book is in this import twice.'
+  if (shelf_book === null) return find_removed_match({ storage, draft }) && 'You had this book before. It keeps its history in your Journal.'
   if (shelf_book.hasAudio) return draft.is_included ? 'This will add a second copy.' : 'Left out, so that you do not have it twice.'
   return draft.is_included
     ? 'Its audio will be added back. Your position, notes and details stay as they are.'
@@ -82,6 +84,7 @@ const get_notice = ({ draft, shelf_book }) => {
 
 export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
   const importer = useImporter()
+  const { storage } = useAppContext()
   const [is_merging, set_is_merging] = useState(false)
   const shelf_book = useTableValue('books', (table) => find_shelf_match({ books: table.list_records(), draft }))
   const { id, title, author, tracks, is_included } = draft
@@ -89,10 +92,10 @@ export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
   const get_action_props = (label, icon) =>
     ({ label, accessible_label: `${label} ${title}`, variant: 'plain', icon: has_icons ? icon : undefined })
   const cover_book = { title, author, coverPath: draft.cover_path }
-  const notice = get_notice({ draft, shelf_book })
+  const notice = get_notice({ storage, draft, shelf_book })
   const is_attachment = shelf_book?.hasAudio === false
   // The fields stay when it is their typed text that matches the book on the shelf.
-  const has_fields = is_included && !(is_attachment && title === draft.details.title && author === draft.details.author)
+  const has_fields = is_included && !(is_attachment && has_detected_details(draft))
 
   return (
     <View role='group' aria-label={title}>

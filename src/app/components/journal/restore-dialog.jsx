@@ -17,6 +17,7 @@ import { SPACE } from '#app/styles/metrics.js'
 
 const COUNT_LABELS = {
   new_books: 'New books',
+  returning_books: 'Removed books put back',
   updated_books: 'Books brought up to date',
   older_positions: 'Earlier positions',
   bookmarks: 'Bookmarks',
@@ -43,6 +44,7 @@ export const RestoreDialog = ({ library_export, on_close }) => {
   const [progress, set_progress] = useState(null)
   const [has_failed, set_has_failed] = useState(false)
   const count_names = Object.keys(COUNT_LABELS).filter((name) => counts[name] > 0)
+  const has_known_books = counts.new_books < library_export.books.length
 
   const run_restore = async () => {
     set_progress(0)
@@ -80,7 +82,10 @@ export const RestoreDialog = ({ library_export, on_close }) => {
           <CountRow key={name} label={COUNT_LABELS[name]} value={(name === 'listened_ms' ? format_duration : format_integer)(counts[name])} />
         ))}
       </View>
-      {counts.new_books > 0 && (
+      {has_known_books && counts.bookmarks + counts.quotes > 0 && (
+        <Text variant='secondary' color='text_muted'>This includes any bookmarks and quotes that you have deleted since the export.</Text>
+      )}
+      {counts.new_books + counts.returning_books > 0 && (
         <Text variant='secondary' color='text_muted'>An export holds no audio. Import a book’s files again to carry on where you left off.</Text>
       )}
     </ConfirmDialog>

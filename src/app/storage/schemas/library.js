@@ -47,8 +47,10 @@ export const chapter_schema = z.object({
   source: z.enum(['embedded', 'track'])
 })
 
-/** The details that listening sessions of a removed book still need. */
-export const removed_book_schema = z.object({ id: id_schema, title: z.string(), author: z.string(), removedAt: timestamp_schema })
+/** The details that the journal shows of a removed book, and the keys by which a later import or restore matches it. */
+export const removed_book_schema = book_schema
+  .pick({ id: true, title: true, author: true, syncKey: true, detectedSyncKey: true })
+  .extend({ removedAt: timestamp_schema })
 
 /** The marker of a removal in progress, with the next step: clearing `records`, or deleting the `files` that no record needs. */
 const pending_removal_schema = z.object({ step: z.enum(['records', 'files']) })
