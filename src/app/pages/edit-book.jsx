@@ -1,5 +1,5 @@
 import { useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { CoverEditor } from '#app/components/book/cover-editor.jsx'
@@ -23,10 +23,14 @@ const FIELD_LABELS = {
   description: 'Description'
 }
 
+// The two number fields share a row until large text makes them wider.
+const NUMBER_FIELD_WIDTH_PT = 128
+
 const EditBook = ({ book }) => {
   const navigate = useNavigate()
   const run_command = useCommand()
   const { clock } = useAppContext()
+  const number_field_style = { flexGrow: 1, flexShrink: 1, flexBasis: NUMBER_FIELD_WIDTH_PT * useWindowDimensions().fontScale }
 
   const { form, get_field_props, submit_form } = useZodForm({
     schema: useMemo(() => create_book_details_schema({ clock }), [clock]),
@@ -43,8 +47,8 @@ const EditBook = ({ book }) => {
       <CoverEditor book={book} />
       {['title', 'author', 'narrator', 'series'].map((name) => <TextField key={name} {...get_input_props(name)} autoCapitalize='words' autoCorrect={false} />)}
       <View style={styles.row}>
-        <TextField {...get_input_props('seriesIndex')} inputMode='decimal' style={styles.column} />
-        <TextField {...get_input_props('year')} inputMode='numeric' style={styles.column} />
+        <TextField {...get_input_props('seriesIndex')} inputMode='decimal' style={number_field_style} />
+        <TextField {...get_input_props('year')} inputMode='numeric' style={number_field_style} />
       </View>
       <TextField {...get_input_props('description')} multiline />
     </FormPage>
@@ -54,6 +58,5 @@ const EditBook = ({ book }) => {
 export const EditBookPage = () => <RouteBook screen={EditBook} />
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md },
-  column: { flex: 1 }
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md }
 })

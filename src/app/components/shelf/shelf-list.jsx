@@ -21,7 +21,7 @@ export const ShelfList = ({ books, layout, scroll_key, selected_ids, controls, e
   const geometry = useMemo(() => compute_shelf_layout({ layout, content_width, font_scale }), [layout, content_width, font_scale])
   const [header_height, set_header_height] = useState(SPACE.sm)
   const list_ref = useRef(null)
-  const has_fixed_controls = height >= FIXED_CONTROLS_MIN_HEIGHT_PT
+  const has_fixed_controls = height >= FIXED_CONTROLS_MIN_HEIGHT_PT * font_scale
 
   useEffect(() => { list_ref.current.scrollToOffset({ offset: 0, animated: false }) }, [scroll_key])
 
