@@ -4,7 +4,7 @@
 import { run_transaction } from '#server/database/pool.js'
 
 import { create_unauthorized_error, create_unknown_code_error } from './errors.js'
-import { copy_positions, get_positions, put_positions } from './postgres-positions.js'
+import { copy_positions, create_position_writer, get_positions } from './postgres-positions.js'
 
 const delete_group_if_empty = async ({ client, group_id }) => {
   // Without the lock, two devices that leave together would each see the other one remain.
@@ -82,6 +82,6 @@ export const create_postgres_sync_store = ({ pool }) => {
     create_pairing_code: bind_pool(create_pairing_code),
     redeem_pairing_code: bind_transaction(redeem_pairing_code),
     get_positions: bind_pool(get_positions),
-    put_positions: bind_pool(put_positions)
+    put_positions: create_position_writer({ pool })
   }
 }

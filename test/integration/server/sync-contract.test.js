@@ -64,6 +64,30 @@ const declare_position_tests = (sync_store) => {
     assert.deepEqual(await get_positions(first), { [KEY_A]: build_entry(1) })
   })
 
+  test('simultaneous one-key pushes each get their own outcome, in their own group', async () => {
+    const { tokens: [first, second, deleted], ...api } = await start_api({ sync_store, device_count: 3 })
+    for (const token of [first, second, deleted]) await api.put_positions(token, { [KEY_A]: build_entry(1, 5) })
+    await api.delete_device(deleted)
+    const pushes = [[first, KEY_A, 7], [deleted, KEY_A, 30], [first, KEY_A, 9], [second, KEY_A, 2], [second, KEY_B, 3], [first, KEY_A, 8]]
+    const responses = await Promise.all(pushes.map(([token, key, time_sec]) =>
+      api.send_request('PUT /positions', { token, body: { [key]: build_entry(1, time_sec) } })))
+    assert.deepEqual(responses.map(({ status }) => status), [204, 401, 204, 204, 204, 204])
+    assert.deepEqual(await api.get_positions(first), { [KEY_A]: build_entry(1, 9) })
+    assert.deepEqual(await api.get_positions(second), { [KEY_A]: build_entry(1, 5), [KEY_B]: build_entry(1, 3) })
+  })
+
+  test('no one-key push is lost while its device joins another group', async () => {
+    const { tokens: [token, issuer_token], ...api } = await start_api({ sync_store, device_count: 2 })
+    await api.put_positions(token, build_positions({ key_count: 200 }))
+    const expected_positions = build_positions({ key_count: 200, entry: build_entry(2, 1) })
+    const pairs = Object.entries(expected_positions)
+    const push_pairs = async () => {
+      while (pairs.length > 0) await api.put_positions(token, Object.fromEntries([pairs.pop()]))
+    }
+    await Promise.all([push_pairs(), push_pairs(), push_pairs(), api.join_group(token, issuer_token)])
+    assert.deepEqual(await api.get_positions(issuer_token), expected_positions)
+  })
+
   test('overlapping batches in opposite key order all succeed', async () => {
     const { tokens, put_positions, get_positions, join_group } = await start_api({ sync_store, device_count: 2 })
     await join_group(...tokens)

@@ -5,11 +5,6 @@ CREATE TABLE sync_groups (
   position_count integer NOT NULL DEFAULT 0 CONSTRAINT position_count_limit CHECK (position_count <= 50000)
 );
 
-CREATE FUNCTION add_position_count(group_id bigint, added_count bigint) RETURNS void LANGUAGE plpgsql AS $$
-BEGIN
-  UPDATE sync_groups SET position_count = position_count + added_count WHERE id = group_id AND added_count > 0;
-END $$;
-
 CREATE TABLE devices (
   token_hash text COLLATE "C" PRIMARY KEY,
   group_id bigint NOT NULL REFERENCES sync_groups
@@ -43,4 +38,3 @@ CREATE UNLOGGED TABLE request_counters (
 -- Down Migration
 
 DROP TABLE request_counters, pairing_codes, positions, devices, sync_groups;
-DROP FUNCTION add_position_count;
