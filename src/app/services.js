@@ -29,7 +29,7 @@
 
 /**
  * @typedef {object} AudioPlayer Plays a queue of stored files in order. The caller awaits each command before the next.
- * @property {(params: { queue_id: string, paths: string[], durations_ms: number[], track_index: number, offset_ms: number, now_playing: NowPlaying }) => Promise<void>} load_queue Replaces the queue, paused. `durations_ms` is a hint for an engine that has to guess them.
+ * @property {(params: { queue_id: string, paths: string[], durations_ms: number[], estimated_paths: string[], track_index: number, offset_ms: number, now_playing: NowPlaying }) => Promise<void>} load_queue Replaces the queue, paused. `durations_ms` is a hint for an engine that has to guess them; `estimated_paths` are the files without a seek table.
  * @property {() => Promise<void>} clear_queue Closes the files and clears the lock screen.
  * @property {(params: { track_index: number, offset_ms: number }) => Promise<void>} seek_to Stays playing or paused. It can resolve before the seek completes.
  * @property {() => Promise<void>} start_playback Has no effect at the end of the queue.
@@ -48,7 +48,7 @@
  * - `error` `{ queue_id, code }`: `not_found` or `unplayable`.
  * - `remote_command` `{ command }`: `play`, `pause`, `toggle`, `stop`, `skip_back`, `skip_forward`, `previous` or `next`. It changes nothing by itself.
  * - `system_pause`: the system has paused playback, as when headphones are disconnected.
- * - `interruption_began`, `interruption_ended` `{ should_resume }`: a call. Android suspends and resumes audio without them.
+ * - `interruption_began`, `interruption_ended` `{ should_resume }`: a call, or a short sound of another app.
  */
 
 /**

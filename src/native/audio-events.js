@@ -20,9 +20,9 @@ export const subscribe_audio_events = ({ file_system, queue, emit_event }) => {
   }
 
   // Asks for the state again, because an error of the first track can arrive after a skip past it.
-  const report_error_state = async () => {
+  const report_error_state = async (failed_states) => {
     const { id: queue_id, paths, track_index } = queue
-    if (queue_id === null || (await TrackPlayer.getPlaybackState()).state !== State.Error) return
+    if (queue_id === null || !failed_states.includes((await TrackPlayer.getPlaybackState()).state)) return
     emit_event({ type: 'error', queue_id, code: await file_system.has_path({ path: paths[track_index] }) ? 'unplayable' : 'not_found' })
   }
 
@@ -46,7 +46,8 @@ export const subscribe_audio_events = ({ file_system, queue, emit_event }) => {
     [Event.PlaybackProgressUpdated]: (event) => emit_track_event({ ...event, type: 'progress' }),
     [Event.PlaybackQueueEnded]: (event) => emit_track_event({ ...event, type: 'track_ended' }),
     [Event.PlaybackActiveTrackChanged]: handle_track_change,
-    [Event.PlaybackState]: ({ state }) => state === State.Error && report_error_state(),
+    // When playback runs into a track that fails, Android replaces the error state with `None` at once.
+    [Event.PlaybackState]: ({ state }) => state === State.Error && report_error_state([State.Error, State.None]),
     [Event.PlaybackPlayWhenReadyChanged]: ({ playWhenReady }) => playWhenReady || report_system_pause(),
     [Event.RemoteDuck]: ({ paused, permanent }) => {
       emit_event(paused && !permanent ? { type: 'interruption_began' } : { type: 'interruption_ended', should_resume: !paused })

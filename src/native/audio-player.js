@@ -1,6 +1,6 @@
 // `AudioPlayer` on react-native-track-player.
 
-import TrackPlayer, { AppKilledPlaybackBehavior, Capability, PitchAlgorithm } from 'react-native-track-player'
+import TrackPlayer, { AppKilledPlaybackBehavior, Capability, PitchAlgorithm, State } from 'react-native-track-player'
 
 import { create_emitter } from '#app/common/emitter.js'
 
@@ -23,7 +23,11 @@ const CONTROL_OPTIONS = {
   android: { appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback }
 }
 
-// Android refuses the setup in the background, and needs it again after its service was destroyed. A repeat changes nothing.
+// Android's own MP3 seek misses by seconds at a variable bitrate, and by minutes without a seek table. The track type
+// `indexed` is exact but scans the file up to the target, so a track longer than this uses it only if it has no table.
+const MAX_INDEXED_DURATION_MS = 2 * 3_600_000
+
+// The setup waits for the first load, because it starts Android's service. A repeat changes nothing.
 const prepare_player = async () => {
   await TrackPlayer.setupPlayer(PLAYER_OPTIONS).catch((error) => { if (error.code !== 'player_already_initialized') throw error })
   await TrackPlayer.updateOptions(CONTROL_OPTIONS)
@@ -66,15 +70,19 @@ export const create_audio_player = ({ file_system }) => {
     clear_queue,
     seek_to,
     start_playback,
-    load_queue: async ({ queue_id, paths, now_playing, ...location }) => {
+    load_queue: async ({ queue_id, paths, durations_ms, estimated_paths, now_playing, ...location }) => {
       await prepare_player()
       await clear_queue()
       const metadata = await build_metadata(now_playing)
-      const urls = await Promise.all(paths.map((path) => file_system.get_file_url({ path })))
-      await TrackPlayer.add(urls.map((url) => ({ ...metadata, url, pitchAlgorithm: PitchAlgorithm.Voice })))
+      await TrackPlayer.add(await Promise.all(paths.map(async (path, index) => ({
+        ...metadata,
+        url: await file_system.get_file_url({ path }),
+        type: durations_ms[index] <= MAX_INDEXED_DURATION_MS || estimated_paths.includes(path) ? 'indexed' : 'default',
+        pitchAlgorithm: PitchAlgorithm.Voice
+      }))))
       await seek_to(location)
       Object.assign(queue, { id: queue_id, paths })
-      await report_error_state()
+      await report_error_state([State.Error])
     },
     pause_playback: async () => {
       queue.is_play_requested = false

@@ -20,7 +20,7 @@ const prepare_player = async ({ audio_player, file_system, advance_time }) => {
   return {
     list_event_types: () => events.map((event) => event.type),
     start_queue: async (params) => {
-      const queue = { queue_id: 'queue', paths: PATHS, durations_ms: PATHS.map(() => TRACK_DURATION_MS) }
+      const queue = { queue_id: 'queue', paths: PATHS, durations_ms: PATHS.map(() => TRACK_DURATION_MS), estimated_paths: [] }
       await audio_player.load_queue({ ...queue, track_index: 0, offset_ms: 0, now_playing: NOW_PLAYING, ...params })
       await audio_player.start_playback()
     },

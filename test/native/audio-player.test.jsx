@@ -47,12 +47,13 @@ declare_contract_tests({
 })
 
 /** Plays a book through the native adapters on a locked phone: no screen is mounted, and JavaScript timers never fire. */
-const play_on_locked_phone = async () => {
+const play_on_locked_phone = async ({ track_fields = [] } = {}) => {
   jest.useFakeTimers()
   const file_system = create_file_system()
   const storage = await open_storage({ key_value_store })
   const clock = create_fake_clock()
   const { id: book_id } = store_book({ storage, track_durations_ms: Array(3).fill(TRACK_DURATION_MS) })
+  storage.tracks.set(book_id, storage.tracks.get(book_id).map((track, index) => ({ ...track, ...track_fields[index] })))
   await file_system.create_directory({ path: get_audio_directory(book_id) })
   for (const track of storage.tracks.get(book_id)) await file_system.write_file({ path: track.filePath, content: build_silent_mp3(TRACK_DURATION_MS) })
 
@@ -64,6 +65,7 @@ const play_on_locked_phone = async () => {
   return {
     playback,
     storage,
+    file_system,
     book_id,
     advance_time: (elapsed_ms) => advance_audio(elapsed_ms, clock.advance_time),
     read_saved_position: async () => (await open_storage({ key_value_store })).positions.get(book_id).positionMs
@@ -112,7 +114,7 @@ test('playback resumes after a call only if it was playing and was not paused me
     await advance_time(3000)
     set_in_call(true)
     await advance_time(5000)
-    expect(is_audible()).toBe(false)
+    expect([is_audible(), playback.get_state().is_playing]).toEqual([false, false])
     run_during_call?.()
     await advance_time(1000)
     set_in_call(false)
@@ -139,4 +141,19 @@ test('a book that ends is finished, and the lock screen plays it again from 0', 
   await advance_time(2000)
   expect([is_audible(), player.index]).toEqual([true, 0])
   expect(await read_saved_position()).toBeLessThanOrEqual(6000)
+})
+
+test('playback that runs into a missing track stops there with a message', async () => {
+  const { playback, storage, file_system, book_id, advance_time, read_saved_position } = await play_on_locked_phone()
+  await file_system.remove_path({ path: storage.tracks.get(book_id)[1].filePath })
+  await advance_time(12_000)
+  expect(playback.get_state()).toMatchObject({ is_playing: false, error_message: expect.stringContaining('is missing') })
+  expect(await read_saved_position()).toBe(TRACK_DURATION_MS)
+})
+
+test('seeks scan the frames, except in a long track that has a seek table', async () => {
+  const durationMs = 10 * 3_600_000
+  const { advance_time } = await play_on_locked_phone({ track_fields: [{}, { durationMs }, { durationMs, isDurationEstimated: true }] })
+  await advance_time(100)
+  expect(player.tracks.map((track) => track.type)).toEqual(['indexed', 'default', 'indexed'])
 })

@@ -9,6 +9,12 @@ import { locate_position } from './timeline.js'
 // A track that outlasts its estimate grows in steps, so that every moment of it has a position.
 const ESTIMATE_EXTENSION_MS = 30_000
 
+const describe_files = (tracks) => ({
+  paths: tracks.map((track) => track.filePath),
+  durations_ms: tracks.map((track) => track.durationMs),
+  estimated_paths: tracks.filter((track) => track.isDurationEstimated).map((track) => track.filePath)
+})
+
 /** `on_progress` receives `{ position_ms, listened_ms, has_ended }`, and `on_failure` an object with a `code`. */
 export const create_book_engine = ({ storage, clock, audio_player, get_state, try_write, on_progress, on_idle, on_failure }) => {
   let playhead = null
@@ -36,7 +42,7 @@ export const create_book_engine = ({ storage, clock, audio_player, get_state, tr
     if (driver.get_queue_id() === null) {
       queue_count += 1
       const queue_id = `${get_state().book_id}/${queue_count}`
-      driver.update_engine({ queue: { queue_id, paths: tracks.map((track) => track.filePath), durations_ms: tracks.map((track) => track.durationMs) } })
+      driver.update_engine({ queue: { queue_id, ...describe_files(tracks) } })
     }
     playhead = create_playhead({ clock, get_tracks, get_speed: () => get_state().speed, start_location })
     driver.request_seek(start_location)

@@ -28,6 +28,7 @@ const set_state = (state, error) => {
 }
 
 const set_play_when_ready = (playWhenReady) => {
+  player.is_paused_by_system = false
   if (playWhenReady === player.playWhenReady) return
   player.playWhenReady = playWhenReady
   emit_event('playback-play-when-ready-changed', { playWhenReady })
@@ -65,6 +66,14 @@ const complete_seek = async () => {
 
 export const is_audible = () => player.state === 'playing' && !player.is_in_call
 
+// Android learns of a transition and of the next track's error together, and its transition handler overwrites the error.
+const enter_next_track = async () => {
+  activate_track(player.index + 1)
+  if (IS_IOS) return
+  await complete_seek()
+  if (player.state === 'error') set_state('none')
+}
+
 const play_step = () => {
   player.position = Math.min(player.duration, Math.round(player.position * 1000 + player.rate * STEP_MS) / 1000)
   // Android reports per interval of wall-clock time, and iOS per interval of media time.
@@ -74,7 +83,7 @@ const play_step = () => {
     emit_progress()
   }
   if (player.position < player.duration) return
-  if (player.index + 1 < player.tracks.length) return activate_track(player.index + 1)
+  if (player.index + 1 < player.tracks.length) return enter_next_track()
   set_state('ended')
   emit_event('playback-queue-ended', { track: player.index, position: player.position })
 }
@@ -92,7 +101,7 @@ export const advance_audio = async (elapsed_ms, on_step) => {
   for (let remaining_ms = elapsed_ms; remaining_ms > 0; remaining_ms -= STEP_MS) {
     on_step?.(STEP_MS)
     if (player.seek_target !== null) await complete_seek()
-    if (is_audible()) play_step()
+    if (is_audible()) await play_step()
     await deliver_events()
   }
 }
@@ -100,14 +109,17 @@ export const advance_audio = async (elapsed_ms, on_step) => {
 /** Native code only reports a remote control, and Android's keys send jumps without an interval. */
 export const press_remote_control = (event_name) => emit_event(event_name, IS_IOS && event_name.includes('jump') ? { interval: 10 } : undefined)
 
-export const unplug_headphones = () => set_play_when_ready(false)
+export const unplug_headphones = () => {
+  set_play_when_ready(false)
+  player.is_paused_by_system = true
+}
 
-/** On Android a call only silences the player. iOS resumes afterwards without checking for a pause by the user. */
+/** On Android a call leaves `playWhenReady` as it is. iOS resumes afterwards without checking for a pause by the user. */
 export const set_in_call = (is_in_call) => {
   player.is_in_call = is_in_call
-  if (!IS_IOS) return
-  set_play_when_ready(!is_in_call && player.setup_options.autoHandleInterruptions)
-  emit_event('remote-duck', { paused: is_in_call })
+  if (IS_IOS) set_play_when_ready(!is_in_call && player.setup_options.autoHandleInterruptions)
+  const permanent = !IS_IOS && !is_in_call && player.is_paused_by_system
+  emit_event('remote-duck', { paused: is_in_call || permanent, permanent })
 }
 
 const check_index = (index) => {
@@ -144,7 +156,8 @@ const operations = {
   setVolume: (volume) => { player.volume = volume },
   updateMetadataForTrack: (index, metadata) => {
     check_index(index)
-    player.tracks[index] = { ...check_track(metadata), url: player.tracks[index].url }
+    const { url, type } = player.tracks[index]
+    player.tracks[index] = { ...check_track(metadata), url, type }
   },
   getActiveTrackIndex: () => player.index === -1 ? null : player.index,
   getPlayWhenReady: () => player.playWhenReady,
