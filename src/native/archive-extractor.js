@@ -31,7 +31,7 @@ export const create_archive_extractor = () => {
   const list_entries = async (params) => {
     const archive_path = resolve_archive(params)
     const entries = await list_contents(archive_path, 'UTF-8')
-    // Android replaces invalid UTF-8, which can make names collide. iOS falls back to Latin-1 and accepts no other charset.
+    // Android replaces invalid UTF-8, which can make names collide. iOS falls back to CP437 by itself and accepts no other charset.
     const has_legacy_names = Platform.OS === 'android' && entries.some((entry) => entry.path.includes('\uFFFD'))
     return (has_legacy_names ? await list_contents(archive_path, 'Cp437') : entries).map(describe_entry)
   }

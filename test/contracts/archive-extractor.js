@@ -49,10 +49,11 @@ export const contract = {
     assert.equal(await file_system.read_text({ path: 'output/notes.txt' }), 'third')
   },
 
-  'entries whose names are not UTF-8 stay distinct': async ({ archive_extractor, file_system }) => {
+  'names that are not UTF-8 are read as CP437': async ({ archive_extractor, file_system }) => {
     const create_entry = (byte) => [`${byte}`, `${byte}`, { useUnicodeFileNames: false, encodeText: (text) => text ? Uint8Array.of(byte, 0x2E, 0x61) : undefined }]
     await store_archive(file_system, await create_archive([0xA0, 0xA1].map(create_entry)))
     const entry_names = (await archive_extractor.list_entries(PARAMS)).map((entry) => entry.name)
+    assert.deepEqual(entry_names, ['á.a', 'í.a'])
     await archive_extractor.extract_entries({ ...PARAMS, entry_names })
     assert.deepEqual(await Promise.all(entry_names.map((name) => file_system.read_text({ path: `output/${name}` }))), ['160', '161'])
   },

@@ -13,3 +13,10 @@ test('storage detects a write that the library lost, and keeps the previous reco
   expect(() => storage.settings.patch({ skipBackSec: 60 })).toThrow('could not save')
   expect((await open_storage({ key_value_store })).settings.get().skipBackSec).toBe(45)
 })
+
+test('a write reaches the native store once', async () => {
+  const instance = await key_value_store.open_instance({ name: 'positions' })
+  mmkv.remaining_write_count = 10
+  instance.set_item('key', 'value')
+  expect(mmkv.remaining_write_count).toBe(9)
+})

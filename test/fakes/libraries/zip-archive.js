@@ -16,8 +16,8 @@ let is_cancelled = false
 const emit_progress = (progress) => DeviceEventEmitter.emit('zipArchiveProgressEvent', { progress, filePath: '' })
 
 const decode_name = (entry, charset) => {
-  if (charset === 'Cp437') return entry.filename
-  return Buffer.from(entry.rawFilename).toString(IS_IOS && !isUtf8(entry.rawFilename) ? 'latin1' : 'utf8')
+  const is_cp437 = IS_IOS ? !isUtf8(entry.rawFilename) : charset === 'Cp437'
+  return is_cp437 ? entry.filename : Buffer.from(entry.rawFilename).toString()
 }
 
 const read_entries = async (source, charset) => {
