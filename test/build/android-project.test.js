@@ -64,12 +64,12 @@ test('"Open with Flyleaf" covers the six file types', () => {
   assert.deepEqual(expected_values.filter((value) => !values.includes(value)), [])
 })
 
-test('backups hold the records, and neither audio nor the sync token', () => {
+test('backups hold the records, a transfer also the covers, and neither holds audio or the sync token', () => {
   const read_rules = (attribute) => Object.values(parse_xml(`${MAIN_DIRECTORY}/res/${manifest.application[attribute].slice(1)}.xml`))[0]
   const extraction_rules = read_rules('dataExtractionRules')
-  for (const rules of [read_rules('fullBackupContent'), extraction_rules['cloud-backup'], extraction_rules['device-transfer']]) {
-    assert.deepEqual(rules.include, [{ domain: 'file', path: 'mmkv/' }])
-  }
+  const rule_sets = [read_rules('fullBackupContent'), extraction_rules['cloud-backup'], extraction_rules['device-transfer']]
+  const included_paths = rule_sets.map((rules) => rules.include.map(({ domain, path }) => `${domain}:${path}`))
+  assert.deepEqual(included_paths, [['file:mmkv/'], ['file:mmkv/'], ['file:mmkv/', 'file:covers/']])
 })
 
 test('the asset directory holds every font family', () => {

@@ -7,6 +7,7 @@ import { parse as parse_project } from '@bacons/xcode/json'
 import { parse as parse_plist } from 'plist'
 import sharp from 'sharp'
 
+import { parse_server_url } from '#app/api/server-url.js'
 import {
   APP_ID, APP_NAME, APP_VERSION, FONT_FILE_NAMES, list_project_files, list_template_leftovers, read_theme_token
 } from '#test/support/project-facts.js'
@@ -63,8 +64,17 @@ test('Info.plist declares background audio, landscape and "Open with Flyleaf", a
     ['public.audio', 'com.apple.protected-mpeg-4-audio-b', 'org.xiph.flac', 'public.zip-archive']
   )
   assert.deepEqual([info.LSSupportsOpeningDocumentsInPlace, info.UIFileSharingEnabled], [false, undefined])
-  assert.deepEqual(info.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true })
   assert.deepEqual(Object.keys(info).filter((key) => info[key] === ''), [])
+})
+
+test('App Transport Security allows plain HTTP to the private hosts that the app accepts, and to no other', () => {
+  const { NSExceptionDomains: exceptions, ...settings } = info.NSAppTransportSecurity
+  assert.deepEqual(settings, { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true })
+  assert.deepEqual(Object.keys(exceptions), ['100.64.0.0/10', 'home', 'home.arpa', 'internal', 'lan', 'localhost'])
+  for (const [domain, { NSExceptionAllowsInsecureHTTPLoads, NSIncludesSubdomains }] of Object.entries(exceptions)) {
+    const server_url = `http://${NSIncludesSubdomains ? `books.${domain}` : domain.split('/')[0]}`
+    assert.deepEqual([NSExceptionAllowsInsecureHTTPLoads, parse_server_url(server_url)], [true, { server_url }])
+  }
 })
 
 test('the privacy manifest declares no collected data, and the reasons for reading free space', () => {
