@@ -1,10 +1,12 @@
 // Brings each book and the entries held for its keys to one position. Every step is
 // derived from stored records and can be repeated, so a kill between two writes loses nothing.
 
+import { FINISH_MARGIN_MS } from '#app/playback/timeline.js'
 import { is_newer_entry } from '#shared/sync-api.js'
 
-import { find_newest_entry } from './entry-store.js'
+import { find_newest_entry, is_same_entry } from './entry-store.js'
 import { compute_entry, find_stamped_entry, find_unstamped_position, is_listener_move } from './stamps.js'
+import { compute_sync_key } from './sync-key.js'
 
 export const create_reconciler = ({ storage, clock, playback, key_index, entry_store }) => {
   // Where the playing book started: its `entry`, or its `position` until that has been stamped.
@@ -33,9 +35,20 @@ export const create_reconciler = ({ storage, clock, playback, key_index, entry_s
     }
   }
 
+  /**
+   * A duration that is estimated here can have been corrected on the other device, so its end cannot be compared with this one.
+   * That device also pushes under the key of its own duration, which at its end equals the position.
+   */
+  const get_local_position = ({ book_id, entry }) => {
+    const book = storage.books.get(book_id)
+    if (entry.positionMs === book.durationMs || !storage.tracks.get(book_id).some((track) => track.isDurationEstimated)) return entry.positionMs
+    const is_at_end = is_same_entry(entry, entry_store.get_newest_entry(compute_sync_key({ ...book, duration_ms: entry.positionMs })))
+    return is_at_end ? book.durationMs : Math.min(entry.positionMs, book.durationMs - FINISH_MARGIN_MS - 1)
+  }
+
   const apply_entry = ({ book_id, entry, book_entry }) => {
     if (entry.positionMs !== book_entry?.positionMs) {
-      playback.apply_external_position({ book_id, position_ms: entry.positionMs, updated_at: entry.updatedAt, reason: 'sync' })
+      playback.apply_external_position({ book_id, position_ms: get_local_position({ book_id, entry }), updated_at: entry.updatedAt, reason: 'sync' })
     }
     storage.sync_stamps.set(book_id, { position: storage.positions.get(book_id), entry })
   }
