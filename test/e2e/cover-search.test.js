@@ -5,10 +5,10 @@ import { read_audio, read_record, run_playback_command, seed_playable_book, wait
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { get_button, press_button, wait_for_text } from '#test/support/browser.js'
 
-const { open_device, server: { backend } } = await start_browser_suite()
+const { open_device, server: { backend, url } } = await start_browser_suite()
 
-const open_book = async () => {
-  const page = await open_device()
+const open_book = async (options) => {
+  const page = await open_device(options)
   const book_id = await seed_playable_book(page, { track_count: 1, track_duration_ms: 300_000 })
   await page.getByRole('button', { name: /^The Salt Road/ }).click()
   return { page, book_id, read_cover_path: async () => (await read_record(page, 'books', book_id)).coverPath }
@@ -80,4 +80,16 @@ test('a download that ends after Back sets the cover and closes no other screen'
   await wait_for_text(page, 'Cover updated')
   assert.notEqual(await read_cover_path(), null)
   await get_button(page, 'More actions').waitFor()
+})
+
+test('without a server address, one is set in place and the text of Edit Book is kept', async () => {
+  const { page } = await open_book({ query: { server: '' } })
+  await press_button(page, 'Edit')
+  await page.getByRole('textbox', { name: 'Narrator' }).fill('Typed')
+  await press_button(page, 'Find cover')
+  await press_button(page, 'Set server address')
+  await page.getByRole('textbox', { name: 'Address' }).fill(`${url}/api`)
+  await press_button(page, 'Save')
+  await press_button(page, 'Use cover 1')
+  assert.equal(await page.getByRole('textbox', { name: 'Narrator' }).inputValue(), 'Typed')
 })

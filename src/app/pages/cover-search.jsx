@@ -16,6 +16,7 @@ import { CoverGrid } from '#app/components/discover/cover-grid.jsx'
 import { FailurePlaceholder } from '#app/components/discover/request-failure.jsx'
 import { Page, usePageLayout } from '#app/components/layout/page.jsx'
 import { MiniPlayer } from '#app/components/player/mini-player.jsx'
+import { ServerAddressDialog } from '#app/components/settings/sync-dialogs.jsx'
 import { download_cover } from '#app/discover/covers.js'
 import { useCatalogQuery } from '#app/hooks/use-catalog-query.js'
 import { useCommand, useToast } from '#app/hooks/use-command.js'
@@ -29,6 +30,28 @@ import { player_theme } from '#app/styles/themes.js'
 const OFFLINE_MESSAGE = 'Covers appear here as soon as you are back online. Your books still play.'
 
 const build_params = (text) => text.trim() === '' ? null : { text: text.trim() }
+
+/** The server address is edited here, because going to Settings would discard the text of an Edit Book screen beneath this one. */
+const SearchFailure = ({ error, on_retry }) => {
+  const [is_editing_address, set_is_editing_address] = useState(false)
+  const close_dialog = () => {
+    set_is_editing_address(false)
+    on_retry()
+  }
+  return (
+    <>
+      <FailurePlaceholder
+        error={error}
+        title='Could not search'
+        offline_message={OFFLINE_MESSAGE}
+        settings_label='Set server address'
+        on_retry={on_retry}
+        on_open_settings={() => set_is_editing_address(true)}
+      />
+      {is_editing_address && <ServerAddressDialog on_dismiss={close_dialog} />}
+    </>
+  )
+}
 
 const SearchResults = ({ book, params }) => {
   const navigate = useNavigate()
@@ -51,8 +74,7 @@ const SearchResults = ({ book, params }) => {
     set_downloading_url(null)
   }
 
-  // No button leads to Settings, because that would discard the text of an Edit Book screen beneath this one.
-  if (error) return <FailurePlaceholder error={error} title='Could not search' offline_message={OFFLINE_MESSAGE} on_retry={retry_request} />
+  if (error) return <SearchFailure error={error} on_retry={retry_request} />
   if (results === undefined) return <LoadingPlaceholder label='Searching for covers…' />
   if (results.length === 0) return <Placeholder icon={ImageOffIcon} title='No covers found' message='Check the spelling, or try the title alone.' />
   return (
