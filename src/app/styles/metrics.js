@@ -33,3 +33,6 @@ export const TEXT_VARIANTS = {
 
 /** Caps text scaling in bars whose items share one row, as the platforms' own bars do. */
 export const BAR_MAX_FONT_SCALE = 1.3
+
+/** The longest time from the first touch of a double tap to the second. */
+export const DOUBLE_TAP_INTERVAL_MS = 400

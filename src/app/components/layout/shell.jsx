@@ -1,6 +1,6 @@
 // The app's frame: the mounted screens, the mini-player, the tabs and the toast.
 
-import { memo, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react'
+import { memo, useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react'
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native'
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -18,6 +18,7 @@ import { SPACE } from '#app/styles/metrics.js'
 import { Layer } from './layer.jsx'
 import { TabBar } from './tab-bar.jsx'
 import { Toast } from './toast.jsx'
+import { useDoubleTapGuard } from './use-double-tap-guard.jsx'
 
 // On a full screen the toast appears beneath the header, clear of the controls at the bottom.
 const FULL_SCREEN_TOAST_TOP_PT = 68
@@ -52,6 +53,7 @@ export const Shell = ({ screen_routes }) => {
   const [overlay_count, set_overlay_count] = useState(0)
   const [bars_height, set_bars_height] = useState(0)
   const insets_above_bars = useMemo(() => ({ ...insets, bottom: 0 }), [insets])
+  const { root_props, tap_blocker, block_second_tap } = useDoubleTapGuard()
   useDefaultBackPress({ tab_path, stack_depth })
 
   const routed_screens = screens.map((screen) => ({ ...screen, route: matchRoutes(screen_routes, screen.location)[0].route }))
@@ -60,29 +62,38 @@ export const Shell = ({ screen_routes }) => {
 
   // A hidden screen's input would otherwise keep the keyboard open.
   useEffect(() => () => Keyboard.dismiss(), [active_screen?.key])
+  useLayoutEffect(block_second_tap, [block_second_tap, active_screen?.key])
+
+  const update_overlay_count = useCallback((get_next_count) => {
+    set_overlay_count(get_next_count)
+    block_second_tap()
+  }, [block_second_tap])
 
   const render_screens = (layer_screens) => layer_screens.map(({ key, location, is_active }) => <Screen key={key} screen_routes={screen_routes} location={location} is_active={is_active} />)
 
   return (
-    <OverlayCountContext value={set_overlay_count}>
+    <OverlayCountContext value={update_overlay_count}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Portal.Host>
-        <Layer is_visible={!is_full_screen} is_interactive={!is_full_screen && overlay_count === 0}>
-          <SafeAreaInsetsContext value={insets_above_bars}>
-            <View style={styles.fill}>{render_screens(routed_screens.filter(({ route }) => !route.is_full_screen))}</View>
-          </SafeAreaInsetsContext>
-          <View onLayout={(event) => set_bars_height(event.nativeEvent.layout.height)}>
-            {!is_keyboard_visible && <MiniPlayer />}
-            {!is_keyboard_visible && <TabBar tab_path={tab_path} />}
-          </View>
-        </Layer>
-        <Layer is_visible={is_full_screen} is_interactive={is_full_screen && overlay_count === 0}>
-          {render_screens(routed_screens.filter(({ route }) => route.is_full_screen))}
-        </Layer>
-      </Portal.Host>
-      <ThemeProvider theme={theme}>
-        <Toast position_style={is_full_screen || overlay_count > 0 ? { top: insets.top + FULL_SCREEN_TOAST_TOP_PT } : { bottom: bars_height + SPACE.sm }} />
-      </ThemeProvider>
+      <View {...root_props} style={styles.fill}>
+        <Portal.Host>
+          <Layer is_visible={!is_full_screen} is_interactive={!is_full_screen && overlay_count === 0}>
+            <SafeAreaInsetsContext value={insets_above_bars}>
+              <View style={styles.fill}>{render_screens(routed_screens.filter(({ route }) => !route.is_full_screen))}</View>
+            </SafeAreaInsetsContext>
+            <View onLayout={(event) => set_bars_height(event.nativeEvent.layout.height)}>
+              {!is_keyboard_visible && <MiniPlayer />}
+              {!is_keyboard_visible && <TabBar tab_path={tab_path} />}
+            </View>
+          </Layer>
+          <Layer is_visible={is_full_screen} is_interactive={is_full_screen && overlay_count === 0}>
+            {render_screens(routed_screens.filter(({ route }) => route.is_full_screen))}
+          </Layer>
+        </Portal.Host>
+        <ThemeProvider theme={theme}>
+          <Toast position_style={is_full_screen || overlay_count > 0 ? { top: insets.top + FULL_SCREEN_TOAST_TOP_PT } : { bottom: bars_height + SPACE.sm }} />
+        </ThemeProvider>
+        {tap_blocker}
+      </View>
     </OverlayCountContext>
   )
 }
