@@ -6,7 +6,7 @@ import { system_clock } from '#app/common/clock.js'
 import { create_importer } from '#app/importer/create-importer.js'
 import { recover_imports } from '#app/importer/recover-import.js'
 import { open_storage } from '#app/storage/open-storage.js'
-import { prepare_directories } from '#app/storage/paths.js'
+import { clear_temporary_directory, prepare_directories } from '#app/storage/paths.js'
 import { create_memory_key_value_store } from '#test/fakes/key-value-store.js'
 
 import { create_archive_extractor } from './archive-extractor.js'
@@ -30,6 +30,7 @@ export const create_node_services = ({ root_directory }) => {
 export const start_import_context = async (services) => {
   const context = { ...services, storage: await open_storage(services) }
   await prepare_directories(context)
+  await clear_temporary_directory(context)
   await recover_imports(context)
   return { ...context, importer: create_importer(context) }
 }

@@ -5,7 +5,7 @@ import { NativeRouter } from 'react-router-native'
 
 import { PlayerTheme } from '#app/components/common/player-theme.jsx'
 import { ImportOpener } from '#app/components/import/import-opener.jsx'
-import { RecoveryScreen } from '#app/components/layout/recovery-screen.jsx'
+import { RenderErrorScreen } from '#app/components/layout/recovery-screen.jsx'
 import { Shell } from '#app/components/layout/shell.jsx'
 import { ThemedRoot } from '#app/components/layout/themed-root.jsx'
 import { useRecord } from '#app/hooks/use-storage.js'
@@ -41,18 +41,9 @@ const SCREEN_ROUTES = [
 
 const ROUTER_FUTURE_FLAGS = { v7_startTransition: false, v7_relativeSplatPath: true }
 
-const render_recovery_screen = ({ resetErrorBoundary }) => (
-  <RecoveryScreen
-    title='This screen ran into a problem'
-    message='Your books, positions and notes are safe, and anything that was playing carries on.'
-    retry_label='Back to Shelf'
-    on_retry={resetErrorBoundary}
-  />
-)
-
 export const App = () => (
   <ThemedRoot appearance={useRecord('settings').appearance}>
-    <ErrorBoundary fallbackRender={render_recovery_screen}>
+    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
       <NativeRouter future={ROUTER_FUTURE_FLAGS}>
         <Shell screen_routes={SCREEN_ROUTES} />
         <ImportOpener />

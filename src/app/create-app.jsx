@@ -8,8 +8,7 @@ import { Provider as StoreProvider } from 'react-redux'
 
 import { App } from '#app/app.jsx'
 import { system_clock } from '#app/common/clock.js'
-import { get_user_message } from '#app/common/user-error.js'
-import { RecoveryScreen } from '#app/components/layout/recovery-screen.jsx'
+import { StartErrorScreen } from '#app/components/layout/recovery-screen.jsx'
 import { ThemedRoot } from '#app/components/layout/themed-root.jsx'
 import { AppContext } from '#app/hooks/use-app-context.js'
 import { start_context } from '#app/start-context.js'
@@ -39,7 +38,7 @@ export const create_app = ({ services, config }) => {
 
     const render_start_state = () => (
       <ThemedRoot>
-        {start_result !== null && <RecoveryScreen title='Your library could not be opened' message={get_user_message(start_result.error)} retry_label='Try again' on_retry={() => set_start_result(null)} />}
+        {start_result !== null && <StartErrorScreen error={start_result.error} on_retry={() => set_start_result(null)} />}
       </ThemedRoot>
     )
 

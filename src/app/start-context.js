@@ -11,15 +11,21 @@ import { create_playback } from '#app/playback/create-playback.js'
 import { complete_track_resize } from '#app/playback/resize-track.js'
 import { recover_open_session } from '#app/playback/session-recorder.js'
 import { open_storage } from '#app/storage/open-storage.js'
-import { prepare_directories } from '#app/storage/paths.js'
+import { clear_temporary_directory, prepare_directories } from '#app/storage/paths.js'
 import { mirror_importer } from '#app/store/import.js'
 import { mirror_playback } from '#app/store/playback.js'
 import { mirror_sync } from '#app/store/sync.js'
 import { create_sync } from '#app/sync/create-sync.js'
 
+// Corrupt settings are replaced only when the listener changes one.
+const store_device_id = ({ storage: { settings }, device_id }) => {
+  if (!settings.is_corrupt() && settings.get().deviceId !== device_id) settings.patch({ deviceId: device_id })
+}
+
 /** Adds `storage`, `device_id` and the controllers to `context`, and mirrors controller state into `store`. */
 export const start_context = async ({ context, store }) => {
   context.storage = await open_storage(context)
+  await prepare_directories(context)
   context.device_id = await context.device_info.get_device_id()
   context.api_client = create_api_client(context)
 
@@ -32,11 +38,9 @@ export const start_context = async ({ context, store }) => {
     }
   }
 
-  await run_maintenance(prepare_directories)
+  await run_maintenance(clear_temporary_directory)
   await run_maintenance(recover_imports)
-  await run_maintenance(({ storage, device_id }) => {
-    if (storage.settings.get().deviceId !== device_id) storage.settings.patch({ deviceId: device_id })
-  })
+  await run_maintenance(store_device_id)
   await run_maintenance(complete_track_resize)
   await run_maintenance(recover_open_session)
   await run_maintenance(complete_removals)

@@ -5,22 +5,26 @@ import { build_position, finish_book, revoke_finish, store_end_position, store_p
 import { record_position_history } from './position-history.js'
 import { clamp_position, FINISH_MARGIN_MS, is_end_position } from './timeline.js'
 
-export const create_book_mover = ({ storage, clock, device_id, get_state, try_write, transport, on_jump }) => {
+export const create_book_mover = ({
+  storage, clock, device_id, get_state, try_write, try_position_write, get_latest_position, transport, on_jump
+}) => {
   const is_loaded = (book_id) => book_id === get_state().book_id
 
   const get_position = (book_id) => {
-    if (!is_loaded(book_id)) return storage.positions.get(book_id)?.positionMs ?? 0
+    if (!is_loaded(book_id)) return get_latest_position(book_id)
     transport.engine.flush_progress()
     return transport.get_resume_position()
   }
 
-  const store_move = ({ position, origin_ms }) => try_write(() => {
+  const store_move = ({ position, origin_ms }) => {
     const book = storage.books.get(position.bookId)
     // A new `updatedAt` on an unchanged position would override real progress from another device.
     if (position.positionMs === origin_ms && book.status !== 'finished') return
-    if (position.positionMs < book.durationMs) store_position({ storage, position })
-    else finish_book({ storage, position, return_position_ms: origin_ms })
-  })
+    try_position_write(position, () => {
+      if (position.positionMs < book.durationMs) store_position({ storage, position })
+      else finish_book({ storage, position, return_position_ms: origin_ms })
+    })
+  }
 
   /** Returns `durationMs` for a target that finishes the book. An estimated end is not known to be the end, so it has to be played. */
   const resolve_target = ({ book_id, position_ms }) => {

@@ -2,7 +2,6 @@
 // commands. They change state and storage synchronously, and the engine follows.
 
 import { create_emitter } from '#app/common/emitter.js'
-import { UserError } from '#app/common/user-error.js'
 
 import { create_book_mover } from './book-mover.js'
 import { create_play_commands } from './play-commands.js'
@@ -11,10 +10,7 @@ import { observe_records } from './record-observer.js'
 import { create_sleep_timer } from './sleep-timer.js'
 import { subscribe_system_events } from './system-events.js'
 import { create_transport } from './transport.js'
-
-// Checkpoints fail every second while storage is full.
-const WRITE_FAILURE_REPORT_INTERVAL_MS = 10 * 60_000
-const WRITE_FAILURE_MESSAGE = 'Flyleaf cannot save your position. Free up some storage space.'
+import { create_write_guard } from './write-guard.js'
 
 export const INITIAL_PLAYBACK_STATE = {
   book_id: null, position_ms: 0, is_playing: false, is_loading: false, speed: 1, sleep_timer: null, error_message: null, has_played_out: false
@@ -35,24 +31,10 @@ const create_state = () => {
   }
 }
 
-/** Returns `try_write`, which runs a write whose failure must not stop playback. */
-const create_write_guard = ({ clock, on_error }) => {
-  let reported_at_ms = -Infinity
-  return (run_write) => {
-    try {
-      run_write()
-    } catch (error) {
-      if (clock.get_monotonic_ms() - reported_at_ms < WRITE_FAILURE_REPORT_INTERVAL_MS) return
-      reported_at_ms = clock.get_monotonic_ms()
-      on_error(error instanceof UserError ? new UserError({ code: error.code, message: WRITE_FAILURE_MESSAGE, cause: error }) : error)
-    }
-  }
-}
-
 export const create_playback = ({ storage, clock, device_id, audio_player, app_lifecycle, on_error }) => {
   const jump_emitter = create_emitter()
   const state = create_state()
-  const dependencies = { storage, clock, device_id, audio_player, ...state, try_write: create_write_guard({ clock, on_error }) }
+  const dependencies = { storage, clock, device_id, audio_player, ...state, ...create_write_guard({ storage, clock, app_lifecycle, on_error }) }
 
   const transport = create_transport(dependencies)
   const mover = create_book_mover({ ...dependencies, transport, on_jump: jump_emitter.emit })

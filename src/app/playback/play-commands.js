@@ -10,9 +10,14 @@ import { find_chapter_step } from './timeline.js'
 
 const REPLAY_DURATION_MS = 15_000
 
+const CORRUPT_TRACKS_MESSAGE = 'Flyleaf could not read this book’s track list. ' +
+  'Restore an export in Settings, or use “Free up space” and import the book again. Your position and notes stay.'
+
 export const create_play_commands = ({ storage, clock, get_state, try_write, transport, mover }) => {
   const load_playable_book = (book_id) => {
-    if (!require_book({ storage, book_id }).hasAudio || storage.tracks.get(book_id).length === 0) {
+    const { hasAudio } = require_book({ storage, book_id })
+    if (hasAudio && storage.tracks.is_corrupt(book_id)) throw new UserError({ code: 'corrupt_tracks', message: CORRUPT_TRACKS_MESSAGE })
+    if (!hasAudio || storage.tracks.get(book_id).length === 0) {
       throw new UserError({ code: 'no_audio', message: 'This book’s audio is not on this device. Import it again to listen.' })
     }
     transport.load_book(book_id)

@@ -54,9 +54,11 @@ export const create_progress_commands = ({ storage, clock, mover }) => {
       const book = require_book({ storage, book_id })
       if (book.status === 'finished') return
       const write_move = ({ position, origin_ms }) => {
-        // An explicit finish always adds a Completion, also while the ending is being replayed.
-        storage.finishes.remove(book_id)
-        finish_book({ storage, position, finished_at, return_position_ms: origin_ms })
+        const finish = storage.finishes.get(book_id)
+        const is_retry = finish !== null && [finish.returnPositionMs, book.durationMs].includes(origin_ms)
+        // An explicit finish adds a Completion also while the ending is being replayed, but not when it repeats a failed one.
+        if (!is_retry) storage.finishes.remove(book_id)
+        finish_book({ storage, position, finished_at, return_position_ms: is_retry ? finish.returnPositionMs : origin_ms })
       }
       mover.jump_book({ book_id, position_ms: book.durationMs, reason: 'finish', write_move })
     },

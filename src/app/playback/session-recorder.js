@@ -25,16 +25,20 @@ export const create_session_recorder = ({ storage, clock, try_write }) => {
   // Sessions stay here until a write succeeds, including one whose recovery failed.
   let closed_sessions = [storage.open_session.get()].filter(Boolean)
 
+  const store_closed_sessions = () => try_write(() => {
+    append_sessions({ storage, sessions: closed_sessions })
+    closed_sessions = []
+    if (storage.open_session.get()?.id !== session?.id) storage.open_session.remove()
+  }, { retry_key: 'sessions' })
+
+  if (closed_sessions.length > 0) store_closed_sessions()
+
   const close_session = () => {
     if (session === null) return
     closed_sessions.push(session)
     session = null
     checkpointed_ms = 0
-    try_write(() => {
-      append_sessions({ storage, sessions: closed_sessions })
-      closed_sessions = []
-      storage.open_session.remove()
-    })
+    store_closed_sessions()
   }
 
   const add_listening_time = ({ book_id, speed, listened_ms }) => {

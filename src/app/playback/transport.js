@@ -14,7 +14,9 @@ const describe_failure = ({ code, file_name }) => code === 'not_found'
   ? `“${file_name}” is missing from this device. Your position is saved. Skip this part, or use “Free up space” and import the book again.`
   : `“${file_name}” could not be played. Your position is saved. Try again, or skip past this part.`
 
-export const create_transport = ({ storage, clock, device_id, audio_player, get_state, set_state, try_write }) => {
+export const create_transport = ({
+  storage, clock, device_id, audio_player, get_state, set_state, try_write, try_position_write, get_latest_position
+}) => {
   const session_recorder = create_session_recorder({ storage, clock, try_write })
   const emitter = create_emitter()
   let resume_position_ms = 0
@@ -36,7 +38,7 @@ export const create_transport = ({ storage, clock, device_id, audio_player, get_
     resume_position_ms = is_finished ? book.durationMs : position_ms
     is_rewind_due = true
     const position = build_position({ clock, device_id, book_id: book.id, position_ms: resume_position_ms })
-    try_write(() => is_finished ? finish_book({ storage, position }) : store_position({ storage, position }))
+    try_position_write(position, () => is_finished ? finish_book({ storage, position }) : store_position({ storage, position }))
     if (is_finished) set_state({ has_played_out: true })
   }
 
@@ -81,10 +83,10 @@ export const create_transport = ({ storage, clock, device_id, audio_player, get_
     if (book_id === get_state().book_id) return
     pause_playback()
     engine.release_queue()
-    const stored_ms = storage.positions.get(book_id)?.positionMs ?? 0
-    resume_position_ms = book_id === null ? 0 : clamp_position({ book: storage.books.get(book_id), position_ms: stored_ms })
+    const position_ms = get_latest_position(book_id)
+    resume_position_ms = book_id === null ? 0 : clamp_position({ book: storage.books.get(book_id), position_ms })
     is_rewind_due = true
-    if (storage.player.get().bookId !== book_id) try_write(() => storage.player.patch({ bookId: book_id }))
+    try_write(() => storage.player.get().bookId === book_id || storage.player.patch({ bookId: book_id }), { retry_key: 'player' })
     set_state({ book_id, position_ms: resume_position_ms, error_message: null, has_played_out: false })
     emitter.emit({ type: 'seek' })
   }

@@ -5,14 +5,14 @@ import { z } from 'zod'
 
 import { create_emitter } from '#app/common/emitter.js'
 
-import { write_item } from './write-item.js'
-
-export const QUARANTINE_PREFIX = 'quarantine'
+import { quarantine_item, write_item } from './write-item.js'
 
 const CORRUPT = Symbol('corrupt')
 
-export const create_table = ({ name, schema, default_value = null, instance, initial_ids, on_corrupt_record }) => {
+/** A corrupt record reads as the result of `recover_record` if that is valid, and otherwise as `default_value`. */
+export const create_table = ({ name, schema, default_value = null, instance, initial_ids, recover_record, on_corrupt_key }) => {
   const cache = new Map()
+  const recovered_records = new Map()
   const emitter = create_emitter()
   let id_set = null
   let record_list = null
@@ -32,7 +32,7 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
         cache.set(id, parse_record(JSON.parse(instance.get_item(get_key(id)))))
       } catch {
         cache.set(id, CORRUPT)
-        on_corrupt_record(get_key(id))
+        on_corrupt_key(get_key(id))
       }
     }
     return cache.get(id)
@@ -40,16 +40,16 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
 
   const is_corrupt = (id) => get_ids().has(id) && load_record(id) === CORRUPT
 
-  // An unreadable record is copied before its key is reused, so its text is never destroyed.
-  const quarantine_record = (id) => {
-    let copy_index = 0
-    const get_copy_key = () => `${QUARANTINE_PREFIX}/${get_key(id)}/${copy_index}`
-    while (instance.get_item(get_copy_key()) !== null) copy_index += 1
-    write_item({ instance, key: get_copy_key(), text: instance.get_item(get_key(id)) })
+  const load_recovered_record = (id) => {
+    if (!recovered_records.has(id)) {
+      const record = recover_record({ id, schema, default_value, text: instance.get_item(get_key(id)) ?? '' })
+      recovered_records.set(id, schema.safeParse(record).data ?? default_value)
+    }
+    return recovered_records.get(id)
   }
 
   const write_record = (id, record) => {
-    if (is_corrupt(id)) quarantine_record(id)
+    if (is_corrupt(id)) quarantine_item({ instance, key: get_key(id) })
     write_item({ instance, key: get_key(id), text: record === undefined ? null : JSON.stringify(record) })
     if (record === undefined) {
       get_ids().delete(id)
@@ -66,7 +66,7 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
 
   const get = (id) => {
     const record = get_ids().has(id) ? load_record(id) : default_value
-    return record === CORRUPT ? default_value : record
+    return record === CORRUPT ? load_recovered_record(id) : record
   }
 
   const set = (id, record) => write_record(id, parse_record(record))
@@ -75,14 +75,14 @@ export const create_table = ({ name, schema, default_value = null, instance, ini
     get,
     set,
     is_corrupt,
-    /** True also for a corrupt record, for which `get` returns the default value. */
+    /** True also for a corrupt record, for which `get` can return the default value. */
     has: (id) => get_ids().has(id),
     update: (id, get_next_record) => set(id, get_next_record(get(id))),
     patch: (id, fields) => set(id, { ...get(id), ...fields }),
     remove: (id) => { if (get_ids().has(id)) write_record(id, undefined) },
     list_ids: () => [...get_ids()],
     /** Returns the readable records; the array keeps its identity until the table changes. */
-    list_records: () => (record_list ??= [...get_ids()].map(load_record).filter((record) => record !== CORRUPT)),
+    list_records: () => (record_list ??= [...get_ids()].map(get).filter((record) => record !== null)),
     /** Returns the number of writes since the table was opened. */
     get_revision: () => revision,
     /** The listener receives the id of each written or removed record. */
@@ -95,6 +95,7 @@ const SINGLETON_ID = 'value'
 /** Creates a table of one record, whose functions take no id. */
 export const create_singleton_table = (params) => {
   const table = create_table(params)
-  const bound_functions = ['get', 'set', 'has', 'update', 'patch', 'remove'].map((name) => [name, table[name].bind(null, SINGLETON_ID)])
+  const bound_functions = ['get', 'set', 'has', 'is_corrupt', 'update', 'patch', 'remove']
+    .map((name) => [name, table[name].bind(null, SINGLETON_ID)])
   return { ...Object.fromEntries(bound_functions), subscribe: table.subscribe }
 }

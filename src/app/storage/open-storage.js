@@ -1,23 +1,11 @@
-// Opens device storage: checks its schema version and builds one table per definition.
+// Opens device storage: builds one table per definition, and collects the keys of corrupt records.
 
-import { UserError } from '#app/common/user-error.js'
+import { create_emitter } from '#app/common/emitter.js'
 
 import { create_singleton_table, create_table } from './create-table.js'
+import { RECORD_RECOVERERS } from './recover-records.js'
+import { open_migrated_instances } from './schema-version.js'
 import { TABLE_DEFINITIONS } from './tables.js'
-import { write_item } from './write-item.js'
-
-export const STORAGE_SCHEMA_VERSION = 1
-
-const SCHEMA_VERSION_KEY = 'schema_version'
-
-const check_schema_version = (instance) => {
-  const stored_version = instance.get_item(SCHEMA_VERSION_KEY)
-  if (stored_version === null) {
-    write_item({ instance, key: SCHEMA_VERSION_KEY, text: String(STORAGE_SCHEMA_VERSION) })
-  } else if (Number(stored_version) > STORAGE_SCHEMA_VERSION) {
-    throw new UserError({ code: 'storage_too_new', message: 'Your library was saved by a newer version of Flyleaf. Update the app to open it. Nothing has been changed.' })
-  }
-}
 
 const group_ids_by_table = (keys) => {
   const ids_by_table = new Map(Object.keys(TABLE_DEFINITIONS).map((name) => [name, []]))
@@ -28,25 +16,34 @@ const group_ids_by_table = (keys) => {
   return ids_by_table
 }
 
-/** Resolves with an object that has one property per table, and `list_corrupt_keys`. */
+/** Resolves with an object that has one property per table. */
 export const open_storage = async ({ key_value_store }) => {
-  const [library, checkpoints] = await Promise.all(['library', 'checkpoints'].map((name) => key_value_store.open_instance({ name })))
-  check_schema_version(library)
+  const corruption_emitter = create_emitter()
+  let corrupt_keys = []
 
-  const instances = { library, checkpoints }
-  const ids_by_table = group_ids_by_table([...library.initial_keys, ...checkpoints.initial_keys])
-  const corrupt_keys = []
+  const on_corrupt_key = (key) => {
+    corrupt_keys = [...corrupt_keys, key]
+    // Deferred, because the first read of a record can be part of a render.
+    Promise.resolve(key).then(corruption_emitter.emit)
+  }
 
-  const tables = Object.entries(TABLE_DEFINITIONS).map(([name, { is_singleton, instance_name = 'library', ...definition }]) => [
-    name,
-    (is_singleton ? create_singleton_table : create_table)({
+  const instances = await open_migrated_instances({ key_value_store, on_corrupt_key })
+  const ids_by_table = group_ids_by_table([...instances.library.initial_keys, ...instances.checkpoints.initial_keys])
+  const storage = {
+    /** Returns the keys found corrupt since the launch; the array keeps its identity until another is found. */
+    list_corrupt_keys: () => corrupt_keys,
+    subscribe_corrupt_keys: corruption_emitter.subscribe
+  }
+
+  for (const [name, { is_singleton, instance_name = 'library', ...definition }] of Object.entries(TABLE_DEFINITIONS)) {
+    storage[name] = (is_singleton ? create_singleton_table : create_table)({
       ...definition,
       name,
       instance: instances[instance_name],
       initial_ids: ids_by_table.get(name),
-      on_corrupt_record: (key) => corrupt_keys.push(key)
+      recover_record: (params) => RECORD_RECOVERERS[name]?.({ storage, ...params }),
+      on_corrupt_key
     })
-  ])
-
-  return { ...Object.fromEntries(tables), list_corrupt_keys: () => [...corrupt_keys] }
+  }
+  return storage
 }

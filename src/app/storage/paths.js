@@ -12,11 +12,19 @@ export const get_cover_directory = (book_id) => `${COVERS_DIRECTORY}/${book_id}`
 
 export const get_thumbnail_path = (cover_path) => cover_path.replace(/\.jpg$/, '-thumbnail.jpg')
 
-/** Runs at each launch: empties the temporary directory and creates the top-level directories. */
-export const prepare_directories = async ({ file_system }) => {
-  await file_system.remove_path({ path: TEMPORARY_DIRECTORY })
-  await Promise.all([
-    file_system.create_directory({ path: COVERS_DIRECTORY }),
-    ...[BOOKS_DIRECTORY, TEMPORARY_DIRECTORY, CREDENTIALS_DIRECTORY].map((path) => file_system.create_directory({ path, exclude_from_backup: true }))
-  ])
+/** Creates the top-level directories, and rejects only when one of them is absent afterwards. */
+export const prepare_directories = ({ file_system }) => Promise.all(
+  [BOOKS_DIRECTORY, COVERS_DIRECTORY, TEMPORARY_DIRECTORY, CREDENTIALS_DIRECTORY].map(async (path) => {
+    try {
+      await file_system.create_directory({ path, exclude_from_backup: path !== COVERS_DIRECTORY })
+    } catch (error) {
+      if (!await file_system.has_path({ path })) throw error
+    }
+  })
+)
+
+/** The directory itself stays, because full storage could prevent creating it again. */
+export const clear_temporary_directory = async ({ file_system }) => {
+  const entries = await file_system.list_directory({ path: TEMPORARY_DIRECTORY })
+  for (const { name } of entries) await file_system.remove_path({ path: `${TEMPORARY_DIRECTORY}/${name}` })
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { open_storage, STORAGE_SCHEMA_VERSION } from '#app/storage/open-storage.js'
+import { open_storage } from '#app/storage/open-storage.js'
 import { create_memory_key_value_store } from '#test/fakes/key-value-store.js'
 import { build_book } from '#test/support/records.js'
 
@@ -60,11 +60,3 @@ for (const [description, corrupt_text] of [['truncated JSON', '{"id":"a","tit'],
     assert.equal(items.get('quarantine/books/a/0'), corrupt_text)
   })
 }
-
-test('storage of a newer schema version is refused untouched', async () => {
-  const { items, reopen_storage } = await create_device()
-  items.set('schema_version', String(STORAGE_SCHEMA_VERSION + 1))
-  const expected_items = new Map(items)
-  await assert.rejects(reopen_storage(), { code: 'storage_too_new' })
-  assert.deepEqual(items, expected_items)
-})

@@ -6,10 +6,8 @@ import FileTextIcon from 'lucide-react-native/icons/file-text'
 import TableIcon from 'lucide-react-native/icons/table'
 import { useState } from 'react'
 
-import { format_count } from '#app/common/format.js'
 import { yield_thread } from '#app/common/yield-thread.js'
-import { useAppContext } from '#app/hooks/use-app-context.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
 import { export_goodreads, export_journal, export_library, export_ratings } from '#app/journal/exports.js'
 
 const EXPORTS = [
@@ -21,20 +19,14 @@ const EXPORTS = [
 
 /** Returns `export_actions` as `ActionMenu` items, and `busy_label`: the label of the export in progress, or null. */
 export const useExportActions = () => {
-  const { storage } = useAppContext()
   const run_command = useCommand()
-  const show_toast = useToast()
   const [busy_label, set_busy_label] = useState(null)
 
   const run_export = async ({ label, command }) => {
     set_busy_label(label)
     await yield_thread()
-    const { is_ok } = await run_command(command)
+    await run_command(command)
     set_busy_label(null)
-    const corrupt_count = storage.list_corrupt_keys().length
-    if (is_ok && corrupt_count > 0) {
-      show_toast({ message: `Flyleaf could not read ${format_count(corrupt_count, 'saved item')}, so this export may be incomplete.`, is_error: true })
-    }
   }
 
   return { busy_label, export_actions: EXPORTS.map(({ command, ...item }) => ({ ...item, on_press: () => run_export({ label: item.label, command }) })) }

@@ -1,16 +1,10 @@
-// What the shelf says when it is empty, when nothing matches, and when a record is unreadable.
+// What the shelf says when it is empty, and when nothing matches.
 
 import LibraryIcon from 'lucide-react-native/icons/library'
 import PlusIcon from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { format_count } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
-import { Notice } from '#app/components/common/notice.jsx'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
-import { useAppContext } from '#app/hooks/use-app-context.js'
-import { SPACE } from '#app/styles/metrics.js'
 
 const EMPTY_FILTER_TEXTS = {
   inProgress: { title: 'Nothing in progress', message: 'Books appear here once you start listening.' },
@@ -39,19 +33,3 @@ export const NoMatchingBooks = ({ query, filter, on_show_all }) => {
     </Placeholder>
   )
 }
-
-export const CorruptRecordsNotice = () => {
-  const corrupt_count = useAppContext().storage.list_corrupt_keys().length
-  const [dismissed_count, set_dismissed_count] = useState(0)
-  const message = `Flyleaf could not read ${format_count(corrupt_count, 'saved item')}, so a book or its notes may be missing. ` +
-    'Nothing was deleted. If you have an export, restore it in Settings.'
-  return corrupt_count > dismissed_count && (
-    <Notice is_error message={message} style={styles.notice}>
-      <Button label='Hide this notice' on_press={() => set_dismissed_count(corrupt_count)} />
-    </Notice>
-  )
-}
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: SPACE.sm }
-})

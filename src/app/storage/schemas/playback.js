@@ -20,9 +20,11 @@ const finish_schema = z.object({ completionId: id_schema, returnPositionMs: mill
 
 const player_schema = z.object({ bookId: id_schema.nullable(), sleepChoice: z.int().positive().or(z.literal('endOfChapter')) })
 
+const resized_table_schema = z.enum(['tracks', 'chapters', 'books', 'positions', 'bookmarks', 'quotes', 'position_history', 'position_offers'])
+
 const track_resize_schema = z.object({
   bookId: id_schema,
-  changes: z.array(z.object({ tableName: z.string(), previousRecord: z.unknown(), nextRecord: z.unknown() }))
+  changes: z.array(z.object({ tableName: resized_table_schema, previousRecord: z.unknown(), nextRecord: z.unknown() }))
 })
 
 export const PLAYBACK_TABLES = {

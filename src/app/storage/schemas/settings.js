@@ -1,4 +1,4 @@
-// The listener's settings: one record.
+// The listener's settings.
 
 import { z } from 'zod'
 
@@ -13,6 +13,8 @@ const settings_schema = z.object({
 })
 
 export const SETTINGS_TABLES = {
+  /** The keys of the corrupt records whose notice the listener has hidden. */
+  dismissed_corrupt_keys: { schema: z.array(z.string()), is_singleton: true, default_value: [] },
   settings: {
     schema: settings_schema,
     is_singleton: true,
