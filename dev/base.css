@@ -5,3 +5,4 @@
 html, body, #root { height: 100%; margin: 0; }
 #root { display: flex; }
 * { scrollbar-width: thin; }
+.lock-notice { margin: auto; padding: 24px; font: 16px/1.5 'CommitMono-400Regular'; text-align: center; }

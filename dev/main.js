@@ -12,5 +12,9 @@ if (query.get('frame') !== 'off' && innerWidth >= PANEL_MIN_WIDTH_PX) {
 } else {
   const [{ mount_app }, { simulate_display }] = await Promise.all([import('./mount-app.jsx'), import('./display/simulate-display.js')])
   simulate_display(query)
-  await mount_app({ device_name: query.get('device') ?? 'first', server_url: query.get('server') ?? `${location.origin}/api` })
+  await mount_app({
+    device_name: query.get('device') ?? 'first',
+    server_url: query.get('server') ?? `${location.origin}/api`,
+    storage_mode: query.get('storage') ?? 'normal'
+  })
 }

@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react'
 import { createRoot } from 'react-dom/client'
 
 import './panel.css'
+import { STORAGE_MODE_LABELS } from '#dev/storage-faults.js'
 import { VIEWPORTS } from '#dev/viewports.js'
 
 import { BackendSection } from './backend-section.jsx'
@@ -38,6 +39,12 @@ const Panel = () => {
             Size
             <select value={viewport_name} onChange={(event) => set_viewport_name(event.target.value)}>
               {Object.entries(VIEWPORTS).map(([name, { label }]) => <option key={name} value={name}>{label}</option>)}
+            </select>
+          </label>
+          <label>
+            Storage
+            <select onChange={(event) => get_device().controls.set_storage_mode(event.target.value)}>
+              {Object.entries(STORAGE_MODE_LABELS).map(([name, label]) => <option key={name} value={name}>{label}</option>)}
             </select>
           </label>
           <label>Offline <input type='checkbox' onChange={(event) => get_device().controls.set_offline(event.target.checked)} /></label>

@@ -5,7 +5,7 @@ import { v4 as create_uuid } from 'uuid'
 import { sum_by } from '#app/common/collections.js'
 import { get_timestamp } from '#app/common/clock.js'
 import { author_schema, title_schema } from '#app/library/book-details.js'
-import { get_audio_directory, get_cover_directory, get_thumbnail_path } from '#app/storage/paths.js'
+import { get_audio_directory, get_cover_directory, get_thumbnail_path, get_track_file_name, get_track_path } from '#app/storage/paths.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
 
 import { build_chapters } from './build-chapters.js'
@@ -14,16 +14,13 @@ import { resolve_pending_import } from './recover-import.js'
 import { find_removed_match, find_shelf_match } from './shelf-match.js'
 import { check_signal } from './staging-area.js'
 
-// ASCII, with the extension of the detected format, by which iOS selects its parser.
-const get_stored_name = (track, order) => `${String(order + 1).padStart(4, '0')}.${track.format}`
-
 const move_tracks = async ({ file_system, staging_area, signal, on_progress, book_id, tracks }) => {
   const directory = await staging_area.allocate_path()
   await file_system.create_directory({ path: directory })
   for (const [order, track] of tracks.entries()) {
     check_signal(signal)
     on_progress(order / tracks.length)
-    await file_system.move_path({ source_path: track.path, target_path: `${directory}/${get_stored_name(track, order)}` })
+    await file_system.move_path({ source_path: track.path, target_path: `${directory}/${get_track_file_name({ order, format: track.format })}` })
   }
   // A failed deletion can have left earlier audio of `book_id`.
   await file_system.remove_path({ path: get_audio_directory(book_id) })
@@ -42,7 +39,7 @@ const move_cover = async ({ file_system, book_id, staged_path }) => {
 const store_tracks = ({ storage, book_id, tracks }) => storage.tracks.set(book_id, tracks.map((track, order) => ({
   id: create_uuid(),
   bookId: book_id,
-  filePath: `${get_audio_directory(book_id)}/${get_stored_name(track, order)}`,
+  filePath: get_track_path({ book_id, order, format: track.format }),
   fileName: track.name,
   order,
   durationMs: track.duration_ms,

@@ -3,19 +3,16 @@
 
 import { relink_history } from '#app/library/patch-history.js'
 import { clamp_position } from '#app/playback/timeline.js'
+import { get_track_path } from '#app/storage/paths.js'
 
 const OPTIONAL_DETAIL_FIELDS = ['narrator', 'series', 'seriesIndex', 'year', 'description']
 
 /** The Book record is written last, so a second run repeats an interrupted addition. */
 export const add_book = ({ storage, book_id: id, exported_book, tracks, chapters, position }) => {
-  // Only an unreadable Book record can be replaced here; its stored tracks still name its audio files.
-  const has_audio = storage.books.has(id) && storage.tracks.get(id).some((track) => track.filePath !== null)
-  if (!has_audio) {
-    storage.tracks.set(id, tracks.map((track) => ({ ...track, bookId: id, filePath: null })))
-    storage.chapters.set(id, chapters.map((chapter) => ({ ...chapter, bookId: id })))
-  }
+  storage.tracks.set(id, tracks.map((track) => ({ ...track, bookId: id, filePath: null })))
+  storage.chapters.set(id, chapters.map((chapter) => ({ ...chapter, bookId: id })))
   if (position !== undefined && storage.positions.get(id) === null) storage.positions.set(id, { ...position, bookId: id, deviceId: 'restore' })
-  const book = { ...exported_book, id, coverPath: null, hasAudio: has_audio }
+  const book = { ...exported_book, id, coverPath: null, hasAudio: false }
   relink_history({ storage, book })
   storage.books.set(id, book)
 }
@@ -44,7 +41,7 @@ const select_details = ({ book, exported_book }) => {
 const find_latest_timestamp = (timestamps) => timestamps.filter(Boolean).sort().at(-1) ?? null
 
 /** Returns the fields of the stored book that the export changes, or null. */
-export const get_book_changes = ({ storage, book_id, exported_book, position }) => {
+const get_book_changes = ({ storage, book_id, exported_book, position }) => {
   const book = storage.books.get(book_id)
   const changes = Object.entries({
     ...select_details({ book, exported_book }),
@@ -55,6 +52,24 @@ export const get_book_changes = ({ storage, book_id, exported_book, position }) 
   }).filter(([field, value]) => value !== book[field])
   return changes.length > 0 ? Object.fromEntries(changes) : null
 }
+
+/** Returns `[table, record]` for each corrupt record that the export replaces. Tracks and chapters must be of the same audio. */
+const list_repairs = ({ storage, book_id, exported_book, tracks, chapters }) => {
+  if (book_id !== exported_book.id) return []
+  const { coverPath, hasAudio, durationMs, sizeBytes, status } = storage.books.get(book_id)
+  const is_same_audio = durationMs === exported_book.durationMs && sizeBytes === exported_book.sizeBytes
+  const audio_repairs = [
+    [storage.tracks, tracks.map((track) => ({ ...track, filePath: get_track_path({ book_id, ...track }) }))],
+    [storage.chapters, chapters]
+  ].filter(([, records]) => is_same_audio && records.length > 0)
+  return [[storage.books, { ...exported_book, coverPath, hasAudio, durationMs, sizeBytes, status }], ...audio_repairs]
+    .filter(([table]) => table.is_corrupt(book_id))
+}
+
+export const repair_book = (params) => list_repairs(params).forEach(([table, record]) => table.set(params.book_id, record))
+
+export const is_book_updated = (params) =>
+  classify_position(params) === 'newer' || get_book_changes(params) !== null || list_repairs(params).length > 0
 
 export const merge_book = (params) => {
   const { storage, playback, book_id, exported_book, position } = params

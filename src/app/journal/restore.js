@@ -6,7 +6,7 @@ import { yield_thread } from '#app/common/yield-thread.js'
 import { SAME_FINISH_TOLERANCE_MS } from '#app/playback/progress-commands.js'
 
 import { match_books } from './match-books.js'
-import { add_book, classify_position, get_book_changes, merge_book } from './restore-book.js'
+import { add_book, classify_position, is_book_updated, merge_book, repair_book } from './restore-book.js'
 import { append_sessions, list_sessions } from './session-log.js'
 
 // How long a restore may block the thread before progress is painted and playback events are handled.
@@ -27,12 +27,12 @@ const plan_books = ({ storage, playback, library_export, get_local_id }) => {
   const matched_entries = entries.filter((entry) => !is_new(entry))
   const returning_count = entries.filter((entry) => is_new(entry) && storage.removed_books.has(entry.book_id)).length
   return {
-    add_steps: entries.filter(is_new).map((entry) => () => add_book(entry)),
+    add_steps: entries.map((entry) => () => is_new(entry) ? add_book(entry) : repair_book(entry)),
     merge_steps: entries.map((entry) => () => merge_book(entry)),
     counts: {
       new_books: entries.length - matched_entries.length - returning_count,
       returning_books: returning_count,
-      updated_books: matched_entries.filter((entry) => classify_position(entry) === 'newer' || get_book_changes(entry) !== null).length,
+      updated_books: matched_entries.filter(is_book_updated).length,
       older_positions: matched_entries.filter((entry) => classify_position(entry) === 'older').length
     }
   }
@@ -74,7 +74,7 @@ export const plan_restore = ({ storage, playback, library_export }) => {
 
   const books_plan = plan_books({ storage, playback, library_export, get_local_id })
   return {
-    // A book is added before the records that name it, and merged after the completions that set its `finishedAt`.
+    // A book is added or repaired before the records that name it, and merged after the completions that set its `finishedAt`.
     steps: [
       ...books_plan.add_steps,
       ...removed_books.map((removed_book) => () => storage.removed_books.set(removed_book.id, removed_book)),

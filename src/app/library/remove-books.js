@@ -43,6 +43,17 @@ const delete_unused_files = async ({ storage, file_system, book_ids }) => {
   throw new UserError({ code: 'deletion_failed', message: 'Some files could not be deleted. Flyleaf will try again when it next opens.', cause })
 }
 
+/** Full storage refuses `write_markers`, and a removal is how the listener frees it. In that case the audio is deleted first. */
+const begin_removal = async ({ file_system, book_ids, write_markers }) => {
+  try {
+    write_markers()
+  } catch (error) {
+    if (error.code !== 'storage_write_failed') throw error
+    for (const book_id of book_ids) await file_system.remove_path({ path: get_audio_directory(book_id) })
+    write_markers()
+  }
+}
+
 /** Completes every removal that has a marker. Runs at start-up. */
 export const complete_removals = async ({ storage, file_system, clock }) => {
   const book_ids = storage.pending_removals.list_ids()
@@ -55,7 +66,8 @@ export const complete_removals = async ({ storage, file_system, clock }) => {
 /** Deletes the files and records of `book_ids`. Their ratings, completions and listening sessions stay. */
 export const remove_books = async ({ storage, file_system, clock, playback, book_ids }) => {
   for (const book_id of book_ids) await playback.unload_book({ book_id })
-  for (const book_id of book_ids) storage.pending_removals.set(book_id, { step: 'records' })
+  const write_markers = () => book_ids.forEach((book_id) => storage.pending_removals.set(book_id, { step: 'records' }))
+  await begin_removal({ file_system, book_ids, write_markers })
   await complete_removals({ storage, file_system, clock })
 }
 
@@ -63,7 +75,10 @@ export const remove_books = async ({ storage, file_system, clock, playback, book
 export const delete_book_audio = async ({ storage, file_system, playback, book_id }) => {
   await playback.unload_book({ book_id })
   require_book({ storage, book_id })
-  storage.pending_removals.set(book_id, { step: 'files' })
-  storage.books.patch(book_id, { hasAudio: false })
+  const write_markers = () => {
+    storage.pending_removals.set(book_id, { step: 'files' })
+    storage.books.patch(book_id, { hasAudio: false })
+  }
+  await begin_removal({ file_system, book_ids: [book_id], write_markers })
   await delete_unused_files({ storage, file_system, book_ids: [book_id] })
 }

@@ -14,6 +14,7 @@ const LABELS_BY_TABLE = {
   ratings: 'ratings',
   completions: 'finish dates',
   sessions: 'listening time',
+  open_session: 'listening time',
   removed_books: 'details of a removed book',
   settings: 'settings'
 }
