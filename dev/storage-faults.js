@@ -8,10 +8,10 @@ export const STORAGE_MODE_LABELS = { normal: 'Normal', throwing: 'Full (writes t
 
 const FILE_WRITE_NAMES = ['create_directory', 'write_file', 'copy_source', 'download_file', 'open_writable']
 
-/** Returns both services and `set_storage_mode`, whose failures begin after `write_count` more record writes. Deleting audio ends them. */
 export const add_storage_faults = ({ key_value_store, file_system }) => {
   let mode = 'normal'
   let remaining_write_count = 0
+  let is_permanent = false
 
   const is_full = () => mode !== 'normal' && remaining_write_count <= 0
 
@@ -32,16 +32,18 @@ export const add_storage_faults = ({ key_value_store, file_system }) => {
   }])
 
   const remove_path = async ({ path }) => {
-    if (is_full() && path.startsWith(`${BOOKS_DIRECTORY}/`) && await file_system.has_path({ path })) mode = 'normal'
+    if (is_full() && !is_permanent && path.startsWith(`${BOOKS_DIRECTORY}/`) && await file_system.has_path({ path })) mode = 'normal'
     await file_system.remove_path({ path })
   }
 
   return {
     key_value_store: { open_instance },
     file_system: { ...file_system, ...Object.fromEntries(file_writes), remove_path },
-    set_storage_mode: (next_mode, { write_count = 0 } = {}) => {
+    /** Failures begin after `options.write_count` more record writes. Deleting audio ends them, unless `options.is_permanent`. */
+    set_storage_mode: (next_mode, options) => {
       mode = next_mode
-      remaining_write_count = write_count
+      remaining_write_count = options?.write_count ?? 0
+      is_permanent = options?.is_permanent ?? false
     }
   }
 }

@@ -6,6 +6,7 @@ import { setImmediate as yield_event_loop } from 'node:timers/promises'
 
 import { create_emitter } from '#app/common/emitter.js'
 import { start_context } from '#app/start-context.js'
+import { prepare_directories } from '#app/storage/paths.js'
 import { create_memory_sync_store } from '#dev/backend/memory-sync-store.js'
 import { create_node_services } from '#dev/node/import-paths.js'
 import { add_storage_faults } from '#dev/storage-faults.js'
@@ -19,8 +20,6 @@ import { create_scratch_directory } from './scratch-file-system.js'
 import { build_fixture_items, FIXTURE_FILES, TRACK_DURATION_MS } from './storage-fixture.js'
 import { SERVER_URL } from './sync-cluster.js'
 
-const server = create_server({ sync_store: create_memory_sync_store(), rate_limit_per_minute: 1e9 })
-
 /** The caller mocks `setTimeout`, which keeps sync from retrying by itself. `texts_by_key` replaces stored text. */
 export const create_node_device = async (test_context, texts_by_key) => {
   const root_directory = await create_scratch_directory(test_context)
@@ -30,8 +29,10 @@ export const create_node_device = async (test_context, texts_by_key) => {
   }))
   const items = build_fixture_items(texts_by_key)
   const clock = create_fake_clock()
+  const server = create_server({ sync_store: create_memory_sync_store() })
   const network = create_fake_network({ get_server: () => server, server_clock: clock })
   const services = create_node_services({ root_directory })
+  await prepare_directories(services)
   const faults = add_storage_faults({ ...services, key_value_store: create_memory_key_value_store(items) })
   const errors = []
 

@@ -13,6 +13,8 @@ import { create_staging_area } from './staging-area.js'
 
 const DEFERRED = { is_deferred: true }
 
+const FULL_STORAGE_CODES = ['storage_write_failed', 'no_space']
+
 /** `run_exclusively` serializes the jobs of all sessions, so that a session starts after the previous one has cleaned up. */
 export const create_import_session = ({ services, import_state, run_exclusively }) => {
   const { clock, storage, file_system, document_picker } = services
@@ -118,10 +120,15 @@ export const create_import_session = ({ services, import_state, run_exclusively 
     })
   }
 
+  /** A draft that full storage refused stays in review with its edits, unless its files have left the staging area. */
+  const can_retry = async ({ draft, error }) => FULL_STORAGE_CODES.includes(error.code) &&
+    (await Promise.all(draft.tracks.map(({ path }) => file_system.has_path({ path })))).every(Boolean)
+
   const commit_drafts = async () => {
     const drafts = signal.aborted ? [] : get_state().drafts.filter(({ is_included }) => is_included)
     const commits = []
     const error_rows = []
+    const retry_drafts = []
     for (const [item_index, draft] of drafts.entries()) {
       if (signal.aborted) break
       const on_progress = (fraction) => patch_progress({ item_index, fraction })
@@ -129,9 +136,10 @@ export const create_import_session = ({ services, import_state, run_exclusively 
         commits.push({ draft, book: await commit_import({ ...params, draft, on_progress }) })
       } catch (error) {
         if (!signal.aborted) error_rows.push(create_book_error_row({ files: draft.tracks, error }))
+        if (await can_retry({ draft, error })) retry_drafts.push(draft)
       }
     }
-    patch_state({ drafts: [], error_rows, has_edits: false }, DEFERRED)
+    patch_state({ drafts: retry_drafts, error_rows, has_edits: retry_drafts.length > 0 }, DEFERRED)
     return commits
   }
 

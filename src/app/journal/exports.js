@@ -14,13 +14,14 @@ import { get_journal_book, list_journal_books } from './journal-books.js'
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv', md: 'text/markdown' }
 const MAX_SUBJECT_LENGTH = 60
 const EXPORTED_TABLE_NAMES = [
-  'books', 'tracks', 'chapters', 'positions', 'bookmarks', 'quotes', 'ratings', 'completions', 'sessions', 'open_session', 'removed_books'
+  'books', 'removed_books', 'tracks', 'chapters', 'pending_track_resize', 'positions',
+  'bookmarks', 'quotes', 'ratings', 'completions', 'sessions', 'open_session'
 ]
 
 const report_omissions = ({ storage, on_error, book_ids }) => {
   const keys = storage.list_corrupt_keys().filter((key) => {
     const [table_name, id] = key.split('/')
-    return EXPORTED_TABLE_NAMES.includes(table_name) && storage[table_name].is_corrupt(id) && (book_ids?.includes(id) ?? true)
+    return EXPORTED_TABLE_NAMES.includes(table_name) && (book_ids?.includes(id) ?? true)
   })
   if (keys.length === 0) return
   on_error(new UserError({ code: 'incomplete_export', message: `${describe_corrupt_keys({ storage, keys })} This export may be incomplete.` }))

@@ -27,14 +27,18 @@ export const classify_position = ({ storage, book_id, exported_book, position })
   return [stored_position, ...storage.position_history.get(book_id)].some(({ positionMs }) => positionMs === position.positionMs) ? null : 'older'
 }
 
-/** Details have no modification time. Those of the same book stay; a separate import of it takes the ones that it has not set. */
+/**
+ * Details have no modification time, so those of the same record stay. A separate import
+ * of the book, or a record rebuilt after corruption, takes the ones that it has not set.
+ */
 const select_details = ({ book, exported_book }) => {
-  if (book.id === exported_book.id) return {}
-  const { title, author, syncKey } = exported_book
+  const { id, title, author, syncKey, detectedSyncKey, createdAt } = exported_book
+  if (book.id === id && book.createdAt >= createdAt) return {}
   const is_edited = book.syncKey !== book.detectedSyncKey
   return {
     ...Object.fromEntries(OPTIONAL_DETAIL_FIELDS.map((field) => [field, book[field] ?? exported_book[field]])),
-    ...(!is_edited && book.syncKey !== syncKey && { title, author, syncKey })
+    ...(!is_edited && book.syncKey !== syncKey && { title, author, syncKey }),
+    ...(book.id === id && { detectedSyncKey, createdAt })
   }
 }
 

@@ -30,15 +30,17 @@ const list_unused_directories = ({ storage, book_id }) => {
 }
 
 const delete_unused_files = async ({ storage, file_system, book_ids }) => {
+  const completed_ids = []
   let cause = null
   for (const book_id of book_ids) {
     try {
       for (const path of list_unused_directories({ storage, book_id })) await file_system.remove_path({ path })
-      storage.pending_removals.remove(book_id)
+      completed_ids.push(book_id)
     } catch (error) {
       cause = error
     }
   }
+  for (const book_id of completed_ids) storage.pending_removals.remove(book_id)
   if (cause === null) return
   throw new UserError({ code: 'deletion_failed', message: 'Some files could not be deleted. Flyleaf will try again when it next opens.', cause })
 }

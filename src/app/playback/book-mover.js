@@ -60,7 +60,8 @@ export const create_book_mover = ({
     const { status } = storage.books.get(book_id)
     const origin = { book_id, origin_ms, status, finish: storage.finishes.get(book_id), was_playing: is_loaded(book_id) && get_state().is_playing }
     const has_moved = origin_ms !== position_ms
-    if (has_moved && status !== 'finished') try_write(() => record_position_history({ storage, clock, book_id, position_ms: origin_ms, reason }))
+    const record_origin = () => record_position_history({ storage, clock, book_id, position_ms: origin_ms, reason })
+    if (has_moved && status !== 'finished') try_write(record_origin, { retry_key: `jump/${book_id}/${origin_ms}` })
     move_book({ book_id, position_ms, ...move_options })
     const is_finished = storage.books.get(book_id).status === 'finished'
     if (has_moved && is_announced) on_jump({ book_id, position_ms, reason, is_finished, undo_jump: () => undo_jump(origin) })

@@ -50,11 +50,16 @@ export const get_return_position = ({ storage, book_id }) => {
   return storage.finishes.get(book_id)?.returnPositionMs ?? played_out_ms
 }
 
-/** Stores `position` and deletes the Completion of the current listen, which for a restored book is its latest one. */
-export const revoke_finish = ({ storage, position, status }) => {
+/**
+ * Stores `position` and deletes the Completion of the current listen, which for a restored book is its latest one.
+ * The `finishes` record outlasts the other writes, so a repeat after a failure deletes no earlier Completion.
+ */
+export const revoke_finish = ({ storage, position, status = 'inProgress' }) => {
   const book_id = position.bookId
-  const completion_id = storage.finishes.get(book_id)?.completionId ?? storage.completions.get(book_id).at(-1)?.id
-  store_position({ storage, position, status })
+  const latest_id = storage.completions.get(book_id).at(-1)?.id
+  if (storage.finishes.get(book_id) === null && latest_id !== undefined) storage.finishes.set(book_id, { completionId: latest_id, returnPositionMs: null })
+  delete_completion({ storage, book_id, completion_id: storage.finishes.get(book_id)?.completionId })
+  storage.positions.set(book_id, position)
+  storage.books.patch(book_id, { status })
   storage.finishes.remove(book_id)
-  delete_completion({ storage, book_id, completion_id })
 }

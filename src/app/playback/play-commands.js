@@ -44,10 +44,12 @@ export const create_play_commands = ({ storage, clock, get_state, try_write, tra
     if (position_ms === undefined && (is_at_end || book.status === 'finished')) mover.move_book({ book_id, position_ms: 0 })
     else if (is_at_end || get_state().is_playing) return
 
+    const start_ms = transport.get_resume_position()
+    const lastPlayedAt = get_timestamp(clock)
     try_write(() => {
-      record_position_history({ storage, clock, book_id, position_ms: transport.get_resume_position(), reason: 'play' })
-      storage.books.patch(book_id, { lastPlayedAt: get_timestamp(clock) })
-    })
+      record_position_history({ storage, clock, book_id, position_ms: start_ms, reason: 'play' })
+      storage.books.patch(book_id, { lastPlayedAt })
+    }, { retry_key: `start/${book_id}` })
     transport.resume_playback()
   }
 

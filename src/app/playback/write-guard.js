@@ -34,11 +34,16 @@ export const create_write_guard = ({ storage, clock, app_lifecycle, on_error }) 
     if (failed_writes.size > 0 && [...failed_writes.values()].map(attempt_write).every(Boolean)) reported_at_ms = -Infinity
   }
 
-  /** With a `retry_key`, a failed write is repeated until it succeeds or a later write has the same key. */
+  /**
+   * With a `retry_key`, a failed write is repeated until it succeeds or a later write has the same key.
+   * The key of a book's write has the book's id as its second segment, and is dropped when that book is removed.
+   */
   const try_write = (run_write, options) => { if (attempt_write({ run_write, ...options })) retry_writes() }
 
   storage.positions.subscribe((book_id) => failed_writes.delete(get_position_key(book_id)))
-  storage.books.subscribe((book_id) => storage.books.has(book_id) || failed_writes.delete(get_position_key(book_id)))
+  storage.books.subscribe((book_id) => {
+    for (const key of failed_writes.keys()) if (key.split('/')[1] === book_id && !storage.books.has(book_id)) failed_writes.delete(key)
+  })
   // Space is freed in another app, or by a removal.
   app_lifecycle.subscribe_foreground(retry_writes)
   storage.pending_removals.subscribe(retry_writes)

@@ -15,7 +15,8 @@ import { create_node_device } from '#test/support/node-device.js'
 
 mock.timers.enable({ apis: ['setTimeout'] })
 
-const UUID_PATTERN = /\w{8}(-\w{4}){3}-\w{12}/g
+// New ids are random, and a retried finish is dated by its last checkpoint, up to a second later.
+const VARIABLE_TEXT_PATTERN = /\w{8}(-\w{4}){3}-\w{12}|\.\d{3}Z/g
 const book_id = 'emma'
 
 const play_for = async (app, { elapsed_ms, ...params }) => {
@@ -49,7 +50,7 @@ const OPERATIONS = {
 /** Resolves with what the next launch finds. */
 const read_outcome = async (device) => {
   const app = await device.launch_app()
-  const library_export = JSON.parse((await export_json_text(app)).replace(UUID_PATTERN, 'uuid'))
+  const library_export = JSON.parse((await export_json_text(app)).replace(VARIABLE_TEXT_PATTERN, ''))
   return { library_export, playback_state: app.playback.get_state(), paths: await device.list_media_paths() }
 }
 
@@ -61,7 +62,8 @@ const sweep_writes = async ({ test_context, run_scenario }) => {
 
   for (let write_count = 0, has_failed = true; has_failed; write_count += 1) {
     const device = await create_node_device(test_context)
-    await run_scenario({ device, fill_storage: () => device.set_storage_mode(write_count % 2 ? 'throwing' : 'silent', { write_count }) })
+    const mode = write_count % 2 === 0 ? 'silent' : 'throwing'
+    await run_scenario({ device, fill_storage: () => device.set_storage_mode(mode, { write_count, is_permanent: true }) })
     has_failed = device.errors.length > 0
     assert.ok(has_failed || write_count > 0, 'No failure was reported')
     for (const error of device.errors) assert.match(get_user_message(error), /storage space/)
@@ -76,14 +78,12 @@ for (const [title, run_operation] of Object.entries(OPERATIONS)) {
       const app = await device.launch_app()
       app.storage.settings.patch({ syncEnabled: false })
       fill_storage()
-      // Deletions have no effect, so they free no space.
-      const file_system = { remove_path: async () => {} }
-      const error = await Promise.resolve({ ...app, file_system }).then(run_operation).then(() => null, (error) => error)
+      const error = await Promise.resolve(app).then(run_operation).then(() => null, (error) => error)
       device.set_storage_mode('normal')
       app.set_foreground(true)
       if (error === null) return
       device.errors.push(error)
-      await run_operation({ ...app, file_system })
+      await run_operation(app)
     }
   }))
 }
