@@ -21,6 +21,17 @@ const write_device_data = async ({ items_json, directories, files }) => {
   }
 }
 
+/** Writes stored text, `directories` and `[path, Buffer]` `files` to the device of `page`, and restarts the app. */
+export const copy_to_device = async ({ page, items_by_instance, directories, files }) => {
+  await page.evaluate(write_device_data, {
+    // One string crosses to the page much faster than thousands of entries.
+    items_json: JSON.stringify(Object.entries(items_by_instance).map(([name, items]) => [name, [...items]])),
+    directories,
+    files: files.map(([path, content]) => [path, content.toString('base64')])
+  })
+  await restart_app(page)
+}
+
 /**
  * Runs `write_records(storage)` in Node, copies the records to the device of `page`, and restarts the app.
  * Each book with audio gets its directory, and with `track_content` each of its tracks is a copy of that Buffer.
@@ -31,12 +42,11 @@ export const seed_device = async ({ page, write_records, track_content }) => {
   const storage = await open_storage({ key_value_store })
   const result = write_records(storage)
   const book_ids = storage.books.list_records().filter((book) => book.hasAudio).map((book) => book.id)
-  await page.evaluate(write_device_data, {
-    // One string crosses to the page much faster than thousands of entries.
-    items_json: JSON.stringify(Object.entries(key_value_store.items_by_instance).map(([name, items]) => [name, [...items]])),
+  await copy_to_device({
+    page,
+    items_by_instance: key_value_store.items_by_instance,
     directories: book_ids.map(get_audio_directory),
-    files: track_content ? book_ids.flatMap(storage.tracks.get).map((track) => [track.filePath, track_content.toString('base64')]) : []
+    files: track_content ? book_ids.flatMap(storage.tracks.get).map((track) => [track.filePath, track_content]) : []
   })
-  await restart_app(page)
   return result
 }
