@@ -21,8 +21,8 @@ const Panel = () => {
   const { width, height } = VIEWPORTS[viewport_name]
   const app_url = `/?${new URLSearchParams(query)}`
 
-  /** Returns `window.flyleaf` of the first device, which is undefined until its app has started. */
-  const get_device = useCallback(() => devices_ref.current?.querySelector('iframe').contentWindow.flyleaf, [])
+  /** Returns `window.flyleaf` of a device, by default the first, which is undefined until its app has started. */
+  const get_device = useCallback((index = 0) => devices_ref.current?.querySelectorAll('iframe')[index]?.contentWindow.flyleaf, [])
 
   return (
     <div className='workbench'>
@@ -32,7 +32,7 @@ const Panel = () => {
       </div>
       <aside className='panel' aria-label='Dev panel'>
         <h1>Flyleaf dev</h1>
-        <SamplesSection get_device={get_device} />
+        <SamplesSection get_device={get_device} has_second_device={has_second_device} />
         <fieldset>
           <legend>Device</legend>
           <label>

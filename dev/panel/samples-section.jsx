@@ -18,18 +18,18 @@ const fetch_file = async ([name, url]) => {
   return new File([await response.blob()], name)
 }
 
-export const SamplesSection = ({ get_device }) => {
+export const SamplesSection = ({ get_device, has_second_device }) => {
   const [is_loading, set_is_loading] = useState(false)
   const [error_message, set_error_message] = useState(null)
 
-  const load_samples = async () => {
+  const load_samples = async (device_index) => {
     set_is_loading(true)
     set_error_message(null)
     try {
       const files = await Promise.all(Object.entries(SAMPLE_URLS).map(fetch_file))
       // The panel appears before the app has started.
-      while (!get_device()) await new Promise(requestAnimationFrame)
-      get_device().controls.open_files(files)
+      while (!get_device(device_index)) await new Promise(requestAnimationFrame)
+      get_device(device_index).controls.open_files(files)
     } catch (error) {
       set_error_message(error.message)
     } finally {
@@ -40,7 +40,8 @@ export const SamplesSection = ({ get_device }) => {
   return (
     <fieldset disabled={is_loading}>
       <legend>Samples</legend>
-      <button onClick={load_samples}>Load sample books</button>
+      <button onClick={() => load_samples(0)}>Load sample books</button>
+      {has_second_device && <button onClick={() => load_samples(1)}>Load on the second device</button>}
       <p role='status'>{error_message ?? 'Three short spoken books. Or drop your own files on the app.'}</p>
     </fieldset>
   )
