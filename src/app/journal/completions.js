@@ -2,6 +2,12 @@
 
 import { sort_by } from '#app/common/collections.js'
 
+// A device dates its Completion up to a few seconds before it stores the last position of that listen.
+const SAME_FINISH_TOLERANCE_MS = 10_000
+
+export const is_same_finish_time = (timestamp, other_timestamp) =>
+  Math.abs(Date.parse(timestamp) - Date.parse(other_timestamp)) <= SAME_FINISH_TOLERANCE_MS
+
 const store_completions = ({ storage, book_id, completions }) => {
   const sorted_completions = sort_by(completions, (completion) => completion.finishedAt)
   if (completions.length > 0) storage.completions.set(book_id, sorted_completions)

@@ -3,9 +3,9 @@
 
 import { filter_new_records, group_by, sort_by, sum_by } from '#app/common/collections.js'
 import { yield_thread } from '#app/common/yield-thread.js'
-import { SAME_FINISH_TOLERANCE_MS } from '#app/playback/progress-commands.js'
 
 import { match_books } from './match-books.js'
+import { match_completions } from './match-completions.js'
 import { add_book, classify_position, is_book_updated, merge_book, repair_book } from './restore-book.js'
 import { append_sessions, list_sessions } from './session-log.js'
 
@@ -38,14 +38,6 @@ const plan_books = ({ storage, playback, library_export, get_local_id }) => {
   }
 }
 
-/** Sync gives each device its own Completion of one finish, so those match by book and time instead of by id. */
-const omit_synced_completions = ({ storage, library_export, completions }) => {
-  const exported_ids = new Set(library_export.completions.map((completion) => completion.id))
-  return completions.filter(({ originalBookId, finishedAt }) => !storage.completions.get(originalBookId).some((stored_completion) => (
-    !exported_ids.has(stored_completion.id) && Math.abs(Date.parse(stored_completion.finishedAt) - Date.parse(finishedAt)) <= SAME_FINISH_TOLERANCE_MS
-  )))
-}
-
 /** Returns the `counts` of what restoring `library_export` would add, and the `steps` that write it. It writes nothing itself. */
 export const plan_restore = ({ storage, playback, library_export }) => {
   const get_local_id = match_books({ storage, library_export })
@@ -62,14 +54,18 @@ export const plan_restore = ({ storage, playback, library_export }) => {
   const stored_ms_by_id = new Map(list_sessions({ storage }).map(({ id, listenedMs }) => [id, listenedMs]))
   const sessions = library_export.sessions.filter(({ id, listenedMs }) => listenedMs > (stored_ms_by_id.get(id) ?? -1)).map(link_record)
   const ratings = list_new_records('ratings').map(link_history_entry)
-  const completions = omit_synced_completions({ storage, library_export, completions: list_new_records('completions').map(link_history_entry) })
+  const { new_completions: completions, replaced_ids } = match_completions(
+    { storage, library_export, get_local_id, completions: list_new_records('completions').map(link_history_entry) }
+  )
   const removed_books = library_export.removedBooks
     .filter(({ id }) => get_local_id(id) === id && !shelf_ids.has(id) && storage.removed_books.get(id) === null)
 
   // A book's exported order is kept unless two lists are merged, because a wrong clock can misdate its latest rating.
   const plan_appends = ({ table, records, time_field }) => [...group_by(records, (record) => record.originalBookId ?? record.bookId)]
     .map(([book_id, new_records]) => () => table.update(book_id, (stored_records) => (
-      stored_records.length === 0 ? new_records : sort_by([...new_records, ...stored_records], (record) => record[time_field])
+      stored_records.length === 0
+        ? new_records
+        : sort_by([...new_records, ...stored_records.filter(({ id }) => !replaced_ids.has(id))], (record) => record[time_field])
     )))
 
   const books_plan = plan_books({ storage, playback, library_export, get_local_id })

@@ -1,13 +1,11 @@
 // Commands that change a book's progress without playing it: finishing, history, offers, sync and restore.
 
+import { is_same_finish_time } from '#app/journal/completions.js'
 import { require_book } from '#app/library/require-book.js'
 
 import { finish_book, get_return_position, revoke_finish, store_end_position, store_position } from './book-progress.js'
 import { find_offer, record_position_history, remove_offer, store_offer } from './position-history.js'
 import { clamp_position, is_end_position } from './timeline.js'
-
-// A device dates its Completion up to a few seconds before it stores the last position of that listen.
-export const SAME_FINISH_TOLERANCE_MS = 10_000
 
 export const create_progress_commands = ({ storage, clock, mover }) => {
   const mark_unfinished = ({ book_id, keep_completion }) => {
@@ -26,8 +24,11 @@ export const create_progress_commands = ({ storage, clock, mover }) => {
     else mover.jump_book({ book_id, position_ms: mover.resolve_target({ book_id, position_ms }), reason })
   }
 
-  const has_completion_at = ({ book_id, timestamp }) => storage.completions.get(book_id)
-    .some(({ finishedAt }) => Math.abs(Date.parse(finishedAt) - Date.parse(timestamp)) <= SAME_FINISH_TOLERANCE_MS)
+  /** A removed book that is imported again receives its own last position, whose Completion can have any date. */
+  const has_completion_at = ({ book_id, timestamp }) => {
+    const is_first_position = (storage.positions.get(book_id)?.updatedAt ?? timestamp) === timestamp
+    return storage.completions.get(book_id).some(({ finishedAt }) => is_first_position || is_same_finish_time(finishedAt, timestamp))
+  }
 
   /** Stores a position from sync or a restore, with `reason` as its `deviceId`. A restore brings its own completions. */
   const apply_external_position = ({ book_id, position_ms, updated_at, reason }) => {
@@ -39,6 +40,8 @@ export const create_progress_commands = ({ storage, clock, mover }) => {
       else if (reason === 'restore' || has_completion_at({ book_id, timestamp: updated_at })) store_end_position({ storage, position })
       else finish_book({ storage, position, return_position_ms: origin_ms })
       remove_offer({ storage, book_id, reason: 'sync' })
+      // Listening on another device also counts for the "Recent" order of Shelf.
+      if (reason === 'sync' && updated_at > (book.lastPlayedAt ?? '')) storage.books.patch(book_id, { lastPlayedAt: updated_at })
     }
     const move = { book_id, position_ms: is_at_end ? book.durationMs : position.positionMs, write_move, is_explicit: false }
     if (storage.positions.has(book_id)) mover.jump_book({ ...move, reason, is_announced: reason === 'sync' && mover.is_loaded(book_id) })
@@ -61,6 +64,12 @@ export const create_progress_commands = ({ storage, clock, mover }) => {
         finish_book({ storage, position, finished_at, return_position_ms: is_retry ? finish.returnPositionMs : origin_ms })
       }
       mover.jump_book({ book_id, position_ms: book.durationMs, reason: 'finish', write_move })
+    },
+
+    /** Returns a book that has a Completion to its end, without adding another. */
+    return_to_finish: ({ book_id }) => {
+      const write_move = ({ position }) => store_end_position({ storage, position })
+      mover.jump_book({ book_id, position_ms: require_book({ storage, book_id }).durationMs, reason: 'finish', write_move })
     },
 
     /** Records a position from sync or a restore that lost to the local one. */

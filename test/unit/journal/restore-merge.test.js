@@ -156,3 +156,18 @@ test('a session in progress is exported, and a restore neither repeats nor short
   await restore_json_text({ device, text })
   for (const target of [source, device]) assert.deepEqual([...sum_listening_by_book(target).values()], [2 * MINUTE_MS])
 })
+
+test('a synced finish with a chosen date counts once with that date, whichever device is restored', async () => {
+  const [source, device] = [await start_player(), await start_player()]
+  const { book_id } = source
+  const finished_at = '2025-06-01T12:00:00.000Z'
+  source.playback.mark_finished({ book_id, finished_at })
+  const { positionMs, updatedAt } = source.storage.positions.get(book_id)
+  device.playback.apply_external_position({ book_id, position_ms: positionMs, updated_at: updatedAt, reason: 'sync' })
+
+  for (const [exporter, target] of [[device, source], [source, device]]) {
+    await restore_json_text({ device: target, text: await export_json_text(exporter) })
+    assert.deepEqual(target.storage.completions.get(book_id).map((completion) => completion.finishedAt), [finished_at])
+    assert.equal(target.storage.books.get(book_id).finishedAt, finished_at)
+  }
+})

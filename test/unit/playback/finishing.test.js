@@ -162,3 +162,14 @@ test('an offer moves nothing until it is accepted, and a declined one goes into 
   playback.answer_offer({ book_id, reason: 'sync', is_accepted: true })
   assert.deepEqual([get_stored_position(), storage.position_offers.get(book_id)], [90_000, []])
 })
+
+test('sync returns its own finish to a removed book that is imported again, without a second Completion', async () => {
+  const player = await start_player()
+  const { playback, storage, book_id } = player
+  playback.mark_finished({ book_id, finished_at: '2025-06-01T12:00:00.000Z' })
+  const { updatedAt } = storage.positions.get(book_id)
+  for (const table of [storage.books, storage.positions, storage.finishes]) table.remove(book_id)
+  player.add_book({ id: book_id })
+  playback.apply_external_position({ book_id, position_ms: DURATION_MS, updated_at: updatedAt, reason: 'sync' })
+  assert.deepEqual([...get_progress(player), storage.books.get(book_id).lastPlayedAt], ['finished', DURATION_MS, 1, updatedAt])
+})

@@ -5,7 +5,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
 import RepeatIcon from 'lucide-react-native/icons/repeat'
 import UndoIcon from 'lucide-react-native/icons/undo-2'
 
-import { format_count } from '#app/common/format.js'
+import { format_count, format_date } from '#app/common/format.js'
 import { ActionMenu } from '#app/components/common/action-menu.jsx'
 import { DateDialog } from '#app/components/common/date-dialog.jsx'
 import { useCommand, useToast } from '#app/hooks/use-command.js'
@@ -26,6 +26,7 @@ const FinishDateDialog = ({ on_save, on_dismiss }) => {
 export const MarkFinishedMenu = ({ books, open_dialog, on_done, on_dismiss }) => {
   const run_command = useCommand()
   const show_toast = useToast()
+  const { return_to_finish } = usePlaybackCommands()
 
   const mark_finished = async (finished_at) => {
     if (!(await run_command(mark_books_finished, { books, finished_at })).is_ok) return
@@ -36,7 +37,14 @@ export const MarkFinishedMenu = ({ books, open_dialog, on_done, on_dismiss }) =>
 
   const items = [
     { label: 'Today', icon: CircleCheckIcon, on_press: mark_finished },
-    { label: 'Choose a date', icon: CalendarIcon, on_press: () => open_dialog(FinishDateDialog, { on_save: mark_finished }) }
+    { label: 'Choose a date', icon: CalendarIcon, on_press: () => open_dialog(FinishDateDialog, { on_save: mark_finished }) },
+    // Playing a quote or a chapter of a finished book puts it in progress, without being another listen.
+    books.length === 1 && books[0].finishedAt !== null && {
+      label: 'Keep the earlier date',
+      description: `Finished ${format_date(books[0].finishedAt)}. Nothing is added to your history.`,
+      icon: UndoIcon,
+      on_press: () => return_to_finish({ book_id: books[0].id }).then(on_done)
+    }
   ]
   return <ActionMenu title={`When did you finish ${books.length === 1 ? 'it' : `these ${format_count(books.length, 'book')}`}?`} items={items} on_dismiss={on_dismiss} />
 }
