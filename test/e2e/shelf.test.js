@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { import_files, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
 import { choose_menu_item, get_shelf_book, long_press_book, read_record, seed_library } from '#test/support/library-screens.js'
 import { store_book } from '#test/support/records.js'
 import { restart_app, seed_device } from '#test/support/seed-device.js'
@@ -14,8 +15,11 @@ const list_titles = (page) => get_shelf_book(page, '[^,]+').evaluateAll((element
 test('an empty shelf offers Import; a filled one searches, filters, sorts and remembers its view', async () => {
   const page = await open_device()
   await wait_for_text(page, 'Your shelf is empty')
-  await press_button(page, 'Import')
-  await get_button(page, 'Choose files').waitFor()
+  for (const name of ['Import', 'Add books']) {
+    await press_button(page, name)
+    await get_button(page, 'Choose files').waitFor()
+    await press_button(page, 'Cancel')
+  }
 
   await seed_library({ page })
   const search_field = page.getByRole('textbox', { name: 'Search title or author' })
@@ -117,4 +121,28 @@ test('start-up reports an unreadable record and a missing audio directory', asyn
   await wait_for_text(page, 'could not read 1 saved item')
   await press_button(page, 'Hide this notice')
   assert.equal(await page.getByRole('alert').count(), 0)
+})
+
+test('neither a filter nor a search hides a book that was just imported', async () => {
+  const page = await open_device()
+  await seed_library({ page })
+  await open_tab(page, 'Finished')
+  await page.getByRole('textbox', { name: 'Search title or author' }).fill('candide')
+  await import_files(page, ZIP_FIXTURE_PATH)
+  await get_shelf_book(page, 'The Salt Road').waitFor()
+})
+
+test('a finished book that was played again returns to finished without a second Completion', async () => {
+  const page = await open_device()
+  await seed_library({ page })
+  for (const name of ['Play', 'Mark finished']) {
+    await long_press_book(page, 'Candide')
+    await choose_menu_item(page, name)
+  }
+  await choose_menu_item(page, 'Keep the earlier date')
+  await get_button(page, 'Undo').waitFor()
+  const { status, finishedAt } = await read_record(page, 'books', 'candide')
+  assert.deepEqual([status, finishedAt], ['finished', '2026-02-01T12:00:00.000Z'])
+  await press_button(page, 'Undo')
+  assert.equal((await read_record(page, 'completions', 'candide')).length, 1)
 })

@@ -17,6 +17,12 @@ import { useImporter, useImportField } from '#app/hooks/use-importer.js'
 import { ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
 
+/** Clears a Shelf filter that would hide any of `commits`. */
+const reveal_books = ({ storage, commits }) => {
+  const { filter } = storage.shelf_view.get()
+  if (filter !== 'all' && commits.some(({ book }) => book.status !== filter)) storage.shelf_view.patch({ filter: 'all' })
+}
+
 export const ImportPage = () => {
   const importer = useImporter()
   const run_command = useCommand()
@@ -39,6 +45,7 @@ export const ImportPage = () => {
   const confirm_import = async () => {
     const { value: { commits = [], is_cancelled } = {} } = await run_command(importer.confirm_import)
     if (commits.length > 0) show_toast({ message: `${format_count(commits.length, 'book')} added to your shelf` })
+    run_command(reveal_books, { commits })
     if (is_cancelled || importer.get_state().phase !== 'idle') return
     // Going to Shelf would close an interrupted screen and lose its input.
     navigate(has_interrupted_screen ? -1 : ROUTES.shelf)

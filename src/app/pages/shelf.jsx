@@ -1,8 +1,9 @@
+import PlusIcon from 'lucide-react-native/icons/plus'
 import { useCallback, useState } from 'react'
 import { useNavigate } from 'react-router-native'
 
 import { ShelfBookMenu } from '#app/components/book/book-menus.jsx'
-import { Button } from '#app/components/common/button.jsx'
+import { Button, IconButton } from '#app/components/common/button.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { CorruptRecordsNotice } from '#app/components/shelf/corrupt-records-notice.jsx'
 import { SelectionBar } from '#app/components/shelf/selection-bar.jsx'
@@ -28,13 +29,17 @@ export const ShelfPage = () => {
   const is_selecting = selected_ids !== null
 
   const update_view = (fields) => run_command(({ storage }) => storage.shelf_view.patch(fields))
-  const open_import = () => navigate(ROUTES.import)
+  const open_import = () => {
+    // A search would hide the new books.
+    set_query('')
+    navigate(ROUTES.import)
+  }
   const open_book = useCallback((book) => navigate(get_book_path(ROUTES.book_detail, book.id)), [navigate])
   const open_menu = useCallback((book) => open_dialog(ShelfBookMenu, { book, on_select: () => select_books([book]) }), [open_dialog, select_books])
 
   if (sorted_books.length === 0) {
     return (
-      <Page title='Shelf' is_wide>
+      <Page title='Shelf' is_wide actions={<IconButton icon={PlusIcon} variant='outline' label='Add books' on_press={open_import} />}>
         <CorruptRecordsNotice />
         <EmptyShelf on_import={open_import} />
       </Page>
