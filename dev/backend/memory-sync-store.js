@@ -21,13 +21,16 @@ export const create_memory_sync_store = () => {
 
   return {
     check_health: async () => {},
-    count_request: async ({ counter_key, time_ms, window_ms }) => {
+    increment_counter: async ({ counter_key, increment, time_ms, window_ms }) => {
       const counter = request_counters.get(counter_key)
       const next_counter = counter?.window_end_ms > time_ms
-        ? { ...counter, request_count: counter.request_count + 1 }
-        : { request_count: 1, window_end_ms: time_ms + window_ms }
+        ? { ...counter, request_count: counter.request_count + increment }
+        : { request_count: increment, window_end_ms: time_ms + window_ms }
       request_counters.set(counter_key, next_counter)
       return next_counter
+    },
+    delete_expired_counters: async ({ time_ms }) => {
+      for (const [counter_key, counter] of request_counters) if (counter.window_end_ms <= time_ms) request_counters.delete(counter_key)
     },
     create_device: async ({ token_hash }) => { groups_by_token_hash.set(token_hash, new Map()) },
     count_devices: async ({ token_hash }) => {

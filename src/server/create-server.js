@@ -5,15 +5,23 @@ import fastify, { LogController } from 'fastify'
 
 import { register_catalog_routes } from './catalog/routes.js'
 import { create_invalid_request_error, HttpError, send_error } from './http-error.js'
-import { DEFAULT_RATE_LIMIT_PER_MINUTE, register_general_limit } from './rate-limits.js'
+import { DEFAULT_RATE_LIMIT_PER_MINUTE, register_rate_limits } from './rate-limits.js'
 import { register_sync_routes } from './sync/routes.js'
 
 /** Twice the largest `PUT /positions` body, which leaves room for indentation. */
 const BODY_LIMIT_BYTES = 256 * 1024
 const REQUEST_TIMEOUT_MS = 30_000
+/** Chromium's upper bound. */
+const PREFLIGHT_MAX_AGE_SEC = 7200
 
 // Authentication uses no cookies, so any origin is safe. The app corrects its clock by `Date`.
-const CORS_OPTIONS = { origin: '*', methods: 'GET, POST, PUT, DELETE', exposedHeaders: 'Date, Retry-After', maxAge: 7200, strictPreflight: false }
+const CORS_OPTIONS = {
+  origin: '*',
+  methods: 'GET, POST, PUT, DELETE',
+  exposedHeaders: 'Date, Retry-After',
+  maxAge: PREFLIGHT_MAX_AGE_SEC,
+  strictPreflight: false
+}
 
 /** Accepts JSON, and an empty body of any type: HTTP clients label a bodiless POST in various ways. */
 const register_body_parsers = (server) => {
@@ -47,6 +55,7 @@ export const create_server = ({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
+    routerOptions: { ignoreTrailingSlash: true, ignoreDuplicateSlashes: true },
     frameworkErrors: send_error
   })
 
@@ -56,7 +65,7 @@ export const create_server = ({
     throw new HttpError({ status_code: 404, code: 'not_found', message: 'No route has this method and path' })
   })
   server.register(cors, CORS_OPTIONS)
-  register_general_limit({ server, limit_per_minute: rate_limit_per_minute })
+  register_rate_limits({ server, sync_store, limit_per_minute: rate_limit_per_minute })
 
   server.get('/health', { config: { rateLimit: false } }, async (request, reply) => {
     reply.header('cache-control', 'no-store')

@@ -11,6 +11,7 @@ export class HttpError extends Error {
 }
 
 const MAX_FIELD_PATH_LENGTH = 100
+const STACK_FRAME_PATTERN = /(?<=^ {4}at ).+:\d+:\d+\)?$/gm
 
 export const create_invalid_request_error = (message) => new HttpError({ status_code: 400, code: 'invalid_request', message })
 
@@ -27,7 +28,7 @@ export const parse_input = ({ schema, value }) => {
 }
 
 /** Omits `error.message`, in which PostgreSQL can quote a parameter such as search text. */
-const describe_error = (error) => ({ name: error.name, code: error.code, stack_frames: error.stack?.match(/(?<=^ {4}at ).+:\d+:\d+\)?$/gm) })
+const describe_error = (error) => ({ name: error.name, code: error.code, stack_frames: error.stack?.match(STACK_FRAME_PATTERN) })
 
 const convert_error = ({ error, request }) => {
   if (error instanceof HttpError) return error

@@ -15,7 +15,8 @@ const IDLE_CHECK_INTERVAL_MS = 100
 const RETRY_INTERVAL_MS = 1000
 
 /** True for a socket error, SQLSTATE classes 08, 53 and 57, and pg's own connection failures, which have no code. */
-const is_transient_error = ({ code, message }) => code ? /^(E(?!RR_)|08|53|57)/.test(code) : /connection (terminated|error)|timeout/i.test(message)
+const is_transient_error = ({ code, message }) =>
+  code ? /^(E(?!RR_)|08|53|57)/.test(code) : /connection (terminated|error)|timeout/i.test(message)
 
 /** Lets running requests finish. npm forwards a signal that the whole process group has received, so a repeat must not abort them. */
 const register_shutdown = (server) => {

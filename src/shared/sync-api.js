@@ -1,5 +1,6 @@
 // Bodies, limits and the conflict rule of the sync endpoints, shared by the app and the server.
 
+import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
 
 export const MAX_KEYS_PER_REQUEST = 1000
@@ -18,6 +19,10 @@ export const SYNC_KEY_PATTERN = /^[0-9a-f]{64}$/
 /** 256 bits in base64url. */
 export const TOKEN_PATTERN = /^[\w-]{43}$/
 
+/** `parseISO` reads a missing offset as local time, and a malformed one as UTC. */
+const ZONED_TIME_PATTERN = /^[\dW-]{7,10}[T ]\d\d[\d:.,]{0,20}(Z|[+-]([01]\d|2[0-3])(:?\d\d)?)$/
+const INSTANT_MESSAGE = 'Expected an ISO 8601 time with Z or an offset, in the years 1970 to 9999'
+
 /** Applies Crockford's decoding rules: case, spaces and hyphens are ignored, O is 0, and I and L are 1. */
 export const normalize_pairing_code = (text) =>
   text.normalize('NFKC').toUpperCase().replace(/[\s\p{Pd}\p{Cf}]/gu, '').replace(/O/g, '0').replace(/[IL]/g, '1')
@@ -30,10 +35,10 @@ export const is_newer_entry = (entry, other_entry) => {
 
 const sync_key_schema = z.string().regex(SYNC_KEY_PATTERN, 'Expected a sync key of 64 lower-case hexadecimal digits')
 
-/** Accepts any offset and precision, and yields UTC with milliseconds, which sorts chronologically as text. */
-const instant_schema = z.iso.datetime({ offset: true })
-  .transform((text) => Date.parse(text))
-  .refine((time_ms) => time_ms >= 0 && time_ms <= MAX_TIME_MS, 'Expected a time in the years 1970 to 9999')
+/** Accepts every ISO 8601 notation, and yields UTC with milliseconds, which sorts chronologically as text. */
+const instant_schema = z.string(INSTANT_MESSAGE).toUpperCase().regex(ZONED_TIME_PATTERN, INSTANT_MESSAGE)
+  .transform((text) => parseISO(text).getTime())
+  .refine((time_ms) => time_ms >= 0 && time_ms <= MAX_TIME_MS, INSTANT_MESSAGE)
   .transform((time_ms) => new Date(time_ms).toISOString())
 
 export const pairing_code_schema = z.string().regex(new RegExp(`^[${PAIRING_CODE_ALPHABET}]{${PAIRING_CODE_LENGTH}}$`))

@@ -17,7 +17,8 @@ const build_merge_query = ({ name, source_sql }) => ({
       SELECT group_id FROM devices WHERE token_hash = $1 FOR SHARE
     ), merged AS (
       INSERT INTO positions AS stored (group_id, sync_key, position_ms, updated_at)
-      SELECT device.group_id, source.* FROM device, ${source_sql} AS source (sync_key, position_ms, updated_at) ORDER BY sync_key COLLATE "C"
+      SELECT device.group_id, source.* FROM device, ${source_sql} AS source (sync_key, position_ms, updated_at)
+      ORDER BY sync_key COLLATE "C"
       ${NEWEST_WINS_SQL}
       RETURNING xmax = 0 AS is_inserted
     ), counted AS (

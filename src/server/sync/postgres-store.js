@@ -20,7 +20,8 @@ const create_device = async ({ client, token_hash }) => {
 
 const count_devices = async ({ client, token_hash }) => {
   const { rows: [{ device_count }] } = await client.query(`
-    SELECT count(*)::integer AS device_count FROM devices WHERE group_id = (SELECT group_id FROM devices WHERE token_hash = $1)`, [token_hash])
+    SELECT count(*)::integer AS device_count FROM devices
+    WHERE group_id = (SELECT group_id FROM devices WHERE token_hash = $1)`, [token_hash])
   if (device_count === 0) throw create_unauthorized_error()
   return device_count
 }
@@ -36,7 +37,8 @@ const create_pairing_code = async ({ client, token_hash, code_hash, time_ms, exp
     WITH expired AS (
       DELETE FROM pairing_codes WHERE code_hash IN (SELECT code_hash FROM pairing_codes WHERE expires_at <= $3 FOR UPDATE SKIP LOCKED)
     )
-    INSERT INTO pairing_codes (code_hash, token_hash, expires_at) SELECT $2, token_hash, $4 FROM devices WHERE token_hash = $1 FOR KEY SHARE`,
+    INSERT INTO pairing_codes (code_hash, token_hash, expires_at)
+    SELECT $2, token_hash, $4 FROM devices WHERE token_hash = $1 FOR KEY SHARE`,
   [token_hash, code_hash, new Date(time_ms), new Date(expiry_ms)])
   if (row_count === 0) throw create_unauthorized_error()
 }
@@ -60,22 +62,30 @@ const redeem_pairing_code = async ({ client, token_hash, code_hash, time_ms }) =
   await delete_group_if_empty({ client, group_id: source_group_id })
 }
 
-const count_request = async ({ client, counter_key, time_ms, window_ms }) => {
+const increment_counter = async ({ client, counter_key, increment, time_ms, window_ms }) => {
   const { rows: [counter] } = await client.query(`
-    INSERT INTO request_counters AS stored (counter_key, request_count, window_ends_at) VALUES ($1, 1, $3)
+    INSERT INTO request_counters AS stored (counter_key, request_count, window_ends_at) VALUES ($1, $4, $3)
     ON CONFLICT (counter_key) DO UPDATE SET
-      request_count = CASE WHEN stored.window_ends_at > $2 THEN stored.request_count + 1 ELSE 1 END,
+      request_count = CASE WHEN stored.window_ends_at > $2 THEN stored.request_count + $4 ELSE $4 END,
       window_ends_at = CASE WHEN stored.window_ends_at > $2 THEN stored.window_ends_at ELSE $3 END
-    RETURNING request_count, window_ends_at`, [counter_key, new Date(time_ms), new Date(time_ms + window_ms)])
+    RETURNING request_count, window_ends_at`, [counter_key, new Date(time_ms), new Date(time_ms + window_ms), increment])
   return { request_count: counter.request_count, window_end_ms: counter.window_ends_at.getTime() }
+}
+
+const delete_expired_counters = async ({ client, time_ms }) => {
+  await client.query(`
+    DELETE FROM request_counters
+    WHERE counter_key IN (SELECT counter_key FROM request_counters WHERE window_ends_at <= $1 FOR UPDATE SKIP LOCKED)`, [new Date(time_ms)])
 }
 
 export const create_postgres_sync_store = ({ pool }) => {
   const bind_pool = (run_query) => (params) => run_query({ client: pool, ...params })
-  const bind_transaction = (run_queries) => (params) => run_transaction({ pool, run_queries: (client) => run_queries({ client, ...params }) })
+  const bind_transaction = (run_queries) => (params) =>
+    run_transaction({ pool, run_queries: (client) => run_queries({ client, ...params }) })
   return {
     check_health: async () => { await pool.query('SELECT') },
-    count_request: bind_pool(count_request),
+    increment_counter: bind_pool(increment_counter),
+    delete_expired_counters: bind_pool(delete_expired_counters),
     create_device: bind_pool(create_device),
     count_devices: bind_pool(count_devices),
     delete_device: bind_transaction(delete_device),

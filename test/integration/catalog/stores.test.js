@@ -42,6 +42,7 @@ for (const [store_name, catalog_store] of Object.entries(CATALOG_STORES)) {
         assert.deepEqual(links.sort(), books.filter(({ moods }) => moods.includes(mood)).map(({ link }) => link).sort())
         assert.deepEqual(pages.at(-1), { items: [] })
         assert.deepEqual(await get_body('/discover', { mood }), pages[0])
+        assert.deepEqual(await get_body('/discover', { mood: ` ${mood.toLowerCase()}`, page: '' }), pages[0])
       }
     })
 

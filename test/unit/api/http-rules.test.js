@@ -31,7 +31,10 @@ test('one invalid entry gives 400, names its field and stores nothing', async ()
   const { token, send_request, get_positions } = await start_api()
   const invalid_values = {
     positionMs: [-1, 1.5, '1', null, undefined, 2 ** 53],
-    updatedAt: [0, 'yesterday', '2026-01-01', '2026-01-01T10:00:00', '2026-02-30T10:00:00Z', '1969-12-31T23:59:59Z', '9999-12-31T23:59:59-01:00']
+    updatedAt: [
+      0, 'yesterday', '2026-01-01', '2026-01-01T10:00:00', '2026-01-01T10:00:00+2', '2026-01-01T10:00:00+99:00', '2026-02-30T10:00:00Z',
+      '1969-12-31T23:59:59Z', '9999-12-31T23:59:59-01:00'
+    ]
   }
   for (const [field, values] of Object.entries(invalid_values)) {
     for (const value of values) {
@@ -42,6 +45,16 @@ test('one invalid entry gives 400, names its field and stores nothing', async ()
     }
   }
   assert.deepEqual(await get_positions(token), {})
+})
+
+test('every ISO 8601 notation of an instant is stored as that instant, and surplus slashes in a path are ignored', async () => {
+  const { token, send_request, put_positions } = await start_api()
+  const notations = [
+    '2026-01-01T00:00Z', '2026-01-01t00:00:00z', '2026-01-01T02:00:00+0200', '2025-12-31 19:00:00-05', '20260101T000000Z',
+    '2026-01-01T05:30:00,000+05:30', '2026-01-01T00:00:00.000400Z'
+  ]
+  await put_positions(token, Object.fromEntries(notations.map((updatedAt, index) => [build_sync_key(index), { positionMs: 1, updatedAt }])))
+  assert.deepEqual((await send_request('GET /positions//', { token })).body, build_positions({ key_count: notations.length }))
 })
 
 test('a malformed body, query or path gives 400, and an unknown route 404', async () => {
@@ -71,7 +84,7 @@ test('sync responses are not cacheable, and a page of another origin can read th
   }
 })
 
-test('the general limit counts each token across routes, and invented tokens by address', async () => {
+test('the general limit counts each token across routes, and unknown tokens by address', async () => {
   const { token, send_request, create_device, count_devices, get_positions } = await start_api({ rate_limit_per_minute: 2 })
   await count_devices(token)
   await get_positions(token)
@@ -79,8 +92,8 @@ test('the general limit counts each token across routes, and invented tokens by 
   assert_error(response, 429, 'rate_limited')
   assert.ok(Number(response.headers['retry-after']) > 0)
 
-  const send_invented_token = () => send_request('GET /positions', { token: randomBytes(32).toString('base64url') })
-  for (const expected of [[401, 'unauthorized'], [401, 'unauthorized'], [429, 'rate_limited']]) assert_error(await send_invented_token(), ...expected)
+  const send_unknown_token = () => send_request('GET /positions', { token: randomBytes(32).toString('base64url') })
+  for (const expected of [[401, 'unauthorized'], [401, 'unauthorized'], [429, 'rate_limited']]) assert_error(await send_unknown_token(), ...expected)
   assert.deepEqual(await get_positions(await create_device()), {})
 })
 
