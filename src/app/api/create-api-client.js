@@ -53,7 +53,8 @@ export const create_api_client = ({ storage, config, network_monitor, http_clien
    * Resolves with `{ data, server_time_ms }`, where `data` has passed the zod `schema`; without `schema` the status must be 204.
    * Rejects with a `UserError` whose code is a key of `ERROR_MESSAGES`. A `token` comes with the `server_url` that issued it.
    */
-  const send_request = async ({ method = 'GET', path, query, body, schema, signal, token, server_url = token ? null : get_server_url() }) => {
+  const send_request = async (params) => {
+    const { method = 'GET', path, query, body, schema, signal, token, server_url = token ? null : get_server_url() } = params
     if (server_url === null) throw create_api_error('no_server_address')
     if (!await network_monitor.is_online()) throw create_api_error('offline')
 

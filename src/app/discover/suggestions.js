@@ -15,7 +15,8 @@ export const get_current_page = ({ view, mood }) => view.pages[mood] ?? FIRST_PA
 
 export const select_mood = ({ storage, mood }) => storage.discover_view.patch({ mood })
 
-const select_page = ({ storage, mood, page }) => storage.discover_view.update((view) => ({ ...view, pages: { ...view.pages, [mood]: page } }))
+const select_page = ({ storage, mood, page }) =>
+  storage.discover_view.update((view) => ({ ...view, pages: { ...view.pages, [mood]: page } }))
 
 /** Caches `page`, or the first page when `page` is past the last, and resolves with the number of the cached page. */
 const fetch_page = async (params) => {

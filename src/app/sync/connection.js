@@ -22,7 +22,10 @@ export const create_connection = ({ storage, file_system, api_client, server_url
 
   const load_token = async () => {
     token ??= await read_token({ file_system, server_url }) ?? await register_device()
-    if (storage.sync_registration.get().serverUrl !== server_url) storage.sync_registration.patch({ serverUrl: server_url, syncedAt: null })
+    const registration = storage.sync_registration.get()
+    if (registration.serverUrl === server_url) return
+    const previousServerUrls = [...registration.previousServerUrls, registration.serverUrl].filter((url) => url && url !== server_url)
+    storage.sync_registration.patch({ serverUrl: server_url, previousServerUrls, syncedAt: null })
   }
 
   /** Takes the parameters of `api_client.send_request`. Registers on first use, and again when the server no longer knows the token. */

@@ -2,13 +2,15 @@
 
 import { is_newer_entry } from '#shared/sync-api.js'
 
-export const is_same_entry = (entry, other_entry) => entry.updatedAt === other_entry?.updatedAt && entry.positionMs === other_entry.positionMs
+export const is_same_entry = (entry, other_entry) =>
+  entry.updatedAt === other_entry?.updatedAt && entry.positionMs === other_entry.positionMs
 
 /** Returns the winner of `entries`, which can include nulls, or null when there is none. */
-export const find_newest_entry = (entries) => entries.reduce((newest, entry) => entry && is_newer_entry(entry, newest) ? entry : newest, null)
+export const find_newest_entry = (entries) =>
+  entries.reduce((newest, entry) => entry && is_newer_entry(entry, newest) ? entry : newest, null)
 
 export const create_entry_store = ({ storage }) => {
-  // A push that failed can still reach the server. Its entries are remembered so that they do not pass for another device's.
+  // A push that failed can still reach the server. Its entries are remembered so that they are not treated as another device's.
   const sent_entries_by_key = new Map()
 
   const get_newest_entry = (sync_key) => find_newest_entry([storage.sync_remote.get(sync_key)?.entry, storage.sync_queue.get(sync_key)])
@@ -27,7 +29,7 @@ export const create_entry_store = ({ storage }) => {
     sent_entries_by_key.delete(sync_key)
   }
 
-  /** Takes in the response to a pull of `sync_keys`, or of all keys when that is null. */
+  /** Merges the response to a pull of `sync_keys`, or of all keys when that is null. */
   const merge_remote_entries = ({ entries_by_key, sync_keys }) => {
     for (const [sync_key, entry] of Object.entries(entries_by_key)) store_remote_entry({ sync_key, entry })
     // A new group, another server or a restored database lacks entries that the previous one held.

@@ -1,8 +1,10 @@
 // Linking this device to a group by pairing code, and unlinking it.
 
 import { get_user_message, UserError } from '#app/common/user-error.js'
+import { EMPTY_REGISTRATION } from '#app/storage/schemas/sync.js'
 import {
-  device_response_schema, normalize_pairing_code, PAIRING_CODE_LENGTH, PAIRING_CODE_LIFETIME_MS, pairing_code_response_schema, pairing_code_schema
+  device_response_schema, normalize_pairing_code, PAIRING_CODE_LENGTH, PAIRING_CODE_LIFETIME_MS,
+  pairing_code_response_schema, pairing_code_schema
 } from '#shared/sync-api.js'
 
 const POLL_INTERVAL_MS = 2000
@@ -31,6 +33,17 @@ export const create_link_commands = ({ storage, clock, run_exclusively, run_conn
 
   const send_post = (request) => run_connected(({ send_request }) => send_request({ method: 'POST', ...request }))
 
+  /** Resolves with the previous servers that did not answer. They may no longer exist, so only the next call retries them. */
+  const delete_registrations = async () => {
+    const { serverUrl: server_url, previousServerUrls: previous_urls } = storage.sync_registration.get()
+    if (server_url !== null) await open_connection(server_url).delete_device().catch(throw_unlink_error)
+    const results = await Promise.allSettled(previous_urls.map((url) => open_connection(url).delete_device()))
+    const failed_urls = previous_urls.filter((url, index) => results[index].status === 'rejected')
+    for (const table of [storage.sync_queue, storage.sync_remote]) table.list_ids().forEach((sync_key) => table.remove(sync_key))
+    storage.sync_registration.set({ ...EMPTY_REGISTRATION, previousServerUrls: failed_urls })
+    return failed_urls
+  }
+
   return {
     /** Passes a new code to `on_code`. Resolves with true once a device has joined, and with false after `signal` aborts. */
     issue_pairing_code: async ({ on_code, signal }) => {
@@ -54,7 +67,9 @@ export const create_link_commands = ({ storage, clock, run_exclusively, run_conn
     /** Joins the group that issued the typed `code_text`, and exchanges positions with it. */
     redeem_pairing_code: async ({ code_text }) => {
       const code = normalize_pairing_code(code_text)
-      if (!pairing_code_schema.safeParse(code).success) throw new UserError({ code: 'malformed_pairing_code', message: MALFORMED_CODE_MESSAGE })
+      if (!pairing_code_schema.safeParse(code).success) {
+        throw new UserError({ code: 'malformed_pairing_code', message: MALFORMED_CODE_MESSAGE })
+      }
       if (own_codes.has(code)) throw new UserError({ code: 'own_pairing_code', message: OWN_CODE_MESSAGE })
       await send_post({ path: '/pairings', body: { code } })
       await sync_now()
@@ -63,12 +78,7 @@ export const create_link_commands = ({ storage, clock, run_exclusively, run_conn
     /** Turns sync off first, so that a kill or a lost response cannot make the device register and push again. */
     unlink_device: async () => {
       storage.settings.patch({ syncEnabled: false })
-      await run_exclusively(async () => {
-        const server_url = storage.sync_registration.get().serverUrl
-        if (server_url !== null) await open_connection(server_url).delete_device().catch(throw_unlink_error)
-        for (const table of [storage.sync_queue, storage.sync_remote]) table.list_ids().forEach((sync_key) => table.remove(sync_key))
-        storage.sync_registration.remove()
-      })
+      return run_exclusively(delete_registrations)
     }
   }
 }

@@ -1,12 +1,11 @@
 // Brings each book and the entries held for its keys to one position. Every step is
 // derived from stored records and can be repeated, so a kill between two writes loses nothing.
 
-import { FINISH_MARGIN_MS } from '#app/playback/timeline.js'
 import { is_newer_entry } from '#shared/sync-api.js'
 
-import { find_newest_entry, is_same_entry } from './entry-store.js'
+import { get_entry_position, get_local_position } from './convert-position.js'
+import { find_newest_entry } from './entry-store.js'
 import { compute_entry, find_stamped_entry, find_unstamped_position, is_listener_move } from './stamps.js'
-import { compute_sync_key } from './sync-key.js'
 
 export const create_reconciler = ({ storage, clock, playback, key_index, entry_store }) => {
   // Where the playing book started: its `entry`, or its `position` until that has been stamped.
@@ -26,7 +25,8 @@ export const create_reconciler = ({ storage, clock, playback, key_index, entry_s
     const device_time_ms = clock.get_time_ms()
     const stamp_position = (position) => {
       const newest_entry = find_newest_entry([get_held_entry(position.bookId), storage.sync_stamps.get(position.bookId)?.entry])
-      return compute_entry({ position, newest_entry, server_time_ms, device_time_ms })
+      const positionMs = get_entry_position({ book: storage.books.get(position.bookId), position_ms: position.positionMs })
+      return compute_entry({ position: { ...position, positionMs }, newest_entry, server_time_ms, device_time_ms })
     }
     if (playback_start?.position) playback_start.entry ??= stamp_position(playback_start.position)
     for (const book_id of book_ids) {
@@ -35,31 +35,22 @@ export const create_reconciler = ({ storage, clock, playback, key_index, entry_s
     }
   }
 
-  /**
-   * A duration that is estimated here can have been corrected on the other device, so its end cannot be compared with this one.
-   * That device also pushes under the key of its own duration, which at its end equals the position.
-   */
-  const get_local_position = ({ book_id, entry }) => {
-    const book = storage.books.get(book_id)
-    if (entry.positionMs === book.durationMs || !storage.tracks.get(book_id).some((track) => track.isDurationEstimated)) return entry.positionMs
-    const is_at_end = is_same_entry(entry, entry_store.get_newest_entry(compute_sync_key({ ...book, duration_ms: entry.positionMs })))
-    return is_at_end ? book.durationMs : Math.min(entry.positionMs, book.durationMs - FINISH_MARGIN_MS - 1)
-  }
-
   const apply_entry = ({ book_id, entry, book_entry }) => {
     if (entry.positionMs !== book_entry?.positionMs) {
-      playback.apply_external_position({ book_id, position_ms: get_local_position({ book_id, entry }), updated_at: entry.updatedAt, reason: 'sync' })
+      const position_ms = get_local_position({ storage, entry_store, book_id, entry })
+      playback.apply_external_position({ book_id, position_ms, updated_at: entry.updatedAt, reason: 'sync' })
     }
     storage.sync_stamps.set(book_id, { position: storage.positions.get(book_id), entry })
   }
 
-  /** Another device's entry that the book is not at goes into position history, and is offered to a book that started playing before it. */
+  /** Another device's entry that the book is not at goes into position history, and is offered if playback started from an older one. */
   const resolve_pending_entry = ({ book_id, sync_key, book_entry }) => {
     const { entry, isPending: is_pending } = storage.sync_remote.get(sync_key) ?? {}
     if (!is_pending) return
     if (entry.positionMs !== book_entry?.positionMs) {
-      playback.record_position_history({ book_id, position_ms: entry.positionMs, reason: 'sync' })
-      if (is_playing(book_id) && is_newer_entry(entry, playback_start?.entry)) playback.offer_position({ book_id, position_ms: entry.positionMs })
+      const position_ms = get_local_position({ storage, entry_store, book_id, entry })
+      playback.record_position_history({ book_id, position_ms, reason: 'sync' })
+      if (is_playing(book_id) && is_newer_entry(entry, playback_start?.entry)) playback.offer_position({ book_id, position_ms })
     }
     storage.sync_remote.patch(sync_key, { isPending: false })
   }

@@ -58,7 +58,9 @@ export const create_replica = ({ storage, clock, playback, on_error }) => {
     reconciler.stamp_moves({ book_ids, server_time_ms })
     entry_store.merge_remote_entries({ entries_by_key, sync_keys })
     reconcile_books([...book_ids, ...(sync_keys ?? []).map(key_index.find_book_id).filter((id) => id !== null)])
-    changed_book_ids.clear()
+    // A book that was started or imported during the request still needs a pull of its own keys.
+    const is_pulled = (sync_key) => sync_keys?.includes(sync_key) ?? true
+    for (const book_id of changed_book_ids) if (key_index.list_usable_keys(book_id).every(is_pulled)) changed_book_ids.delete(book_id)
   }
 
   const push_queue = async ({ send_request, sync_keys }) => {

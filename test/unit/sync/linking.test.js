@@ -111,3 +111,19 @@ test('unlinking can be repeated after a lost response, removes the token and kee
   assert.deepEqual([get_link_state(phone), get_link_state(tablet)], [['off', 1, false], ['synced', 1, false]])
   assert.deepEqual([phone.files.size, phone.storage.sync_remote.list_ids(), phone.get_stored_position()], [0, [], MINUTE_MS])
 })
+
+test('unlinking also deletes the device on a previous server, and reports one that does not answer', async (test_context) => {
+  const { add_group, sync_devices } = start_cluster(test_context)
+  const [phone, tablet] = await add_group()
+  for (const address_text of ['gone.example.test', 'current.example.test']) {
+    set_server_address({ ...phone, address_text })
+    await sync_devices(phone)
+  }
+  phone.network.get_fault = ({ origin }) => origin === 'https://gone.example.test' && 'lose_request'
+  assert.deepEqual(await phone.sync.unlink_device(), ['https://gone.example.test'])
+  await sync_devices(tablet)
+  assert.deepEqual([get_link_state(tablet), phone.files.size], [['synced', 1, false], 1])
+
+  phone.network.get_fault = () => {}
+  assert.deepEqual([await phone.sync.unlink_device(), phone.files.size], [[], 0])
+})

@@ -112,3 +112,16 @@ test('turning sync off during a pull stops the push that would follow', async (t
   await advance_time(10_000)
   assert.deepEqual([device.get_status(), take_pushed_positions(device)], ['off', []])
 })
+
+test('a book that is imported during the pull of another book gets a pull of its own', async (test_context) => {
+  const { add_group, advance_time, sync_devices } = start_cluster(test_context)
+  const [phone, tablet] = await add_group()
+  phone.move_to(MINUTE_MS, phone.add_book({ title: 'Emma' }))
+  await sync_devices(phone)
+  tablet.network.get_fault = () => {
+    if (!tablet.storage.books.has('emma')) tablet.add_book({ id: 'emma', title: 'Emma' })
+  }
+  tablet.move_to(5000)
+  await advance_time(3000)
+  assert.equal(tablet.get_stored_position('emma'), MINUTE_MS)
+})

@@ -106,10 +106,11 @@ export const UnlinkDialog = ({ registration, on_dismiss }) => {
 
   const unlink_device = async () => {
     set_is_busy(true)
-    const { is_ok } = await run_command(({ sync }) => sync.unlink_device())
+    const { is_ok, value: failed_urls } = await run_command(({ sync }) => sync.unlink_device())
     set_is_busy(false)
     if (!is_ok) return
-    show_toast({ message: 'This device is unlinked' })
+    const exception_text = failed_urls.length > 0 ? `, except from ${failed_urls.join(' and ')}, which did not answer.` : ''
+    show_toast({ message: `This device is unlinked${exception_text}` })
     on_dismiss()
   }
 

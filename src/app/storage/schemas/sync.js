@@ -8,10 +8,14 @@ const entry_schema = z.object({ positionMs: milliseconds_schema, updatedAt: time
 
 const registration_schema = z.object({
   serverUrl: z.string().nullable(),
+  /** Other servers that still hold a registration of this device. */
+  previousServerUrls: z.array(z.string()),
   deviceCount: z.int().positive(),
   needsLink: z.boolean(),
   syncedAt: timestamp_schema.nullable()
 })
+
+export const EMPTY_REGISTRATION = { serverUrl: null, previousServerUrls: [], deviceCount: 1, needsLink: false, syncedAt: null }
 
 export const SYNC_TABLES = {
   /** Keyed by sync key: the entry that the server has not acknowledged. */
@@ -21,9 +25,5 @@ export const SYNC_TABLES = {
   /** Keyed by book id: the entry for the book's stored `position`. A stored position that differs is a move that has no entry yet. */
   sync_stamps: { schema: z.object({ position: entry_schema, entry: entry_schema }), instance_name: 'checkpoints', is_removed_with_book: true },
   /** What Settings shows about the server that this device last registered with. */
-  sync_registration: {
-    schema: registration_schema,
-    is_singleton: true,
-    default_value: { serverUrl: null, deviceCount: 1, needsLink: false, syncedAt: null }
-  }
+  sync_registration: { schema: registration_schema, is_singleton: true, default_value: EMPTY_REGISTRATION }
 }
