@@ -40,7 +40,7 @@ const switch_from_mystery_to_funny = async (page) => {
 test('acceptance check 12: Funny results replace the Mystery results, and Refresh cycles through the pages', async () => {
   const page = await open_discover()
   const [{ link }] = await switch_from_mystery_to_funny(page)
-  await page.waitForFunction(() => document.querySelector('[role=link] img')?.naturalWidth > 0)
+  await page.waitForFunction(() => document.querySelector('[role=link] + * img')?.naturalWidth > 0)
   for (const page_number of [2, 3, 1]) {
     await press_button(page, 'Refresh')
     await assert_suggestions(page, { mood: 'Funny', page_number })
@@ -59,7 +59,7 @@ test('acceptance check 12: the same against the real server, with typographic co
 
   const page = await open_discover({ query: { server: url } })
   const [{ title }] = await switch_from_mystery_to_funny(page)
-  await page.getByRole('link').first().locator('[aria-hidden]').getByText(title).waitFor()
+  await page.getByRole('link').first().locator('+ [aria-hidden]').getByText(title).waitFor()
 })
 
 test('a slow answer for an earlier mood never shows', async () => {

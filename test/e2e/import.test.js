@@ -67,7 +67,7 @@ test('acceptance check 2: a ZIP imports as one book with 3 tracks in natural ord
   await page.context().setOffline(true)
   await import_files(page, [ZIP_FIXTURE_PATH])
   assert.deepEqual(await read_outline(page), [['The Salt Road', '1.mp3', '2.mp3', '10.mp3']])
-  await page.getByRole('button', { name: /^The Salt Road/ }).locator('img').waitFor({ state: 'attached' })
+  await page.getByRole('button', { name: /^The Salt Road/ }).locator('+ * img').waitFor({ state: 'attached' })
   await play_book(page, 'The Salt Road')
 })
 

@@ -52,7 +52,7 @@ test('acceptance check 5: a skip at 5:00 and speed 1.5 leads to 5:30, and the sp
   assert.equal(Math.round(await capture_start_time(first_page, () => press_button(first_page, 'Play'))), 330)
 
   const page = await force_quit_and_reopen(first_page)
-  await press_button(page, 'Open player')
+  await press_button(page, /^Open player/)
   await wait_for_text(page, '1.5×')
   await capture_start_time(page, () => press_button(page, 'Play'))
   assert.equal((await read_audio(page)).speed, 1.5)

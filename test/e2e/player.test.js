@@ -48,7 +48,7 @@ test('the scrubber follows taps, drags and keys, and a jump can be undone or fou
   await press_button(page, 'Go')
   assert.equal(await read_position_sec(), 7)
   await press_button(page, 'Position history')
-  await page.getByRole('button', { name: /^2:15, Before a jump/ }).click()
+  await page.getByRole('button', { name: /^Before a jump, 2:15/ }).click()
   assert.equal(await read_position_sec(), 135)
 })
 
@@ -57,11 +57,11 @@ test('a sheet of 1,000 chapters opens at the current one, renders few rows, and 
   const { page, read_position_sec } = await open_book({ chapter_titles, track_count: 10, track_duration_ms: 100_000, position_ms: 699_500 })
   await press_button(page, 'Chapters')
   await page.waitForFunction(() => {
-    const box = document.querySelector('[aria-label="Night 700, 11:39, current chapter"]')?.getBoundingClientRect()
+    const box = document.querySelector('[aria-label="700. Night 700, 11:39, current chapter"]')?.getBoundingClientRect()
     return box?.top > innerHeight / 3 && box.bottom < innerHeight
   })
   assert.ok(await page.getByRole('button', { name: /^Night/ }).count() < 100)
-  await press_button(page, 'Night 702, 11:41')
+  await press_button(page, '702. Night 702, 11:41')
   await wait_for_text(page, 'Chapter 702 of 1,000')
   assert.equal(await read_position_sec(), 701)
 })
@@ -99,7 +99,7 @@ test('the settings reach the controls and the audio, and the sleep timer stops a
   await open_tab(page, 'Settings')
   await page.getByRole('combobox', { name: 'Default speed' }).selectOption({ label: '2.5×' })
   await page.getByRole('combobox', { name: 'Skip back' }).selectOption({ label: '45 s' })
-  await press_button(page, 'Open player')
+  await press_button(page, /^Open player/)
   await get_button(page, 'Skip back 45 seconds').waitFor()
 
   await press_button(page, 'Sleep timer')

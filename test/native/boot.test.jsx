@@ -84,7 +84,7 @@ const visit_screens = async (steps) => {
 }
 
 const open_every_screen = () => visit_screens([
-  ['Open player', 'Now playing'],
+  [/^Open player/, 'Now playing'],
   ['Speed', 'Speed for this book'], ['Done', 'Now playing'],
   ['Sleep timer', 'End of chapter'], ['Cancel', 'Now playing'],
   // One more bookmark than Book Detail previews.

@@ -38,7 +38,7 @@ export const open_player = async (page, { book_id, position_ms = 0 }) => {
     playback.play_book({ book_id })
     playback.pause_playback()
   }, { book_id, position_ms })
-  await press_button(page, 'Open player')
+  await press_button(page, /^Open player/)
 }
 
 /** Returns the state of the real audio element. */

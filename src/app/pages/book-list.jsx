@@ -9,7 +9,8 @@ import { RouteBook } from '#app/components/book/route-book.jsx'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Page, usePageLayout } from '#app/components/layout/page.jsx'
-import { SPACE, TEXT_VARIANTS } from '#app/styles/metrics.js'
+import { useFixedRowHeight } from '#app/hooks/use-window-class.js'
+import { SPACE } from '#app/styles/metrics.js'
 
 // Rows shown above the current chapter when the list opens.
 const LEADING_ROW_COUNT = 2
@@ -17,11 +18,11 @@ const LEADING_ROW_COUNT = 2
 const BookList = ({ book }) => {
   const { list_name } = useParams()
   const { margin_style } = usePageLayout()
-  const { height, fontScale } = useWindowDimensions()
+  const { height } = useWindowDimensions()
   const { label, items, current_index, render_item } = useBookList({ book, list_name })
-  const two_line_height = Math.ceil(2 * TEXT_VARIANTS.body.lineHeight * fontScale) + SPACE.sm + 1
+  const fixed_height = useFixedRowHeight()
   // Opening at the current chapter needs rows of a known height.
-  const row_height = list_name === 'chapters' ? two_line_height : undefined
+  const row_height = list_name === 'chapters' ? fixed_height : undefined
 
   const render_row = ({ item, index }) => (
     <View style={{ height: row_height }}>
@@ -38,7 +39,7 @@ const BookList = ({ book }) => {
         renderItem={render_row}
         getItemLayout={row_height && ((_, index) => ({ index, length: row_height, offset: index * row_height }))}
         initialScrollIndex={Math.max(0, current_index - LEADING_ROW_COUNT)}
-        initialNumToRender={Math.ceil(height / two_line_height)}
+        initialNumToRender={Math.ceil(height / fixed_height)}
         windowSize={5}
         ListEmptyComponent={<Placeholder title={`No ${label.toLowerCase()}`} message='Add bookmarks and quotes from the player while you listen.' />}
         contentContainerStyle={[styles.fill, margin_style]}

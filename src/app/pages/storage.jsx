@@ -21,6 +21,7 @@ import { useDialog } from '#app/hooks/use-dialog.js'
 import { useRecords } from '#app/hooks/use-storage.js'
 import { STATUS_LABELS } from '#app/library/progress-display.js'
 import { summarize_storage } from '#app/library/storage-usage.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { get_book_path, ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -44,6 +45,7 @@ const StorageSummary = ({ book_count, total_bytes }) => {
 export const StoragePage = () => {
   const navigate = useNavigate()
   const { margin_style } = usePageLayout()
+  const { is_stacked } = useWindowClass()
   const { dialog, open_dialog } = useDialog()
   const books = useRecords('books')
   const { audio_books, total_bytes } = useMemo(() => summarize_storage(sort_by(books, (book) => -book.sizeBytes)), [books])
@@ -51,7 +53,7 @@ export const StoragePage = () => {
   const render_book = ({ item: book }) => (
     <View style={styles.row}>
       <ListRow
-        leading={<BookCover book={book} size={48} />}
+        leading={!is_stacked && <BookCover book={book} size={48} />}
         title={book.title}
         title_line_count={2}
         description={`${format_bytes(book.sizeBytes)} · ${STATUS_LABELS[book.status]}`}

@@ -5,9 +5,7 @@ import { NoteRow } from '#app/components/notes/note-row.jsx'
 import { useRecord, useTableValue } from '#app/hooks/use-storage.js'
 import { find_chapter_index } from '#app/playback/timeline.js'
 
-import { ChapterRow, RatingRow, TrackRow } from './book-rows.jsx'
-
-const NO_BREAK_SPACE = '\u00a0'
+import { PlayableChapterRow, RatingRow, TrackRow } from './book-rows.jsx'
 
 const define_note_list = ({ label, kind }) => ({
   label,
@@ -30,9 +28,7 @@ const BOOK_LISTS = {
     label: 'Chapters',
     preview_count: 12,
     select_items: (chapters) => chapters.length > 1 ? chapters : [],
-    render_row: ({ item, index, items, ...props }) => (
-      <ChapterRow {...props} chapter={item} number_text={String(index + 1).padStart(String(items.length).length, NO_BREAK_SPACE)} />
-    )
+    render_row: ({ item, items, ...props }) => <PlayableChapterRow {...props} chapter={item} chapters={items} />
   },
   tracks: { label: 'Tracks', preview_count: 5, render_row: ({ item }) => <TrackRow track={item} /> }
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { format_author, format_duration } from '#app/common/format.js'
 import { BookCover } from '#app/components/common/cover.jsx'
+import { ScopeHeading } from '#app/components/common/focus-scope.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { usePageLayout } from '#app/components/layout/page.jsx'
 import { useRecord } from '#app/hooks/use-storage.js'
@@ -22,7 +23,7 @@ export const BookSummary = ({ book }) => {
   const { content_width } = usePageLayout()
   const cover_size = Math.round(Math.min(MAX_COVER_SIZE_PT, content_width * 0.34, height * 0.3))
   const is_title_long = book.title.length * fontScale > (content_width - cover_size) * TITLE_CHARACTERS_PER_PT
-  const title = <Text role='heading' aria-level={1} variant={is_title_long ? 'strong' : 'heading'} selectable style={styles.title}>{book.title}</Text>
+  const title = <ScopeHeading aria-level={1} variant={is_title_long ? 'strong' : 'heading'} selectable style={styles.title}>{book.title}</ScopeHeading>
   const rating = useRecord('ratings', book.id).at(-1)
   const detail_lines = [
     book.narrator && `Read by ${book.narrator}`,

@@ -1,5 +1,6 @@
-// The latest rating and review of a book, and the buttons that rate and finish it.
+// The latest review of a book, and the buttons that rate and finish it.
 
+import StarIcon from 'lucide-react-native/icons/star'
 import { StyleSheet } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
@@ -15,21 +16,22 @@ import { RatingRow } from './book-rows.jsx'
 export const ReviewSection = ({ book, open_dialog }) => {
   const navigate = useNavigate()
   const rating = useRecord('ratings', book.id).at(-1)
+  const rate_action = { label: 'Rate and review', icon: StarIcon, on_press: () => navigate(get_book_path(ROUTES.rate_book, book.id)) }
   const finish_action = create_finish_action({ book, open_dialog })
   return (
     <>
       <ButtonRow style={styles.actions}>
-        <Button label='Rate and review' on_press={() => navigate(get_book_path(ROUTES.rate_book, book.id))} style={styles.button} />
-        <Button label={finish_action.label} on_press={finish_action.on_press} style={styles.button} />
+        <Button {...rate_action} variant='plain' style={styles.button} />
+        <Button {...finish_action} variant='plain' style={styles.button} />
       </ButtonRow>
-      {rating && <Section label={rating.review ? 'Your review' : 'Your rating'} content_style={styles.content}><RatingRow rating={rating} /></Section>}
+      {Boolean(rating?.review) && <Section label='Your review' content_style={styles.content}><RatingRow rating={rating} /></Section>}
     </>
   )
 }
 
 const styles = StyleSheet.create({
   // Halves the page's gap, which groups these buttons with the play buttons above.
-  actions: { marginTop: -SPACE.sm },
-  button: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  actions: { rowGap: 0, marginVertical: -SPACE.sm },
+  button: { flexGrow: 1, paddingHorizontal: 0 },
   content: { paddingTop: 0, paddingBottom: SPACE.xs }
 })

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton } from '#app/components/common/button.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { MAX_STARS, STAR_STEP } from '#app/library/rate-book.js'
-import { SPACE } from '#app/styles/metrics.js'
+import { BAR_MAX_FONT_SCALE, SPACE } from '#app/styles/metrics.js'
 
 import { format_stars, Star, STAR_NUMBERS } from './star-rating.jsx'
 
@@ -73,7 +73,9 @@ export const StarInput = ({ value, on_change }) => {
       </View>
       <View style={styles.stepper}>
         <IconButton icon={MinusIcon} variant='outline' label='Half a star less' is_disabled={value <= STAR_STEP} on_press={() => set_value(value - STAR_STEP)} />
-        <Text aria-hidden variant='display' color={value === 0 ? 'text_muted' : 'text'} style={styles.value}>{value_text}</Text>
+        <Text aria-hidden variant='display' color={value === 0 ? 'text_muted' : 'text'} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.value}>
+          {value_text}
+        </Text>
         <IconButton icon={PlusIcon} variant='outline' label='Half a star more' is_disabled={value === MAX_STARS} on_press={() => set_value(value + STAR_STEP)} />
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { ActivityIndicator, View } from 'react-native'
 
 import { create_styles_hook, useTokens } from '#app/hooks/use-styles.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 import { Icon } from './icon.jsx'
@@ -13,11 +14,12 @@ const CONTENT_COLORS = { primary: 'on_accent', outline: 'text', plain: 'text', d
 export const Button = ({ label, accessible_label = label, icon, is_icon_filled, variant = 'outline', is_busy = false, is_disabled = false, style, ...props }) => {
   const styles = useStyles()
   const tokens = useTokens()
+  const { is_stacked } = useWindowClass()
   const color = CONTENT_COLORS[variant]
   return (
     <Touchable {...props} label={accessible_label} aria-busy={is_busy} is_disabled={is_disabled || is_busy} style={[styles.button, styles[variant], style]}>
       {is_busy && <ActivityIndicator aria-hidden size='small' color={tokens[color]} />}
-      {!is_busy && icon && <Icon icon={icon} size={16} color={color} is_filled={is_icon_filled} />}
+      {!is_busy && !is_stacked && icon && <Icon icon={icon} size={16} color={color} is_filled={is_icon_filled} />}
       <Text variant={variant === 'primary' ? 'strong' : 'body'} color={color} style={styles.label}>{label}</Text>
     </Touchable>
   )

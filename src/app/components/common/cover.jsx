@@ -7,12 +7,19 @@ import { useFileUrl } from '#app/hooks/use-file-url.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { get_thumbnail_path } from '#app/storage/paths.js'
 import { COVER_TEXT_COLOR, get_cover_color } from '#app/styles/cover-palette.js'
+import { GLYPH_WIDTH_EM } from '#app/styles/metrics.js'
 
 import { Text } from './text.jsx'
 
 // Below this size a frame is tighter, and a typographic cover shows only an initial.
-const COMPACT_SIZE_PT = 72
+const COMPACT_SIZE_PT = 80
 const THUMBNAIL_MAX_SIZE_PT = 220
+
+/** Returns the font size, as a fraction of the cover's, at which the longest word fits a line and a short title fills about three. */
+const get_title_scale = (title) => {
+  const line_length = Math.max(title.length / 2.5, ...title.split(/\s/).map((word) => word.length))
+  return Math.min(0.16, Math.max(0.09, 0.66 / (line_length * GLYPH_WIDTH_EM)))
+}
 
 const TypographicCover = ({ title, author, size }) => {
   const styles = useStyles()
@@ -25,9 +32,10 @@ const TypographicCover = ({ title, author, size }) => {
       </View>
     )
   }
+  const title_scale = get_title_scale(title)
   return (
     <View style={[styles.art, styles.typographic, background_style]}>
-      <Text variant='strong' allowFontScaling={false} numberOfLines={4} style={get_text_style(0.095)}>{title}</Text>
+      <Text variant='strong' allowFontScaling={false} numberOfLines={Math.floor(0.42 / title_scale)} style={get_text_style(title_scale)}>{title}</Text>
       <View style={{ gap: size * 0.03 }}>
         <View style={[styles.rule, { backgroundColor: COVER_TEXT_COLOR }]} />
         <Text allowFontScaling={false} numberOfLines={2} style={get_text_style(0.062)}>{author}</Text>

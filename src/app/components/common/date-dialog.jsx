@@ -98,7 +98,7 @@ export const DateDialog = ({ title, value, on_save, on_dismiss }) => {
 
 const useStyles = create_styles_hook((tokens) => ({
   // Seven touch targets need the dialog's padding too on a small phone.
-  calendar: { marginHorizontal: -12 },
+  calendar: { marginHorizontal: -SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1, paddingVertical: SPACE.xs, textAlign: 'center' },
   cell: { flex: 1, height: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center' },

@@ -1,41 +1,75 @@
 // The modal layer beneath dialogs and menus. An overlay is open while it is mounted.
 
-import { createContext, useContext, useEffect } from 'react'
+import { createContext, useContext, useEffect, useId } from 'react'
 import { View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useBackPress } from '#app/hooks/use-back-press.js'
 import { useScreenActive } from '#app/hooks/use-screen-active.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { SPACE } from '#app/styles/metrics.js'
 
-/** Holds the setter of the open overlay count, which hides the screens from assistive technology. */
-export const OverlayCountContext = createContext(() => {})
+import { FocusScope } from './focus-scope.jsx'
 
-export const Overlay = ({ label, is_bottom_aligned = false, on_dismiss, children }) => {
+/** Holds `overlay_ids`, those of the open overlays with the top one last, and `set_overlay_ids`. */
+export const OverlayStackContext = createContext(null)
+
+// Renders inside the portal, where the insets are those of the window and not of the screen above the tabs.
+const OverlayModal = ({ label, is_bottom_aligned = false, is_covered, on_dismiss, children }) => {
   const styles = useStyles()
-  const is_active = useScreenActive()
-  const set_overlay_count = useContext(OverlayCountContext)
-  useBackPress({ on_press: on_dismiss })
-
-  useEffect(() => {
-    if (!is_active) return
-    set_overlay_count((count) => count + 1)
-    return () => set_overlay_count((count) => count - 1)
-  }, [is_active, set_overlay_count])
-
-  return is_active && (
-    <Portal>
-      <Modal visible onDismiss={() => on_dismiss()} overlayAccessibilityLabel='Dismiss' style={[styles.wrapper, is_bottom_aligned && styles.bottom_aligned]} contentContainerStyle={styles.container}>
-        <View role='dialog' aria-modal aria-label={label} style={styles.surface}>{children}</View>
-      </Modal>
-    </Portal>
+  const { bottom } = useSafeAreaInsets()
+  const { is_narrow, is_short } = useWindowClass()
+  return (
+    <Modal
+      visible
+      onDismiss={() => on_dismiss()}
+      overlayAccessibilityLabel='Dismiss'
+      style={[styles.wrapper, is_bottom_aligned ? styles.bottom_wrapper : { padding: is_narrow || is_short ? SPACE.xs : SPACE.md }]}
+      contentContainerStyle={[styles.container, is_short && styles.wide_container]}
+    >
+      <View
+        role='dialog'
+        aria-modal
+        aria-label={label}
+        inert={is_covered}
+        importantForAccessibility={is_covered ? 'no-hide-descendants' : 'auto'}
+        style={[styles.surface, is_bottom_aligned && [styles.bottom_surface, { paddingBottom: bottom }]]}
+      >
+        <FocusScope is_active={!is_covered}>{children}</FocusScope>
+      </View>
+    </Modal>
   )
 }
 
+export const Overlay = (props) => {
+  const id = useId()
+  const is_active = useScreenActive()
+  const { overlay_ids, set_overlay_ids } = useContext(OverlayStackContext)
+  useBackPress({ on_press: props.on_dismiss })
+
+  useEffect(() => {
+    if (!is_active) return
+    set_overlay_ids((ids) => [...ids, id])
+    return () => set_overlay_ids((ids) => ids.filter((open_id) => open_id !== id))
+  }, [id, is_active, set_overlay_ids])
+
+  return is_active && <Portal><OverlayModal {...props} is_covered={overlay_ids.slice(0, -1).includes(id)} /></Portal>
+}
+
 const useStyles = create_styles_hook((tokens) => ({
-  wrapper: { alignItems: 'center', padding: SPACE.md },
-  bottom_aligned: { justifyContent: 'flex-end' },
+  wrapper: { alignItems: 'center' },
+  bottom_wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACE.md },
   container: { width: '100%', maxWidth: 480, maxHeight: '100%' },
-  surface: { flexShrink: 1, maxHeight: '100%', borderWidth: 1, borderColor: tokens.control_border, backgroundColor: tokens.background_overlay, boxShadow: `0 8px 24px ${tokens.shadow}` }
+  wide_container: { maxWidth: 600 },
+  surface: {
+    flexShrink: 1,
+    maxHeight: '100%',
+    borderWidth: 1,
+    borderColor: tokens.control_border,
+    backgroundColor: tokens.background_overlay,
+    boxShadow: `0 8px 24px ${tokens.shadow}`
+  },
+  bottom_surface: { borderBottomWidth: 0 }
 }))

@@ -3,6 +3,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { useTokens } from '#app/hooks/use-styles.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 import { ButtonRow } from './button.jsx'
@@ -12,7 +13,7 @@ import { Text } from './text.jsx'
 /** Says what belongs here; `children` are the buttons that fill it. */
 export const Placeholder = ({ icon, title, message, children }) => (
   <View style={styles.container}>
-    {icon && <Icon icon={icon} size={40} color='text_muted' />}
+    {!useWindowClass().is_short && icon && <Icon icon={icon} size={40} color='text_muted' />}
     <Text role='heading' aria-level={2} variant='display' style={styles.text}>{title}</Text>
     {Boolean(message) && <Text color='text_muted' style={styles.text}>{message}</Text>}
     {Boolean(children) && <ButtonRow style={styles.actions}>{children}</ButtonRow>}
@@ -27,7 +28,7 @@ export const LoadingPlaceholder = ({ label }) => (
 )
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, paddingVertical: SPACE.lg },
-  text: { width: '100%', maxWidth: 420, textAlign: 'center' },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  text: { width: '100%', maxWidth: 480, textAlign: 'center' },
   actions: { maxWidth: '100%', justifyContent: 'center' }
 })

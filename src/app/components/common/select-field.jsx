@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 
 import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { FONTS, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 import { Icon } from './icon.jsx'
@@ -19,6 +20,7 @@ const HAS_INLINE_WHEEL = Platform.OS === 'ios'
 /** `options` are `{ value, label }`. */
 export const SelectField = ({ label, description, options, value, on_change }) => {
   const styles = useStyles()
+  const { is_stacked } = useWindowClass()
   const [is_active, set_is_active] = useState(false)
   const value_label = options.find((option) => option.value === value)?.label
 
@@ -46,7 +48,8 @@ export const SelectField = ({ label, description, options, value, on_change }) =
 
   return (
     <View>
-      <ListRow title={label} description={description} trailing={control} />
+      <ListRow title={label} description={description} trailing={!is_stacked && control} />
+      {is_stacked && <View style={styles.stacked_control}>{control}</View>}
       {HAS_INLINE_WHEEL && is_active && render_picker({ itemStyle: styles.wheel_item })}
     </View>
   )
@@ -64,6 +67,7 @@ const useStyles = create_styles_hook((tokens) => ({
     borderWidth: 1,
     borderColor: tokens.control_border
   },
+  stacked_control: { paddingBottom: 12 },
   active_box: { borderColor: tokens.accent, outlineWidth: 1, outlineStyle: 'solid', outlineColor: tokens.accent },
   // The picker receives the taps on the box. TalkBack skips a view whose opacity is 0.
   overlay: {

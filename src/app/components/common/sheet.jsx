@@ -7,10 +7,10 @@ import ActionSheet from 'react-native-actions-sheet'
 import { Divider } from 'react-native-paper'
 
 import { create_styles_hook, useTokens } from '#app/hooks/use-styles.js'
-import { CONTENT_MAX_WIDTH_PT, DOUBLE_TAP_INTERVAL_MS, SPACE } from '#app/styles/metrics.js'
+import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, DOUBLE_TAP_INTERVAL_MS, SPACE } from '#app/styles/metrics.js'
 
 import { IconButton } from './button.jsx'
-import { Text } from './text.jsx'
+import { FocusScope, ScopeHeading } from './focus-scope.jsx'
 
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' }
 
@@ -18,7 +18,9 @@ export const SheetHeader = ({ title, on_close }) => {
   const styles = useStyles()
   return (
     <View style={styles.header}>
-      <Text role='heading' aria-level={2} variant='strong' numberOfLines={2} style={styles.title}>{title}</Text>
+      <ScopeHeading aria-level={2} variant='strong' numberOfLines={2} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.title}>
+        {title}
+      </ScopeHeading>
       <IconButton icon={XIcon} label='Close' on_press={on_close} />
     </View>
   )
@@ -55,7 +57,8 @@ export const Sheet = ({ title, on_close, children }) => {
       containerStyle={{ maxWidth: CONTENT_MAX_WIDTH_PT, alignSelf: 'center', backgroundColor: tokens.background_overlay, borderTopLeftRadius: 0.1, borderTopRightRadius: 0.1, borderTopWidth: 1, borderColor: tokens.control_border }}
       indicatorStyle={{ width: 40, height: 3, marginTop: SPACE.sm, borderRadius: 0, backgroundColor: tokens.control_border }}
     >
-      <SheetHeader title={title} on_close={close_sheet} />
+      {/* A native modal moves the focus by itself. */}
+      <FocusScope is_active={false}><SheetHeader title={title} on_close={close_sheet} /></FocusScope>
       <Divider />
       {children(close_sheet)}
     </ActionSheet>
@@ -64,5 +67,5 @@ export const Sheet = ({ title, on_close, children }) => {
 
 const useStyles = create_styles_hook(() => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.md },
-  title: { flex: 1 }
+  title: { flex: 1, marginVertical: SPACE.sm }
 }))

@@ -8,15 +8,22 @@ import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { FONTS, SPACE, TEXT_VARIANTS, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 import { IconButton } from './button.jsx'
+import { useRevealedField } from './form-scroll-view.jsx'
 import { Icon } from './icon.jsx'
 import { ErrorText } from './notice.jsx'
 import { Text } from './text.jsx'
+
+const MULTILINE_MIN_HEIGHT_PT = 128
 
 /** A labelled input with its `error` or `hint` beneath it. Other props go to `TextInput`. */
 export const TextField = ({ label, is_label_hidden = false, error, hint, on_change, on_blur, leading, trailing, style, ...props }) => {
   const styles = useStyles()
   const { tokens, dark: is_dark } = useTheme()
   const [is_focused, set_is_focused] = useState(false)
+  const { field_ref, max_field_height } = useRevealedField({ is_focused, error })
+  // A multiline input that fits above the keyboard, with its label, keeps its own caret in view.
+  const max_height = max_field_height && Math.max(TOUCH_TARGET_PT, max_field_height - SPACE.xl)
+  const multiline_style = [styles.multiline, { minHeight: Math.min(MULTILINE_MIN_HEIGHT_PT, max_height ?? Infinity), maxHeight: max_height }]
 
   const handle_blur = () => {
     set_is_focused(false)
@@ -24,7 +31,7 @@ export const TextField = ({ label, is_label_hidden = false, error, hint, on_chan
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={field_ref} collapsable={false} style={[styles.field, style]}>
       {!is_label_hidden && <Text aria-hidden variant='label' color='text_muted'>{label}</Text>}
       <View style={[styles.frame, is_focused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading}
@@ -39,7 +46,7 @@ export const TextField = ({ label, is_label_hidden = false, error, hint, on_chan
           onChangeText={on_change}
           onFocus={() => set_is_focused(true)}
           onBlur={handle_blur}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[styles.input, props.multiline && multiline_style]}
         />
         {trailing}
       </View>
@@ -70,6 +77,6 @@ const useStyles = create_styles_hook((tokens) => ({
   focused: { borderColor: tokens.accent, outlineWidth: 1, outlineStyle: 'solid', outlineColor: tokens.accent },
   invalid: { borderColor: tokens.error, outlineColor: tokens.error },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_PT, paddingHorizontal: 12, paddingVertical: SPACE.sm, color: tokens.text, fontFamily: FONTS.regular, fontSize: TEXT_VARIANTS.body.fontSize, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 128, lineHeight: TEXT_VARIANTS.body.lineHeight, textAlignVertical: 'top' },
+  multiline: { lineHeight: TEXT_VARIANTS.body.lineHeight, textAlignVertical: 'top' },
   search_icon: { paddingLeft: 12 }
 }))

@@ -1,22 +1,56 @@
+import { useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
+import { create_emitter } from '#app/common/emitter.js'
 import { useTokens } from '#app/hooks/use-styles.js'
 
-const DISABLED_STYLE = { opacity: 0.4 }
+/** Emits `{ element, role }` for each press of any control, before the control's own callback runs. */
+export const press_emitter = create_emitter()
 
-/** The base of every control: press feedback, a role and an accessible `label`. Its callbacks receive no arguments. */
-export const Touchable = ({ label, role = 'button', on_press, on_long_press, is_disabled = false, style, children, ...props }) => (
-  <TouchableRipple
-    {...props}
-    role={role}
-    aria-label={label}
-    disabled={is_disabled}
-    onPress={() => on_press()}
-    onLongPress={on_long_press && (() => on_long_press())}
-    rippleColor={useTokens().pressed}
-    underlayColor={useTokens().pressed}
-    style={[style, is_disabled && DISABLED_STYLE]}
-  >
-    <>{children}</>
-  </TouchableRipple>
+/**
+ * The base of every control: press feedback, a role and an accessible `label`. Its callbacks receive no arguments.
+ * `accessible_ref` is the descendant that represents it to assistive technology, if there is one.
+ */
+export const Touchable = ({ label, role = 'button', on_press, on_long_press, is_disabled = false, accessible_ref, style, children, ...props }) => {
+  const { pressed } = useTokens()
+  const ref = useRef(null)
+
+  const create_handler = (callback) => () => {
+    press_emitter.emit({ element: (accessible_ref ?? ref).current, role })
+    callback()
+  }
+
+  return (
+    <TouchableRipple
+      {...props}
+      ref={ref}
+      role={role}
+      aria-label={label}
+      disabled={is_disabled}
+      onPress={create_handler(on_press)}
+      onLongPress={on_long_press && create_handler(on_long_press)}
+      rippleColor={pressed}
+      underlayColor={pressed}
+      style={[style, is_disabled && styles.disabled]}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  )
+}
+
+/**
+ * Draws `artwork` over the control in `children`, which leaves room for it.
+ * Lettering in the artwork then stays out of the control's visible label, which its accessible name must contain.
+ */
+export const ArtworkOverlay = ({ artwork, artwork_style, style, children }) => (
+  <View style={style}>
+    {children}
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.artwork, artwork_style]}>{artwork}</View>
+  </View>
 )
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.4 },
+  artwork: { pointerEvents: 'none' }
+})

@@ -110,6 +110,6 @@ export const BookChecklist = ({ checklist: { candidates, free_bytes }, ...page_p
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.sm },
-  count_row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.sm },
-  count: { flex: 1 }
+  count_row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -SPACE.sm },
+  count: { flexGrow: 1, flexShrink: 1 }
 })

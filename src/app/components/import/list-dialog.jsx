@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper'
 import { ButtonRow } from '#app/components/common/button.jsx'
 import { Overlay } from '#app/components/common/overlay.jsx'
 import { SheetHeader } from '#app/components/common/sheet.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarTextScale, Text } from '#app/components/common/text.jsx'
 import { SPACE } from '#app/styles/metrics.js'
 
 const Separator = () => <Divider />
@@ -24,7 +24,7 @@ export const ListDialog = ({ title, message, actions, on_dismiss, ...list_props 
       contentContainerStyle={styles.content}
       {...list_props}
     />
-    {Boolean(actions) && <><Divider /><ButtonRow style={styles.actions}>{actions}</ButtonRow></>}
+    {Boolean(actions) && <><Divider /><ButtonRow style={styles.actions}><BarTextScale>{actions}</BarTextScale></ButtonRow></>}
   </Overlay>
 )
 

@@ -6,7 +6,7 @@ import { useNavigate } from 'react-router-native'
 import { format_author } from '#app/common/format.js'
 import { BookCover } from '#app/components/common/cover.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { Touchable } from '#app/components/common/touchable.jsx'
+import { ArtworkOverlay, Touchable } from '#app/components/common/touchable.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
@@ -30,22 +30,20 @@ export const BookLink = ({ book_id, style }) => {
   const Container = book.is_removed ? View : Touchable
   const control_props = !book.is_removed && { label: `${book.title}, ${author}`, on_press: () => navigate(get_book_path(ROUTES.book_detail, book_id)) }
   return (
-    <Container {...control_props} style={[styles.row, style]}>
-      <BookCover book={book} size={COVER_SIZE_PT} />
-      <View style={styles.details}>
+    <ArtworkOverlay artwork={<BookCover book={book} size={COVER_SIZE_PT} />} style={style}>
+      <Container {...control_props} style={styles.details}>
         <Text variant='strong' numberOfLines={2} style={styles.title}>{book.title}</Text>
         <View style={styles.byline}>
           <Text variant='secondary' color='text_muted' numberOfLines={1}>{author}</Text>
           {book.is_removed && <Text variant='caption' color='text_muted' style={styles.tag}>removed</Text>}
         </View>
-      </View>
-    </Container>
+      </Container>
+    </ArtworkOverlay>
   )
 }
 
 const useStyles = create_styles_hook((tokens) => ({
-  row: { flexDirection: 'row', gap: COVER_GAP_PT },
-  details: { flex: 1, justifyContent: 'center' },
+  details: { minHeight: COVER_SIZE_PT, justifyContent: 'center', paddingLeft: BOOK_LINK_INDENT_PT },
   title: { textAlign: 'left' },
   byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   tag: { paddingHorizontal: SPACE.xs, borderWidth: 1, borderColor: tokens.border, backgroundColor: tokens.background_inset }

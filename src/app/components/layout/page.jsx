@@ -2,16 +2,19 @@
 
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
 import { useState } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNavigate } from 'react-router-native'
 
 import { IconButton } from '#app/components/common/button.jsx'
 import { DiscardDialog } from '#app/components/common/dialog.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { ScopeHeading } from '#app/components/common/focus-scope.jsx'
+import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
+import { BarTextScale } from '#app/components/common/text.jsx'
 import { useBackPress } from '#app/hooks/use-back-press.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
+import { CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 /** Returns the `content_width` of a page and the `margin_style` that centers it; a list puts that in its `contentContainerStyle`. */
 export const usePageLayout = ({ is_wide = false } = {}) => {
@@ -44,29 +47,33 @@ export const Page = ({ title, actions, footer, has_back_button = false, has_unsa
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { margin_style } = usePageLayout({ is_wide })
+  const bar_style = { paddingVertical: useWindowClass().is_short ? SPACE.xs : 12 }
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={[styles.header, margin_style]}>
-        {has_back_button && <BackButton has_unsaved_changes={has_unsaved_changes} />}
-        <View style={styles.fill}>
-          {Boolean(title) && <Text role='heading' aria-level={1} variant={has_back_button ? 'display' : 'title'} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{title}</Text>}
-        </View>
-        {actions}
+      <View style={[styles.header, margin_style, bar_style]}>
+        <BarTextScale>
+          {has_back_button && <BackButton has_unsaved_changes={has_unsaved_changes} />}
+          <View style={styles.title}>
+            {Boolean(title) && <ScopeHeading aria-level={1} variant={has_back_button ? 'display' : 'title'}>{title}</ScopeHeading>}
+          </View>
+          {actions}
+        </BarTextScale>
       </View>
       {is_scrollable
-        ? <ScrollView ref={scroll_ref} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, margin_style]}>{children}</ScrollView>
+        ? <FormScrollView ref={scroll_ref} contentContainerStyle={[styles.content, margin_style]}>{children}</FormScrollView>
         : <View style={styles.fill}>{children}</View>}
-      {Boolean(footer) && <View style={[styles.footer, margin_style]}>{footer}</View>}
+      {Boolean(footer) && <View style={[styles.footer, margin_style, bar_style]}><BarTextScale>{footer}</BarTextScale></View>}
     </View>
   )
 }
 
 const useStyles = create_styles_hook((tokens) => ({
   page: { flex: 1, backgroundColor: tokens.background },
-  header: { minHeight: TOUCH_TARGET_PT + SPACE.lg, flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, minHeight: TOUCH_TARGET_PT, justifyContent: 'center' },
   back_button: { marginLeft: -12 },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACE.md, paddingBottom: SPACE.lg },
-  footer: { gap: SPACE.sm, paddingVertical: 12, borderTopWidth: 1, borderColor: tokens.border }
+  footer: { gap: SPACE.sm, borderTopWidth: 1, borderColor: tokens.border }
 }))

@@ -1,27 +1,24 @@
 // The app's frame: the mounted screens, the mini-player, the tabs and the toast.
 
-import { memo, useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react'
+import { memo, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react'
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native'
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { matchRoutes, useNavigate, useRoutes } from 'react-router-native'
 
-import { OverlayCountContext } from '#app/components/common/overlay.jsx'
+import { FocusScope } from '#app/components/common/focus-scope.jsx'
+import { OverlayStackContext } from '#app/components/common/overlay.jsx'
 import { MiniPlayer } from '#app/components/player/mini-player.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
 import { ScreenActiveContext } from '#app/hooks/use-screen-active.js'
 import { useScreenStack } from '#app/hooks/use-screen-stack.js'
 import { ROUTES } from '#app/routes.js'
-import { SPACE } from '#app/styles/metrics.js'
 
 import { Layer } from './layer.jsx'
 import { TabBar } from './tab-bar.jsx'
-import { Toast } from './toast.jsx'
+import { Toast, useToastLifetime } from './toast.jsx'
 import { useDoubleTapGuard } from './use-double-tap-guard.jsx'
-
-// On a full screen the toast appears beneath the header, clear of the controls at the bottom.
-const FULL_SCREEN_TOAST_TOP_PT = 68
 
 const Screen = memo(function Screen ({ screen_routes, location, is_active }) {
   return (
@@ -50,8 +47,8 @@ export const Shell = ({ screen_routes }) => {
   const insets = useSafeAreaInsets()
   const is_keyboard_visible = useKeyboardVisible()
   const { screens, tab_path, stack_depth } = useScreenStack()
-  const [overlay_count, set_overlay_count] = useState(0)
-  const [bars_height, set_bars_height] = useState(0)
+  const [overlay_ids, set_overlay_ids] = useState([])
+  const overlay_stack = useMemo(() => ({ overlay_ids, set_overlay_ids }), [overlay_ids])
   const insets_above_bars = useMemo(() => ({ ...insets, bottom: 0 }), [insets])
   const { root_props, tap_blocker, block_second_tap } = useDoubleTapGuard()
   useDefaultBackPress({ tab_path, stack_depth })
@@ -59,42 +56,42 @@ export const Shell = ({ screen_routes }) => {
   const routed_screens = screens.map((screen) => ({ ...screen, route: matchRoutes(screen_routes, screen.location)[0].route }))
   const active_screen = routed_screens.find((screen) => screen.is_active)
   const { is_full_screen = false, theme = app_theme } = active_screen?.route ?? {}
+  const has_overlay = overlay_ids.length > 0
+  const has_floating_toast = is_full_screen || has_overlay
+  const view_key = [active_screen?.key, ...overlay_ids].join()
 
   // A hidden screen's input would otherwise keep the keyboard open.
   useEffect(() => () => Keyboard.dismiss(), [active_screen?.key])
-  useLayoutEffect(block_second_tap, [block_second_tap, active_screen?.key])
+  useLayoutEffect(block_second_tap, [block_second_tap, view_key])
+  useToastLifetime(view_key)
 
-  const update_overlay_count = useCallback((get_next_count) => {
-    set_overlay_count(get_next_count)
-    block_second_tap()
-  }, [block_second_tap])
-
-  const render_screens = (layer_screens) => layer_screens.map(({ key, location, is_active }) => <Screen key={key} screen_routes={screen_routes} location={location} is_active={is_active} />)
+  const render_screens = (layer_screens) => layer_screens.map(({ key, location, is_active }) => (
+    <FocusScope key={key} is_active={is_active && !has_overlay}>
+      <Screen screen_routes={screen_routes} location={location} is_active={is_active} />
+    </FocusScope>
+  ))
 
   return (
-    <OverlayCountContext value={update_overlay_count}>
+    <OverlayStackContext value={overlay_stack}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <View {...root_props} style={styles.fill}>
         <Portal.Host>
-          <Layer is_visible={!is_full_screen} is_interactive={!is_full_screen && overlay_count === 0}>
+          <Layer is_visible={!is_full_screen} is_interactive={!is_full_screen && !has_overlay}>
             <SafeAreaInsetsContext value={insets_above_bars}>
               <View style={styles.fill}>{render_screens(routed_screens.filter(({ route }) => !route.is_full_screen))}</View>
             </SafeAreaInsetsContext>
-            <View onLayout={(event) => set_bars_height(event.nativeEvent.layout.height)}>
-              {!is_keyboard_visible && <MiniPlayer />}
-              {!is_keyboard_visible && <TabBar tab_path={tab_path} />}
-            </View>
+            {!has_floating_toast && <Toast />}
+            {!is_keyboard_visible && <MiniPlayer />}
+            {!is_keyboard_visible && <TabBar tab_path={tab_path} />}
           </Layer>
-          <Layer is_visible={is_full_screen} is_interactive={is_full_screen && overlay_count === 0}>
+          <Layer is_visible={is_full_screen} is_interactive={is_full_screen && !has_overlay}>
             {render_screens(routed_screens.filter(({ route }) => route.is_full_screen))}
           </Layer>
         </Portal.Host>
-        <ThemeProvider theme={theme}>
-          <Toast position_style={is_full_screen || overlay_count > 0 ? { top: insets.top + FULL_SCREEN_TOAST_TOP_PT } : { bottom: bars_height + SPACE.sm }} />
-        </ThemeProvider>
+        {has_floating_toast && <ThemeProvider theme={theme}><Toast is_floating /></ThemeProvider>}
         {tap_blocker}
       </View>
-    </OverlayCountContext>
+    </OverlayStackContext>
   )
 }
 

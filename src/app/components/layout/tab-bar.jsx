@@ -2,7 +2,7 @@ import CompassIcon from 'lucide-react-native/icons/compass'
 import LibraryIcon from 'lucide-react-native/icons/library'
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen'
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNavigate } from 'react-router-native'
 
@@ -11,7 +11,8 @@ import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { ROUTES } from '#app/routes.js'
-import { BAR_MAX_FONT_SCALE, COMPACT_HEIGHT_PT, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
+import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 const TABS = [
   { label: 'Shelf', path: ROUTES.shelf, icon: LibraryIcon },
@@ -24,7 +25,8 @@ export const TabBar = ({ tab_path }) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const navigate = useNavigate()
-  const is_compact = useWindowDimensions().height < COMPACT_HEIGHT_PT
+  const { is_short, is_stacked } = useWindowClass()
+  const tab_style = [styles.tab, !is_stacked && styles.equal_tab, is_short && styles.compact_tab]
 
   return (
     <View role='navigation' style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -33,7 +35,7 @@ export const TabBar = ({ tab_path }) => {
           const is_selected = path === tab_path
           const color = is_selected ? 'accent' : 'text_muted'
           return (
-            <Touchable key={path} role='tab' label={label} aria-selected={is_selected} on_press={() => navigate(path, { replace: true })} style={[styles.tab, is_compact && styles.compact_tab]}>
+            <Touchable key={path} role='tab' label={label} aria-selected={is_selected} on_press={() => navigate(path, { replace: true })} style={tab_style}>
               <Icon icon={icon} color={color} />
               <Text variant={is_selected ? 'caption_strong' : 'caption'} color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{label}</Text>
             </Touchable>
@@ -47,6 +49,7 @@ export const TabBar = ({ tab_path }) => {
 const useStyles = create_styles_hook((tokens) => ({
   bar: { alignItems: 'center', backgroundColor: tokens.background_inset },
   tabs: { width: '100%', maxWidth: CONTENT_MAX_WIDTH_PT, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
+  tab: { flexGrow: 1, minHeight: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
+  equal_tab: { flexBasis: 0 },
   compact_tab: { flexDirection: 'row', gap: SPACE.sm }
 }))

@@ -28,7 +28,7 @@ const REASON_LABELS = {
 
 const HistoryLine = ({ left_text, right_text, left_variant, right_variant, color }) => (
   <View style={styles.line}>
-    <Text variant={left_variant} color={color} numberOfLines={1} style={styles.fill}>{left_text}</Text>
+    <Text variant={left_variant} color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.fill}>{left_text}</Text>
     <Text variant={right_variant} color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{right_text}</Text>
   </View>
 )
@@ -39,7 +39,7 @@ const HistoryRow = ({ entry, chapters, on_press }) => {
   const date_text = format_date_time(entry.createdAt)
   const chapter = find_chapter({ chapters, position_ms: entry.positionMs })
   return (
-    <SheetRow label={`${position_text}, ${reason_text}, ${date_text}`} on_press={on_press}>
+    <SheetRow label={[reason_text, position_text, chapter?.title, date_text].filter(Boolean).join(', ')} on_press={on_press}>
       <View style={styles.fill}>
         <HistoryLine left_text={reason_text} right_text={position_text} right_variant='strong' />
         <HistoryLine left_text={chapter?.title} right_text={date_text} left_variant='caption' right_variant='caption' color='text_muted' />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { IconButton } from '#app/components/common/button.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { ScopeHeading } from '#app/components/common/focus-scope.jsx'
 import { useDialog } from '#app/hooks/use-dialog.js'
 import { usePlayback } from '#app/hooks/use-playback.js'
 import { BAR_MAX_FONT_SCALE, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
@@ -20,9 +20,9 @@ export const PlayerHeader = ({ book }) => {
   return (
     <View style={styles.header}>
       <View style={styles.side}><IconButton icon={ChevronDownIcon} label='Close player' on_press={() => navigate(-1)} /></View>
-      <Text role='heading' aria-level={1} variant='label' color='text_muted' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.title}>
+      <ScopeHeading aria-level={1} variant='label' color='text_muted' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.title}>
         {is_loading ? 'Loading…' : 'Now playing'}
-      </Text>
+      </ScopeHeading>
       <View style={styles.side}>
         {book && <IconButton icon={ClockArrowRightIcon} label='Go to time' on_press={() => open_dialog(GoToTimeDialog, { book })} />}
         {book && <IconButton icon={HistoryIcon} label='Position history' on_press={() => open_dialog(HistorySheet, { book })} />}

@@ -9,26 +9,33 @@ import { View } from 'react-native'
 import { format_speed } from '#app/common/format.js'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { Touchable } from '#app/components/common/touchable.jsx'
+import { ArtworkOverlay, Touchable } from '#app/components/common/touchable.jsx'
 import { NoteEditor } from '#app/components/notes/note-editor.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useDialog } from '#app/hooks/use-dialog.js'
 import { useCurrentChapter, usePlayback } from '#app/hooks/use-playback.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { BAR_MAX_FONT_SCALE, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 import { ChapterSheet } from './chapter-lists.jsx'
 import { SleepDialog } from './sleep-dialog.jsx'
 import { SpeedDialog } from './speed-dialog.jsx'
 
+// Up to this scale, the five captions share a row on a small phone.
+const MAX_FONT_SCALE = 1.15
+
 const NoteDialog = ({ on_dismiss, ...props }) => <NoteEditor {...props} on_close={on_dismiss} />
 
-const Tool = ({ label, caption = label, children, ...props }) => (
-  <Touchable {...props} label={label} style={useStyles().tool}>
-    {children}
-    <Text variant='caption' numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{caption}</Text>
-  </Touchable>
-)
+const Tool = ({ label, caption = label, children, ...props }) => {
+  const styles = useStyles()
+  return (
+    <ArtworkOverlay artwork={children} artwork_style={styles.symbol} style={styles.tool}>
+      <Touchable {...props} label={label} style={styles.button}>
+        <Text variant='caption' numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{caption}</Text>
+      </Touchable>
+    </ArtworkOverlay>
+  )
+}
 
 export const PlayerTools = ({ book }) => {
   const styles = useStyles()
@@ -43,7 +50,7 @@ export const PlayerTools = ({ book }) => {
   return (
     <View style={styles.row}>
       <Tool label='Speed' accessibilityHint={speed_text} on_press={() => open_dialog(SpeedDialog)}>
-        <Text variant='strong' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{speed_text}</Text>
+        <Text variant='strong' maxFontSizeMultiplier={MAX_FONT_SCALE}>{speed_text}</Text>
       </Tool>
       {chapter && <Tool label='Chapters' on_press={() => open_dialog(ChapterSheet)}><Icon icon={ListOrderedIcon} /></Tool>}
       <Tool label='Sleep timer' caption='Sleep' on_press={() => open_dialog(SleepDialog)}><Icon icon={MoonIcon} is_filled={has_sleep_timer} /></Tool>
@@ -56,5 +63,7 @@ export const PlayerTools = ({ book }) => {
 
 const useStyles = create_styles_hook((tokens) => ({
   row: { flexDirection: 'row', paddingTop: SPACE.sm, borderTopWidth: 1, borderColor: tokens.border },
-  tool: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'flex-end', gap: SPACE.xs, paddingVertical: 6 }
+  tool: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_PT },
+  symbol: { alignItems: 'center', paddingTop: 6 },
+  button: { alignItems: 'center', paddingTop: SPACE.xl, paddingBottom: 6 }
 }))

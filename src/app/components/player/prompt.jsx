@@ -6,13 +6,15 @@ import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { BAR_MAX_FONT_SCALE, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+
+const PromptText = (props) => <Text maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} {...props} />
 
 const PromptAction = ({ label, on_press, style }) => {
   const styles = useStyles()
   return (
     <Touchable label={label} on_press={on_press} style={[styles.action, style]}>
-      <Text variant='secondary_strong' style={styles.action_label}>{label}</Text>
+      <PromptText variant='secondary_strong' style={styles.action_label}>{label}</PromptText>
     </Touchable>
   )
 }
@@ -24,7 +26,7 @@ export const Prompt = ({ icon, message, role = 'status', actions = [], inline_ac
     <View style={[styles.prompt, style]}>
       <View style={styles.message_row}>
         <Icon icon={icon} size={18} />
-        <Text role={role} aria-live={role === 'timer' ? 'off' : 'polite'} variant='secondary' style={styles.message}>{message}</Text>
+        <PromptText role={role} aria-live={role === 'timer' ? 'off' : 'polite'} variant='secondary' style={styles.message}>{message}</PromptText>
         {inline_action && <PromptAction {...inline_action} />}
         {on_dismiss && <IconButton icon={XIcon} size={18} label={dismiss_label} on_press={on_dismiss} />}
       </View>

@@ -6,18 +6,16 @@ import { FlatList } from 'react-native-actions-sheet'
 
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { SPACE, TEXT_VARIANTS } from '#app/styles/metrics.js'
+import { useFixedRowHeight } from '#app/hooks/use-window-class.js'
+import { SPACE } from '#app/styles/metrics.js'
 
 const MAX_HEIGHT_FRACTION = 0.66
 
-const useRowHeight = () => Math.ceil(2 * TEXT_VARIANTS.body.lineHeight * useWindowDimensions().fontScale) + 12
-
-/** A row of at most two lines. */
-export const SheetRow = ({ style, ...props }) => <Touchable {...props} style={[useStyles().row, { height: useRowHeight() }, style]} />
+export const SheetRow = ({ style, ...props }) => <Touchable {...props} style={[useStyles().row, { height: useFixedRowHeight() }, style]} />
 
 /** Opens with `centered_index` in the middle. `render_row(item, index)` returns a `SheetRow`. */
 export const SheetList = ({ items, centered_index = 0, render_row }) => {
-  const row_height = useRowHeight()
+  const row_height = useFixedRowHeight()
   const height = Math.min(items.length * row_height, useWindowDimensions().height * MAX_HEIGHT_FRACTION)
   const whole_row_count = Math.floor(height / row_height)
   const [initial_index] = useState(Math.max(0, Math.min(centered_index - Math.floor(whole_row_count / 2), items.length - whole_row_count)))

@@ -5,6 +5,7 @@ import { MarkFinishedMenu } from '#app/components/book/finish-menus.jsx'
 import { RemoveBooksDialog } from '#app/components/book/removal-dialogs.jsx'
 import { Button, ButtonRow } from '#app/components/common/button.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { SPACE } from '#app/styles/metrics.js'
 
 /** The actions for `selected_books`. "Select all" adds `visible_books` to them. */
 export const SelectionBar = ({ selected_books, visible_books, open_dialog, on_change, on_done }) => {
@@ -15,7 +16,7 @@ export const SelectionBar = ({ selected_books, visible_books, open_dialog, on_ch
   const get_action_props = (component, books) => ({
     is_disabled: books.length === 0,
     on_press: () => open_dialog(component, { books, on_done }),
-    style: styles.fill
+    style: [styles.fill, styles.action]
   })
 
   return (
@@ -36,5 +37,6 @@ export const SelectionBar = ({ selected_books, visible_books, open_dialog, on_ch
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 4, flexShrink: 1, flexBasis: 280, flexDirection: 'row', alignItems: 'center' },
+  action: { paddingHorizontal: SPACE.xs },
   fill: { flexGrow: 1, flexShrink: 1 }
 })

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { usePageLayout } from '#app/components/layout/page.jsx'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 import { ShelfItem } from './shelf-item.jsx'
@@ -18,7 +19,11 @@ const WINDOW_SIZE = 5
 export const ShelfList = ({ books, layout, scroll_key, selected_ids, controls, empty_state, on_press, on_long_press }) => {
   const { height, fontScale: font_scale } = useWindowDimensions()
   const { content_width, margin_style } = usePageLayout({ is_wide: true })
-  const geometry = useMemo(() => compute_shelf_layout({ layout, content_width, font_scale }), [layout, content_width, font_scale])
+  const { is_short } = useWindowClass()
+  const geometry = useMemo(
+    () => compute_shelf_layout({ layout, content_width, font_scale, is_short }),
+    [layout, content_width, font_scale, is_short]
+  )
   const [header_height, set_header_height] = useState(SPACE.sm)
   const list_ref = useRef(null)
   const has_fixed_controls = height >= FIXED_CONTROLS_MIN_HEIGHT_PT * font_scale
