@@ -99,6 +99,14 @@ test('audio attaches to a book without it in the stored order, keeping its detai
   assert.deepEqual([joined_result.outline, joined_result.books[0].durationMs, storage.books.list_ids()], [[['Typed', 'Book.m4b']], 9600, [book.id]])
 })
 
+test('untagged files attach to their book also when they are picked without their directory', async (test_context) => {
+  const { library, books: [book] } = await import_inputs(test_context, { 'Stories/Tape 1.mp3': AUDIO, 'Stories/Tape 2.mp3': AUDIO })
+  library.storage.books.patch(book.id, { hasAudio: false })
+  const { books: [other_book] } = await import_inputs(test_context, { 'Side 1.mp3': AUDIO, 'Side 2.mp3': AUDIO }, library)
+  assert.notEqual(other_book.id, book.id)
+  assert.deepEqual((await import_inputs(test_context, { 'Tape 1.mp3': AUDIO, 'Tape 2.mp3': AUDIO }, library)).books, [book])
+})
+
 test('files that arrive as separate events form one selection', async (test_context) => {
   const library = await open_library(test_context)
   const sources = await create_sources(test_context, { '1.mp3': AUDIO, '2.mp3': AUDIO })

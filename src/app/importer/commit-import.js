@@ -103,7 +103,7 @@ const attach_audio = async ({ draft, book, ...params }) => {
 
 /** Adds `draft` as a book, or attaches it to a matching book without audio. Resolves with the Book record; a failure changes nothing. */
 export const commit_import = async ({ storage, file_system, clock, staging_area, signal, on_progress, draft }) => {
-  const book = find_shelf_match({ books: storage.books.list_records(), draft })
+  const book = find_shelf_match({ storage, draft })
   const is_attachment = book?.hasAudio === false
   // A removed book gets its id back, under which its ratings, completions and sessions are stored.
   const book_id = is_attachment ? book.id : find_removed_match({ storage, draft })?.id ?? create_uuid()

@@ -16,10 +16,19 @@ const list_matches = ({ books, draft }) => [compute_sync_key(draft), draft.detec
   .flatMap((key) => index_books(books).get(key) ?? [])
   .map(({ book }) => book)
 
-/** Returns the one of `books` that shares a sync key with `draft`, preferring one without audio, or null. */
-export const find_shelf_match = ({ books, draft }) => {
+/** Untagged files take their title from their directory, so picking them singly gives another sync key. */
+const has_same_files = ({ storage, book, draft }) => {
+  if (book.sizeBytes !== draft.size_bytes) return false
+  const stored_keys = new Set(storage.tracks.get(book.id).map(({ fileName, sizeBytes }) => `${fileName}/${sizeBytes}`))
+  return draft.tracks.every(({ name, size_bytes }) => stored_keys.has(`${name}/${size_bytes}`))
+}
+
+/** Returns the book that shares a sync key with `draft`, preferring one without audio; else one that lacks exactly its files; else null. */
+export const find_shelf_match = ({ storage, draft }) => {
+  const books = storage.books.list_records()
   const matches = list_matches({ books, draft })
-  return matches.find((book) => !book.hasAudio) ?? matches[0] ?? null
+  return matches.find((book) => !book.hasAudio) ?? matches[0] ??
+    books.find((book) => !book.hasAudio && has_same_files({ storage, book, draft })) ?? null
 }
 
 /** Returns the record of a removed book that shares a sync key with `draft`, or null. */

@@ -86,7 +86,7 @@ export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
   const importer = useImporter()
   const { storage } = useAppContext()
   const [is_merging, set_is_merging] = useState(false)
-  const shelf_book = useTableValue('books', (table) => find_shelf_match({ books: table.list_records(), draft }))
+  const shelf_book = useTableValue('books', () => find_shelf_match({ storage, draft }))
   const { id, title, author, tracks, is_included } = draft
   const has_icons = usePageLayout().content_width >= ACTION_ICONS_MIN_WIDTH_PT
   const get_action_props = (label, icon) =>
