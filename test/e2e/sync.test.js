@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 
+import { format_position } from '#app/common/format.js'
 import { start_backend } from '#dev/backend/start-backend.js'
 import { start_dev_server } from '#dev/start-dev-server.js'
 import { wait_until } from '#test/contracts/run-contract.js'
@@ -69,16 +70,23 @@ test('acceptance check 11: after device A listens to 20:00, device B offers 20:0
   await open_book(device_a)
   await press_button(device_a, 'Play')
   await get_button(device_a, 'Close player').waitFor()
+  await press_button(device_a, 'Go to time')
+  await submit_text(device_a, { text: '19:59', button_name: 'Go' })
+  await device_a.waitForFunction(() => window.flyleaf.context.playback.get_state().position_ms >= 1_200_000)
   await press_button(device_a, 'Pause')
-  await go_to_minute(device_a, 20)
+  // On a busy machine, the audio runs on for a moment before the pause.
+  const paused_ms = await device_a.evaluate(() => window.flyleaf.context.playback.get_state().position_ms)
+  const resume_label = `Resume at ${format_position(paused_ms)}`
+  assert.match(resume_label, /^Resume at 20:[0-2]\d$/)
+  await wait_until(async () => (await list_server_positions()).includes(paused_ms))
 
   const device_b = await force_quit_and_reopen(closed_device_b)
   await open_book(device_b)
-  await get_button(device_b, 'Resume at 20:00').waitFor()
+  await get_button(device_b, resume_label).waitFor()
 
   // Device B stays open while A rewinds, so only the pull that Play starts can find the new position.
   await go_to_minute(device_a, 10)
-  await press_button(device_b, 'Resume at 20:00')
+  await press_button(device_b, resume_label)
   await get_button(device_b, 'Jump to 10:00').waitFor()
   await wait_until(async () => (await read_audio(device_b)).time_sec >= 1198)
   await press_button(device_b, 'Jump to 10:00')
