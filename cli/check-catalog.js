@@ -11,7 +11,10 @@ import { create_test_database } from '#test/support/database.js'
 
 const MIN_HIT_RATE = 0.95
 const SAMPLE_COUNT = 50
-const QUERY_SETS = [{ name: 'development', styles: DEVELOPMENT_STYLES, parity: 0 }, { name: 'held-out', styles: HELD_OUT_STYLES, parity: 1 }]
+const QUERY_SETS = [
+  { name: 'development', styles: DEVELOPMENT_STYLES, parity: 0 },
+  { name: 'held-out', styles: HELD_OUT_STYLES, parity: 1 }
+]
 
 const paths = process.argv.slice(2)
 const { database_url, drop_database } = await create_test_database()

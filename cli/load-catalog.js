@@ -10,7 +10,8 @@ import { read_config } from '#server/read-config.js'
 const USAGE = `Usage: DATABASE_URL=postgres://… npm run catalog:load -- FILE…
 
 Each FILE is an Open Library dump (works, authors or redirects) or a LibriVox API response,
-plain or gzipped. Name all files of a source in one run: they replace its previous data.`
+plain or gzipped. A run replaces each kind of record that it reads (works, authors, redirects,
+recordings), so name all files of one kind together.`
 
 // A terminal redraws one line; a log receives a line at each interval.
 const PROGRESS_INTERVAL_MS = process.stderr.isTTY ? 200 : 5000
@@ -47,7 +48,8 @@ const run_load = async () => {
   await migrate_database({ database_url })
   // npm runs scripts in the project root, and records the caller's directory in INIT_CWD.
   const paths = positionals.map((path) => resolve(process.env.INIT_CWD ?? '', path))
-  const results = await load_catalog({ database_url, paths, on_progress: print_progress, on_file: print_file_report, on_step: console.error })
+  const listeners = { on_progress: print_progress, on_file: print_file_report, on_step: console.error }
+  const results = await load_catalog({ database_url, paths, ...listeners })
   for (const { source_name, book_count, authorless_count } of results) {
     console.log(`Replaced ${source_name}: ${format_integer(book_count)} books, ${format_integer(authorless_count)} without a known author`)
   }

@@ -52,7 +52,7 @@ export const create_postgres_catalog_store = ({ pool }) => ({
   }
 })
 
-/** Replaces the starter titles with those of this release; loaded books stay. Processes that start together take turns. */
+/** Replaces the starter titles with those of this release; loaded books stay. An advisory lock serializes concurrent calls. */
 export const install_starter_catalog = async ({ pool }) => {
   const books_json = JSON.stringify(await read_starter_books())
   await run_transaction({

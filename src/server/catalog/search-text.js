@@ -13,7 +13,9 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}]{1,40}/gu
 // Apostrophe look-alikes, the half marks of library romanization, thousands separators and leading zeros.
 const IGNORED_PATTERN = /[`\u02b9-\u02bf]|[\ufe20-\ufe2f]|(?<=\d),(?=\d{3})|(?<![\d,])0+(?=\d)/g
 const STOP_WORDS = new Set(['the', 'a', 'an', 'and', 'or', 'of', 'by'])
-const CANONICAL_WORDS = new Map(Object.entries({ vol: 'volume', pt: 'part', doctor: 'dr', mister: 'mr', saint: 'st', ii: '2', iii: '3', iv: '4' }))
+const CANONICAL_WORDS = new Map(Object.entries({
+  vol: 'volume', pt: 'part', doctor: 'dr', mister: 'mr', saint: 'st', ii: '2', iii: '3', iv: '4'
+}))
 
 const SUBTITLE_PATTERN = /(?<=\S)(?:\s*[:;([]|\s[-–—/]\s|,\s(?:or|an?|vol|volume|book|part)\b).*/is
 const NAME_SUFFIX_PATTERN = /(?<=\S)(?:\s*[,(]|\s[js]r\b).*/is

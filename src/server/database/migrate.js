@@ -1,9 +1,8 @@
 import { fileURLToPath } from 'node:url'
 
 import { runner } from 'node-pg-migrate'
-import pg from 'pg'
 
-import { get_connection_options, ignore_error } from './pool.js'
+import { connect_client } from './pool.js'
 
 const MIGRATION_OPTIONS = {
   dir: fileURLToPath(new URL('migrations', import.meta.url)),
@@ -16,9 +15,8 @@ const MIGRATION_OPTIONS = {
 
 /** Applies the pending migrations in one transaction. Processes that start together wait on an advisory lock. */
 export const migrate_database = async ({ database_url }) => {
-  const client = new pg.Client(get_connection_options(database_url)).on('error', ignore_error)
+  const client = await connect_client({ database_url })
   try {
-    await client.connect()
     await runner({ ...MIGRATION_OPTIONS, dbClient: client })
   } finally {
     await client.end()

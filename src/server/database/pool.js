@@ -1,4 +1,4 @@
-// The connection pool that serves requests.
+// Connections: the pool that serves requests, and single clients for long tasks.
 
 import pg from 'pg'
 
@@ -7,9 +7,16 @@ const CONNECTION_TIMEOUT_MS = 3000
 const QUERY_TIMEOUT_MS = 6000
 
 // A lost connection rejects its query and leaves the pool. Unhandled, its `error` event would also end the process.
-export const ignore_error = () => {}
+const ignore_error = () => {}
 
-export const get_connection_options = (database_url) => ({ connectionString: database_url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
+const get_connection_options = (database_url) => ({ connectionString: database_url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
+
+/** Resolves with a client that has no query timeout. The caller ends it. */
+export const connect_client = async ({ database_url }) => {
+  const client = new pg.Client(get_connection_options(database_url)).on('error', ignore_error)
+  await client.connect()
+  return client
+}
 
 export const create_pool = ({ database_url }) =>
   new pg.Pool({ ...get_connection_options(database_url), query_timeout: QUERY_TIMEOUT_MS })

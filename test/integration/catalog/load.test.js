@@ -53,6 +53,19 @@ test('works find their authors through redirect chains, in any file order, and a
   }
 })
 
+test('works, authors and redirects also find each other when each is loaded in a run of its own, in any order', async () => {
+  for (const [index, order] of [[0, 1, 2], [2, 1, 0]].entries()) {
+    const [id, name] = [20 + index, ['Mira Voss', 'Odile Quennell'][index]]
+    const lines = [
+      build_salt_road_line(id, { author_ids: [id + 10] }),
+      build_redirect_line({ id: id + 10, target_id: id }),
+      build_author_line({ id, name })
+    ]
+    for (const line_index of order) await load_contents(lines[line_index])
+    assert.deepEqual(await search_cover_ids(name), [id])
+  }
+})
+
 test('the latest revision of a repeated key wins', async () => {
   await load_contents([
     build_salt_road_line(1, { revision: 2, covers: [20], author_ids: [1] }), build_salt_road_line(1),
@@ -101,7 +114,7 @@ test('a bad file is named with its cause, and the previous catalog stays', async
     ['{"error":"Audiobooks could not be found"}', /input-1: the file holds no records/],
     ['{"books":[{"id":"1"},', /input-1: invalid or truncated JSON/]
   ]) await assert.rejects(load_contents(line, content), expected_message)
-  await assert.rejects(load_contents(build_author_line({ id: 1, name: 'Ivo Brandt' })), /no work with a cover/)
+  await assert.rejects(load_contents(build_salt_road_line(2, { covers: [] })), /Every record was skipped/)
   await assert.rejects(load_catalog({ database_url, paths: [join(input_directory, 'absent')] }), /absent: no such file/)
   await assert.rejects(load_catalog({ database_url, paths: [input_directory] }), /found a directory/)
   assert.deepEqual(await search_cover_ids('Salt Road'), [1])

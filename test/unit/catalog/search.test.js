@@ -19,7 +19,9 @@ const BOOKS = [
   ['Chapter 11', 'Ivo Brandt', [7]],
   ['Tides & Harbours, Vol. II', 'Ivo Brandt', [8]],
   ['Tides & Harbours, Vol. III', 'Ivo Brandt', [9]],
-  ['Белая гавань', 'Пётр Орлов', [10]]
+  ['Белая гавань', 'Пётр Орлов', [10]],
+  ['McAllister’s Ferry', 'Perrin Ashgrove', [12]],
+  ['Kiln', 'Ada Winterbourne', [13]]
 ].map(([title, author, cover_ids, priority = 1]) => ({ ...normalize_title({ title }), ...normalize_author(author), cover_ids, priority }))
 
 const search_cover_ids = (text) => list_cover_ids(rank_covers({ books: BOOKS, query: parse_query(text) }))
@@ -28,6 +30,10 @@ for (const [text, expected_id] of [
   ['The Salt Road (Unabridged) Ada Winterbourne', 1],
   ['03 - Salt Road, The Winterbourne, Ada', 1],
   ['the_salt_road_ashgrove.m4b', 2],
+  ['01TheSaltRoadUnabridgedPart2_mp332 Unknown Artist', 2],
+  ['Salt%20Road%20Winterbourne', 1],
+  ['McAllister_s Ferry', 12],
+  ['Kiln: The Salt Road, Book 2 Ada Winterbourne', 13],
   ['Salt Ada Winterbourne', 3],
   ["L'ETE A BESANCON eloise muller", 5],
   ['1984 - Ivo Brandt', 6],
@@ -68,6 +74,7 @@ test('a query holds the key of its title, whatever surrounds it', () => {
   const affix = fc.constantFrom('', '03 -', '(Unabridged)', 'Winterbourne, Ada', '[64kbps]')
   assert_property(fc.property(affix, fc.lorem({ maxCount: 10 }), affix, (prefix, words, suffix) => {
     const title = `The Café ${words}`
-    assert.ok(parse_query(`${prefix} ${title.toUpperCase().normalize('NFD')} ${suffix}`).title_keys.has(normalize_title({ title }).title_key))
+    const query = parse_query(`${prefix} ${title.toUpperCase().normalize('NFD')} ${suffix}`)
+    assert.ok(query.title_keys.has(normalize_title({ title }).title_key))
   }))
 })

@@ -42,7 +42,8 @@ const parse_author = ({ key, revision, record }) => {
 const parse_redirect = ({ key, revision, record }) => {
   const id = parse_id(key, AUTHOR_KEY_PATTERN)
   const target_id = parse_id(record.location, AUTHOR_KEY_PATTERN)
-  return id && target_id ? { row: { kind: 'redirect', id, revision, author_ids: [target_id] } } : { skip_reason: 'redirect that is not between authors' }
+  if (id === undefined || target_id === undefined) return { skip_reason: 'redirect that is not between authors' }
+  return { row: { kind: 'redirect', id, revision, author_ids: [target_id] } }
 }
 
 const RECORD_PARSERS = new Map([['work', parse_work], ['author', parse_author], ['redirect', parse_redirect]])

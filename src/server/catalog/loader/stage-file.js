@@ -35,9 +35,10 @@ const MAX_MALFORMED_FRACTION = 0.5
 const FORMAT_CHECK_RECORD_COUNT = 10_000
 
 /** A temporary table is not written to the WAL, and disappears with the transaction. */
-export const create_staging_table = (client) => client.query(
-  `CREATE TEMPORARY TABLE staged_records (${Object.entries(STAGING_COLUMN_TYPES).map((column) => column.join(' ')).join(', ')}) ON COMMIT DROP`
-)
+export const create_staging_table = (client) => {
+  const columns = Object.entries(STAGING_COLUMN_TYPES).map(([name, type]) => `${name} ${type}`)
+  return client.query(`CREATE TEMPORARY TABLE staged_records (${columns}) ON COMMIT DROP`)
+}
 
 /** The parsers remove control characters, and their arrays hold only integers and mood names. */
 const encode_copy_value = (value) => {

@@ -2,7 +2,7 @@
 
 import { setTimeout as sleep } from 'node:timers/promises'
 
-// Searches queue behind a waiting exclusive lock, so while a backup holds the table the loader withdraws and retries.
+// Searches queue behind a waiting exclusive lock, so while a backup holds the table the loader times out and retries.
 const LOCK_TIMEOUT_MS = 250
 const LOCK_RETRY_DELAY_MS = 1000
 const LOCK_NOT_AVAILABLE_CODE = '55P03'

@@ -10,6 +10,7 @@ CREATE TABLE catalog_books (
   author_key text COLLATE "C" NOT NULL,
   author_text text COLLATE "C" NOT NULL,
   -- Open Library works only.
+  author_ids integer[],
   cover_ids integer[],
   -- Recordings only.
   image_url text,
@@ -33,6 +34,17 @@ CREATE FUNCTION build_search_vector(title_text text, author_text text) RETURNS t
 CREATE INDEX ON catalog_books (title_key, priority DESC);
 CREATE INDEX ON catalog_books (title_key, author_key);
 CREATE INDEX ON catalog_books USING gin (build_search_vector(title_text, author_text)) WITH (fastupdate = off);
+
+-- Open Library's authors and redirects persist after a load, so each of its three dumps can be loaded alone. No search reads them.
+CREATE TABLE catalog_authors (
+  id integer NOT NULL,
+  revision integer NOT NULL,
+  -- Redirects only.
+  target_id integer,
+  kind text COLLATE "C" NOT NULL,
+  author_key text COLLATE "C",
+  author_text text COLLATE "C"
+);
 
 -- The estimated number of books that contain a word. Rare words are absent.
 CREATE TABLE catalog_words (
@@ -88,5 +100,5 @@ END $$;
 
 DROP FUNCTION find_cover_candidates;
 DROP MATERIALIZED VIEW catalog_suggestions;
-DROP TABLE catalog_words, catalog_books;
+DROP TABLE catalog_words, catalog_authors, catalog_books;
 DROP FUNCTION build_search_vector;
