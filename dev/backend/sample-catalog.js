@@ -27,21 +27,27 @@ const split_query = (text) => {
 
 /** Every search finds covers: those of the best starter match, or else of the query itself. */
 export const create_sample_catalog_store = async ({ get_base_url }) => {
-  const books = (await read_starter_books()).map((book) => ({ ...book, image_url: get_cover_path(book), thumbnail_url: get_cover_path(book) }))
-  const store = create_memory_catalog_store({ books })
+  const add_cover_paths = (book) => ({ ...book, image_url: get_cover_path(book), thumbnail_url: get_cover_path(book) })
+  const store = create_memory_catalog_store({ books: (await read_starter_books()).map(add_cover_paths) })
   return {
-    list_suggestions: async (params) => (await store.list_suggestions(params)).map((item) => ({ ...item, coverUrl: get_base_url() + item.coverUrl })),
+    list_suggestions: async (params) => {
+      const items = await store.list_suggestions(params)
+      return items.map((item) => ({ ...item, coverUrl: get_base_url() + item.coverUrl }))
+    },
 
     search_covers: async ({ text }) => {
       const [best_match] = await store.search_covers({ text })
       const cover_url = get_base_url() + (best_match?.imageUrl ?? get_cover_path(split_query(text)))
-      return Array.from({ length: RESULT_COUNT }, (_, variant) => `${cover_url}&variant=${variant}`).map((url) => ({ thumbUrl: url, imageUrl: url }))
+      const urls = Array.from({ length: RESULT_COUNT }, (_, variant) => `${cover_url}&variant=${variant}`)
+      return urls.map((url) => ({ thumbUrl: url, imageUrl: url }))
     }
   }
 }
 
-export const register_sample_cover_route = (server) => server.get(COVER_PATH, { config: { rateLimit: false } }, async ({ query }, reply) => {
+const send_cover = async ({ query }, reply) => {
   const svg = draw_cover(parse_input({ schema: cover_query_schema, value: query }))
   const image = await sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer()
   return reply.type('image/jpeg').send(image)
-})
+}
+
+export const register_sample_cover_route = (server) => server.get(COVER_PATH, { config: { rateLimit: false } }, send_cover)

@@ -104,7 +104,8 @@ test('each server failure has a retry message, and a timeout keeps the cached pa
   backend.set_mode('error')
   const page = await open_discover()
   await wait_for_text(page, 'The server is having trouble')
-  for (const [mode, expected_text] of [['garbage', 'did not come from a Flyleaf server'], ['refusal', 'too many requests'], ['normal', 'DRM-free']]) {
+  const expected_texts = { garbage: 'did not come from a Flyleaf server', refusal: 'too many requests', normal: 'DRM-free' }
+  for (const [mode, expected_text] of Object.entries(expected_texts)) {
     backend.set_mode(mode)
     await press_button(page, 'Try again')
     await wait_for_text(page, expected_text)

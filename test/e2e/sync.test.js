@@ -131,7 +131,8 @@ test('the dev panel links a second device, and its backend modes interrupt sync 
   for (const frame of frames) await enable_sync(frame)
   await link_devices(...frames)
 
-  const select_mode = (mode) => Promise.all([page.waitForResponse('**/dev/mode'), page.getByRole('combobox', { name: 'Mode' }).selectOption(mode)])
+  const select_mode = (mode) =>
+    Promise.all([page.waitForResponse('**/dev/mode'), page.getByRole('combobox', { name: 'Mode' }).selectOption(mode)])
   await select_mode('error')
   await press_button(frames[0], 'Sync now')
   await wait_for_text(frames[0], 'Waiting for connection')

@@ -15,7 +15,8 @@ export const create_fake_network = ({ get_server, server_clock }) => {
     network.delivery_count += 1
     const response = await get_server(origin).inject({ method, url: path, query, payload: body, headers })
     network.delivery_count -= 1
-    return { status: response.statusCode, data: response.body && response.json(), headers: { date: new Date(server_clock.get_time_ms()).toUTCString() } }
+    const date = new Date(server_clock.get_time_ms()).toUTCString()
+    return { status: response.statusCode, data: response.body && response.json(), headers: { date } }
   }
 
   const send_request = async ({ method, url, params, data, headers, signal }) => {

@@ -17,7 +17,10 @@ export const start_database_proxy = async ({ database_url }) => {
     if (mode === 'reset') return client_socket.destroy()
     const database_socket = connect({ ...target, noDelay: true })
     sockets.add(client_socket)
-    client_socket.on('data', (chunk) => mode === 'stall' ? stalled_writes.push(() => database_socket.write(chunk)) : database_socket.write(chunk))
+    client_socket.on('data', (chunk) => {
+      if (mode === 'stall') stalled_writes.push(() => database_socket.write(chunk))
+      else database_socket.write(chunk)
+    })
     database_socket.pipe(client_socket)
     for (const event_name of ['error', 'close']) {
       client_socket.on(event_name, () => database_socket.destroy())
@@ -32,8 +35,9 @@ export const start_database_proxy = async ({ database_url }) => {
     if (mode === 'forward') stalled_writes.splice(0).forEach((write_chunk) => write_chunk())
   }
 
+  const credentials = `${encodeURIComponent(user)}:${encodeURIComponent(password ?? '')}`
   return {
-    database_url: `postgres://${encodeURIComponent(user)}:${encodeURIComponent(password ?? '')}@127.0.0.1:${server.address().port}/${database}`,
+    database_url: `postgres://${credentials}@127.0.0.1:${server.address().port}/${database}`,
     set_mode,
     has_stalled_query: () => stalled_writes.length > 0,
     close_proxy: () => {

@@ -6,10 +6,12 @@ import { fileURLToPath } from 'node:url'
 
 export const SERVER_SCRIPT_PATH = fileURLToPath(import.meta.resolve('#server/main.js'))
 
+const DEFAULT_ENVIRONMENT = { HOST: '', PORT: '0', RATE_LIMIT_PER_MINUTE: '', TRUSTED_PROXIES: '' }
+
 /** Resolves once the server listens. `stop_server` resolves with the exit code, which is null after SIGKILL. */
 export const start_server_process = async ({ database_url, environment, script_path = SERVER_SCRIPT_PATH }) => {
   const child = spawn(process.execPath, [script_path], {
-    env: { ...process.env, DATABASE_URL: database_url, HOST: '', PORT: '0', RATE_LIMIT_PER_MINUTE: '', TRUSTED_PROXIES: '', ...environment },
+    env: { ...process.env, ...DEFAULT_ENVIRONMENT, DATABASE_URL: database_url, ...environment },
     stdio: ['ignore', 'pipe', 'pipe']
   })
   const exit_code = once(child, 'close').then(([code]) => code)

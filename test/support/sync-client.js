@@ -6,7 +6,8 @@ import { hash } from 'node:crypto'
 export const build_sync_key = (label) => hash('sha256', String(label))
 
 /** `time_sec` counts from an arbitrary instant. */
-export const build_entry = (positionMs, time_sec = 0) => ({ positionMs, updatedAt: new Date(Date.UTC(2026, 0, 1) + time_sec * 1000).toISOString() })
+export const build_entry = (positionMs, time_sec = 0) =>
+  ({ positionMs, updatedAt: new Date(Date.UTC(2026, 0, 1) + time_sec * 1000).toISOString() })
 
 export const build_positions = ({ key_count, first_index = 0, entry = build_entry(1) }) =>
   Object.fromEntries(Array.from({ length: key_count }, (_, index) => [build_sync_key(first_index + index), entry]))
@@ -49,7 +50,8 @@ export const create_sync_client = ({ server, address, url }) => {
     create_device: async () => (await expect_status(201, 'POST /devices')).token,
     count_devices: async (token) => (await expect_status(200, 'GET /devices/me', { token })).deviceCount,
     delete_device: (token) => expect_status(204, 'DELETE /devices/me', { token }),
-    join_group: async (token, issuer_token) => expect_status(204, 'POST /pairings', { token, body: { code: await create_code(issuer_token) } }),
+    join_group: async (token, issuer_token) =>
+      expect_status(204, 'POST /pairings', { token, body: { code: await create_code(issuer_token) } }),
     get_positions: (token, query = '') => expect_status(200, `GET /positions${query}`, { token }),
     put_positions: (token, body) => expect_status(204, 'PUT /positions', { token, body })
   }

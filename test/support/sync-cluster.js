@@ -53,7 +53,8 @@ const start_device = async ({ network, server_url }) => {
     set_sync_enabled: (syncEnabled) => device.storage.settings.patch({ syncEnabled }),
     move_to: (position_ms, book_id = BOOK_ID) => device.playback.jump_to_position({ book_id, position_ms, reason: 'scrub' }),
     get_status: () => device.sync.get_state().status,
-    list_sync_history: () => device.storage.position_history.get(BOOK_ID).filter(({ reason }) => reason === 'sync').map((entry) => entry.positionMs),
+    list_sync_history: () =>
+      device.storage.position_history.get(BOOK_ID).filter(({ reason }) => reason === 'sync').map((entry) => entry.positionMs),
     list_offers: () => device.storage.position_offers.get(BOOK_ID).map((offer) => offer.positionMs)
   })
 }
@@ -97,7 +98,9 @@ export const start_cluster = ({ mock: { timers } }) => {
 
   const link_devices = async (issuer, device) => {
     for (const member of [issuer, device]) member.set_sync_enabled(true)
-    const code_text = await new Promise((resolve, reject) => issuer.sync.issue_pairing_code({ on_code: resolve, signal: AbortSignal.abort() }).catch(reject))
+    const code_text = await new Promise((resolve, reject) => {
+      issuer.sync.issue_pairing_code({ on_code: resolve, signal: AbortSignal.abort() }).catch(reject)
+    })
     await device.sync.redeem_pairing_code({ code_text })
     await issuer.sync.sync_now()
   }
@@ -113,5 +116,7 @@ export const start_cluster = ({ mock: { timers } }) => {
     for (const member of members) await member.sync.sync_now()
   }
 
-  return { server_clock, add_device, add_group, link_devices, sync_devices, advance_time, wait_until_idle, reset_servers: () => servers.clear() }
+  const reset_servers = () => servers.clear()
+
+  return { server_clock, add_device, add_group, link_devices, sync_devices, advance_time, wait_until_idle, reset_servers }
 }

@@ -19,11 +19,14 @@ after(() => Promise.all([backend.close(), file_server.close()]))
 const create_covered_book = async (test_context, text = 'The Salt Road Ada Winterbourne') => {
   const { file_system, root_directory } = await create_scratch_file_system(test_context)
   const storage = await open_memory_storage()
-  const context = { storage, file_system, image_resizer, network_monitor: { is_online: async () => true }, book_id: store_book({ storage }).id }
-  const [{ imageUrl: url }] = await search_covers({ api_client: create_api_client({ ...context, config: { server_url: backend.url } }), text })
+  const network_monitor = { is_online: async () => true }
+  const context = { storage, file_system, image_resizer, network_monitor, book_id: store_book({ storage }).id }
+  const api_client = create_api_client({ ...context, config: { server_url: backend.url } })
+  const [{ imageUrl: url }] = await search_covers({ api_client, text })
   await download_cover({ ...context, url })
 
-  const read_state = async () => ({ cover_path: storage.books.get(context.book_id).coverPath, paths: await readdir(root_directory, { recursive: true }) })
+  const read_state = async () =>
+    ({ cover_path: storage.books.get(context.book_id).coverPath, paths: await readdir(root_directory, { recursive: true }) })
   const initial_state = await read_state()
 
   const assert_download_fails = async (params, expected_message) => {

@@ -36,7 +36,8 @@ const write_inputs = (contents) => Promise.all(contents.map(async (content, inde
 
 const load_contents = async (...contents) => load_catalog({ database_url, paths: await write_inputs(contents) })
 
-const run_script = (paths) => promisify(execFile)(process.execPath, [SCRIPT_PATH, ...paths], { env: { ...process.env, DATABASE_URL: database_url } })
+const run_script = (paths) =>
+  promisify(execFile)(process.execPath, [SCRIPT_PATH, ...paths], { env: { ...process.env, DATABASE_URL: database_url } })
 
 const search_cover_ids = async (text) => list_cover_ids(await catalog_store.search_covers({ text }))
 
@@ -86,8 +87,10 @@ test('among many works of one title, the author or else the priority selects the
 
 test('recordings follow the starter titles once each, and replace only their own source', async () => {
   await load_contents(build_salt_road_line(1))
-  const list_funny_titles = async () => (await Promise.all([1, 2, 3, 4].map((page) => catalog_store.list_suggestions({ mood: 'Funny', page }))))
-    .flat().map(({ title }) => title)
+  const list_funny_titles = async () => {
+    const pages = await Promise.all([1, 2, 3, 4].map((page) => catalog_store.list_suggestions({ mood: 'Funny', page })))
+    return pages.flat().map(({ title }) => title)
+  }
   const starter_titles = await list_funny_titles()
   const books = [
     { id: 1, title: 'Geese \\N "Ganders"' },
@@ -132,13 +135,14 @@ test('every search during a load sees either the old or the new catalog', async 
 
 test('a load builds exactly the indexes of the schema, so the exchange builds none under its lock', async () => {
   await load_contents(build_salt_road_line(1))
-  const list_indexes = (table) => query_database({ database_url, text: 'SELECT indexname FROM pg_indexes WHERE tablename = $1', values: [table] })
+  const list_indexes = (table) =>
+    query_database({ database_url, text: 'SELECT indexname FROM pg_indexes WHERE tablename = $1', values: [table] })
   const indexes = await list_indexes('catalog_books_openlibrary')
   assert.equal(indexes.length, (await list_indexes('catalog_books')).length)
   for (const { indexname } of indexes) assert.match(indexname, /_next_/)
 })
 
-test('a load that waits for a long reader blocks no search, excludes a second load, and changes nothing when it is killed', async (test_context) => {
+test('a waiting load blocks no search, excludes a second load, and changes nothing when it is killed', async (test_context) => {
   await load_contents(build_salt_road_line(1))
   const reader = new pg.Client(database_url)
   await reader.connect()

@@ -62,13 +62,16 @@ for (const [store_name, catalog_store] of Object.entries(CATALOG_STORES)) {
     })
 
     test('unknown words, query operators and control characters give no results', async () => {
-      for (const q of ['zzyzx', '?!', "zzyzx' & !(x:* | \\", '\0', 'zq '.repeat(300)]) assert.deepEqual(await get_body('/covers', { q }), { results: [] })
+      for (const q of ['zzyzx', '?!', "zzyzx' & !(x:* | \\", '\0', 'zq '.repeat(300)]) {
+        assert.deepEqual(await get_body('/covers', { q }), { results: [] })
+      }
     })
 
     test('an invalid parameter gives a 400 that names it', async () => {
       for (const [url, name] of [
-        ['/discover', 'mood'], ['/discover?mood=Gloomy', 'mood'], ['/discover?mood=Funny&page=0', 'page'], ['/discover?mood=Funny&page=1.5', 'page'],
-        ['/discover?mood=Funny&page=1e30', 'page'], ['/covers', 'q'], ['/covers?q=+', 'q'], [`/covers?q=${'x'.repeat(MAX_COVER_QUERY_LENGTH + 1)}`, 'q']
+        ['/discover', 'mood'], ['/discover?mood=Gloomy', 'mood'], ['/discover?mood=Funny&page=0', 'page'],
+        ['/discover?mood=Funny&page=1.5', 'page'], ['/discover?mood=Funny&page=1e30', 'page'],
+        ['/covers', 'q'], ['/covers?q=+', 'q'], [`/covers?q=${'x'.repeat(MAX_COVER_QUERY_LENGTH + 1)}`, 'q']
       ]) {
         const response = await server.inject(url)
         assert.deepEqual([response.statusCode, response.json().message.split(':')[0]], [400, name])
@@ -78,6 +81,6 @@ for (const [store_name, catalog_store] of Object.entries(CATALOG_STORES)) {
 }
 
 test('both stores order suggestions alike', async () => {
-  const [memory_items, postgres_items] = await Promise.all(Object.values(CATALOG_STORES).map((store) => store.list_suggestions({ mood: 'Funny', page: 2 })))
-  assert.deepEqual(postgres_items, memory_items)
+  const query = { mood: 'Funny', page: 2 }
+  assert.deepEqual(await CATALOG_STORES.postgres.list_suggestions(query), await CATALOG_STORES.memory.list_suggestions(query))
 })

@@ -36,9 +36,10 @@ test('a response is validated and carries the server’s time', async () => {
 })
 
 test('no address, no connection and a token without its server each fail before any request', async () => {
-  await assert.rejects((await create_client({ server_url: null })).send_request(REGISTRATION), { name: 'UserError', code: 'no_server_address' })
-  await assert.rejects((await create_client({ is_online: false })).send_request(REGISTRATION), { code: 'offline', message: 'Internet connection needed' })
-  await assert.rejects((await create_client()).send_request({ ...REGISTRATION, token: 'token' }), { code: 'no_server_address' })
+  const register_device = async ({ token, ...options }) => (await create_client(options)).send_request({ ...REGISTRATION, token })
+  await assert.rejects(register_device({ server_url: null }), { name: 'UserError', code: 'no_server_address' })
+  await assert.rejects(register_device({ is_online: false }), { code: 'offline', message: 'Internet connection needed' })
+  await assert.rejects(register_device({ token: 'token' }), { code: 'no_server_address' })
 })
 
 test('each failure mode has its own code, and a captive portal’s 200 does not acknowledge a write', async (test_context) => {
@@ -46,7 +47,9 @@ test('each failure mode has its own code, and a captive portal’s 200 does not 
   const { send_request } = await create_client()
   for (const [mode, code] of Object.entries({ error: 'server_error', refusal: 'rate_limited', garbage: 'invalid_response' })) {
     backend.set_mode(mode)
-    for (const request of [REGISTRATION, { method: 'PUT', path: '/positions', body: {} }]) await assert.rejects(send_request(request), { code })
+    for (const request of [REGISTRATION, { method: 'PUT', path: '/positions', body: {} }]) {
+      await assert.rejects(send_request(request), { code })
+    }
   }
   for (const mode of ['timeout', 'delay']) {
     backend.set_mode(mode)

@@ -99,7 +99,9 @@ const declare_position_tests = (sync_store) => {
 
   test('a group of 50,000 keys takes updates, and refuses a new key and a merge whole', async () => {
     const { tokens: [token, other_token], ...api } = await start_api({ sync_store, device_count: 2 })
-    for (let first_index = 0; first_index < 50_000; first_index += 1000) await api.put_positions(token, build_positions({ key_count: 1000, first_index }))
+    for (let first_index = 0; first_index < 50_000; first_index += 1000) {
+      await api.put_positions(token, build_positions({ key_count: 1000, first_index }))
+    }
     const update = { [build_sync_key(0)]: build_entry(5, 5) }
     await api.put_positions(token, update)
     const body = { [build_sync_key(0)]: build_entry(6, 6), [KEY_A]: build_entry(1) }
@@ -187,8 +189,8 @@ const declare_device_tests = (sync_store) => {
   })
 }
 
-for (const [store_name, sync_store] of [['in-memory store', create_memory_sync_store()], ['PostgreSQL store', postgres.stores.sync_store]]) {
-  describe(store_name, () => {
+for (const [store_name, sync_store] of Object.entries({ memory: create_memory_sync_store(), postgres: postgres.stores.sync_store })) {
+  describe(`the ${store_name} sync store`, () => {
     declare_position_tests(sync_store)
     declare_pairing_tests(sync_store)
     declare_device_tests(sync_store)
@@ -197,8 +199,10 @@ for (const [store_name, sync_store] of [['in-memory store', create_memory_sync_s
 
 test('PostgreSQL holds no token, code or address, and nothing of a group whose devices leave together', async () => {
   await query_database({ ...database, text: 'TRUNCATE sync_groups CASCADE' })
-  const dump_tables = async (names) =>
-    JSON.stringify(await query_database({ ...database, text: names.map((name) => `SELECT ${name}::text FROM ${name}`).join(' UNION ALL ') }))
+  const dump_tables = async (names) => {
+    const text = names.map((name) => `SELECT ${name}::text FROM ${name}`).join(' UNION ALL ')
+    return JSON.stringify(await query_database({ ...database, text }))
+  }
   const group_tables = ['sync_groups', 'devices', 'positions', 'pairing_codes']
   const { tokens, address, ...api } = await start_api({ ...postgres.stores, device_count: 4 })
   for (const token of tokens) await api.join_group(token, tokens[0])

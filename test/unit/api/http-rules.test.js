@@ -60,7 +60,9 @@ test('every ISO 8601 notation of an instant is stored as that instant, and surpl
 test('a malformed body, query or path gives 400, and an unknown route 404', async () => {
   const { token, send_request } = await start_api()
   const assert_invalid = async (route, options) => assert_error(await send_request(route, { token, ...options }), 400, 'invalid_request')
-  for (const body of ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}', { short: build_entry(1) }]) await assert_invalid('PUT /positions', { body })
+  for (const body of ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}', { short: build_entry(1) }]) {
+    await assert_invalid('PUT /positions', { body })
+  }
   for (const body of ['', {}, { code: 1 }, { code: 'A'.repeat(101) }]) await assert_invalid('POST /pairings', { body })
   for (const keys of ['', 'short', Array(21).fill(KEY), `${KEY}&keys=${KEY}`]) await assert_invalid(`GET /positions?keys=${keys}`)
   await assert_invalid('PUT /positions', { body: '{}', headers: { 'content-type': 'text/plain' } })
@@ -93,7 +95,9 @@ test('the general limit counts each token across routes, and unknown tokens by a
   assert.ok(Number(response.headers['retry-after']) > 0)
 
   const send_unknown_token = () => send_request('GET /positions', { token: randomBytes(32).toString('base64url') })
-  for (const expected of [[401, 'unauthorized'], [401, 'unauthorized'], [429, 'rate_limited']]) assert_error(await send_unknown_token(), ...expected)
+  for (const expected of [[401, 'unauthorized'], [401, 'unauthorized'], [429, 'rate_limited']]) {
+    assert_error(await send_unknown_token(), ...expected)
+  }
   assert.deepEqual(await get_positions(await create_device()), {})
 })
 
@@ -127,7 +131,8 @@ test('the configuration defaults to loopback without a proxy, and names an inval
   const DATABASE_URL = 'postgres://localhost/flyleaf'
   assert.deepEqual(read_config({ DATABASE_URL: ` ${DATABASE_URL}\n`, HOST: '' }),
     { database_url: DATABASE_URL, host: '127.0.0.1', port: 3000, rate_limit_per_minute: undefined, trusted_proxies: undefined })
-  for (const [name, value] of Object.entries({ DATABASE_URL: 'flyleaf', PORT: 'http', RATE_LIMIT_PER_MINUTE: '0', TRUSTED_PROXIES: 'true' })) {
+  const invalid_variables = { DATABASE_URL: 'flyleaf', PORT: 'http', RATE_LIMIT_PER_MINUTE: '0', TRUSTED_PROXIES: 'true' }
+  for (const [name, value] of Object.entries(invalid_variables)) {
     assert.throws(() => read_config({ DATABASE_URL, [name]: value }), { message: new RegExp(`^${name} must [^\\n]+$`) })
   }
 })

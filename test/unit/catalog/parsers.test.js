@@ -26,7 +26,8 @@ const assert_row_or_skip = ({ row, skip_reason }) => {
 
 test('a work keeps its valid cover ids, and author references of every published shape', () => {
   const authors = [{ type: 'role' }, { author: get_author_key(7) }, null, { author: { key: get_author_key(8) } }]
-  const { row } = parse_dump_line(build_work_line({ id: 1, title: 'The Salt\0 Road', subtitle: 'A Memoir', covers: [-1, null, 5, 2 ** 40, 6], authors }))
+  const covers = [-1, null, 5, 2 ** 40, 6]
+  const { row } = parse_dump_line(build_work_line({ id: 1, title: 'The Salt\0 Road', subtitle: 'A Memoir', covers, authors }))
   assert.deepEqual(row, {
     kind: 'work', id: '1', revision: '1', title_key: 'salt road', title_text: 'salt road memoir', author_ids: ['7', '8'], cover_ids: [5, 6]
   })
@@ -47,15 +48,18 @@ test('each unusable line has its own skip reason', () => {
 })
 
 test('a dump record with fields of any type becomes a row or a skip', () => {
-  const header = fc.constantFrom({ type: 'work', key: '/works/OL1W', covers: [1] }, ...['author', 'redirect'].map((type) => ({ type, key: get_author_key(1) })))
-  assert_property(fc.property(header, build_any_fields(['title', 'subtitle', 'covers', 'authors', 'name', 'location']), (header, fields) => {
+  const author_headers = ['author', 'redirect'].map((type) => ({ type, key: get_author_key(1) }))
+  const header = fc.constantFrom({ type: 'work', key: '/works/OL1W', covers: [1] }, ...author_headers)
+  const any_fields = build_any_fields(['title', 'subtitle', 'covers', 'authors', 'name', 'location'])
+  assert_property(fc.property(header, any_fields, (header, fields) => {
     assert_row_or_skip(parse_dump_line(build_dump_line({ ...header, ...fields })))
   }), { run_count: 500 })
 })
 
 test('chunk boundaries and line endings do not change the results of a dump', () => {
   const titles = fc.array(fc.string({ unit: 'grapheme' }))
-  return assert_property(fc.asyncProperty(titles, fc.constantFrom('\n', '\r\n'), fc.integer({ min: 1, max: 400 }), async (titles, line_end, chunk_length) => {
+  const line_ends = fc.constantFrom('\n', '\r\n')
+  return assert_property(fc.asyncProperty(titles, line_ends, fc.integer({ min: 1, max: 400 }), async (titles, line_end, chunk_length) => {
     const lines = titles.map((title, index) => build_work_line({ id: index + 1, title: `${title}\u2028` }))
     const results = await collect_results(read_dump_batches(split_text(lines.join(line_end), chunk_length)))
     assert.deepEqual(results, lines.map((line, index) => ({ ...parse_dump_line(line), position: index + 1 })))
@@ -66,8 +70,10 @@ test('input without line breaks is refused at the line limit', async () => {
   await assert.rejects(collect_results(read_dump_batches(['x'.repeat(MAX_LINE_LENGTH), 'x'])), /a line exceeds/)
 })
 
-test('a recording gets its article back, loses its version note, and has clean HTTPS addresses', () => {
-  const fields = { title: 'Salt Road (Version 2)', title_prefix: 'The ', coverart_jpg: ' http://images.test/a b.jpg', coverart_thumbnail: null }
+test('a recording’s title includes title_prefix and omits the version note, and its URLs use HTTPS', () => {
+  const fields = {
+    title: 'Salt Road (Version 2)', title_prefix: 'The ', coverart_jpg: ' http://images.test/a b.jpg', coverart_thumbnail: null
+  }
   const { row } = parse_librivox_book(build_recording({ id: 1, ...fields }))
   assert.deepEqual([row.title, row.author, row.thumbnail_url], ['The Salt Road', 'Ada Winterbourne', 'https://images.test/a%20b.jpg'])
   assert.equal(parse_librivox_book(build_recording({ id: 1, title: 'Été, Version 3', title_prefix: "L'" })).row.title, "L'Été")
@@ -75,7 +81,8 @@ test('a recording gets its article back, loses its version note, and has clean H
 
 test('genres map to moods by id, for English recordings only', () => {
   const list_moods = (fields) => parse_librivox_book(build_recording({ id: 1, ...fields })).row.moods
-  assert.deepEqual(list_moods({ genre_ids: [19, 98, 27, 22, 5, 3, 20] }), ['Classic', 'Adventure', 'Mystery', 'Romance', 'Thoughtful', 'Funny'])
+  const genre_ids = [19, 98, 27, 22, 5, 3, 20]
+  assert.deepEqual(list_moods({ genre_ids }), ['Classic', 'Adventure', 'Mystery', 'Romance', 'Thoughtful', 'Funny'])
   assert.deepEqual(list_moods({ genre_ids: [4] }), [])
   assert.deepEqual(list_moods({ genre_ids: [19], language: 'ENGLISH' }), ['Funny'])
   assert.deepEqual(list_moods({ genre_ids: [19], language: 'German' }), [])

@@ -14,7 +14,8 @@ const start_discover = async () => {
     const item = { title: `${mood} ${page}`, author: '', coverUrl: 'https://images.test/1.jpg', link: 'https://recordings.test/1' }
     return { data: { items: page <= server.page_count ? [item] : [] } }
   }
-  const load_page = (params) => load_suggestions({ api_client: { send_request }, storage, clock: create_fake_clock(), mood: 'Funny', ...params })
+  const load_page = (params) =>
+    load_suggestions({ api_client: { send_request }, storage, clock: create_fake_clock(), mood: 'Funny', ...params })
   const get_title = (mood = 'Funny') => {
     const page = get_current_page({ view: storage.discover_view.get(), mood })
     return storage.suggestion_cache.get(get_cache_id({ mood, page })).items[0].title
@@ -53,7 +54,8 @@ test('a failed refresh keeps the page, and an offline refresh cycles through the
 
 test('a link opens only when it is a web address and the device is online', async () => {
   const open_url = mock.fn()
-  const open_address = (url, is_online = true) => open_link({ network_monitor: { is_online: async () => is_online }, url_handler: { open_url }, url })
+  const open_address = (url, is_online = true) =>
+    open_link({ network_monitor: { is_online: async () => is_online }, url_handler: { open_url }, url })
   await assert.rejects(open_address('https://recordings.test/1', false), { message: 'Internet connection needed' })
   await assert.rejects(open_address('tel:5550100'), { code: 'link_failed' })
   await open_address('https://recordings.test/2')

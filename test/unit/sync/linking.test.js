@@ -78,7 +78,10 @@ test('a token is sent only to the server that issued it, and returning to that s
   await advance_time(0)
   assert.deepEqual(get_link_state(phone), ['synced', 2, false])
 
-  const list_tokens = (server_url) => [...new Set(phone.network.requests.flatMap(({ origin, headers }) => origin === server_url ? headers.Authorization ?? [] : []))]
+  const list_tokens = (server_url) => {
+    const requests = phone.network.requests.filter(({ origin }) => origin === server_url)
+    return [...new Set(requests.flatMap(({ headers }) => headers.Authorization ?? []))]
+  }
   const tokens = [SERVER_URL, 'https://other.example.test'].flatMap(list_tokens)
   assert.deepEqual([tokens.length, new Set(tokens).size], [2, 2])
 })

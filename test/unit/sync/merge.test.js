@@ -17,9 +17,8 @@ const start_pair = async (test_context, clock_errors_ms) => {
 }
 
 test('a move is dated by the server’s time minus its age, and after the newest entry held', () => {
-  const stamp_move = (params) => Date.parse(compute_entry({
-    position: { positionMs: 1, updatedAt: new Date(500_000).toISOString(), deviceId: 'device' }, newest_entry: null, server_time_ms: 9000, ...params
-  }).updatedAt)
+  const position = { positionMs: 1, updatedAt: new Date(500_000).toISOString(), deviceId: 'device' }
+  const stamp_move = (params) => Date.parse(compute_entry({ position, newest_entry: null, server_time_ms: 9000, ...params }).updatedAt)
   assert.equal(stamp_move({ device_time_ms: 502_000 }), 7000)
   assert.equal(stamp_move({ device_time_ms: 1000 }), 9000)
   assert.equal(stamp_move({ device_time_ms: YEAR_MS }), 0)
@@ -210,6 +209,7 @@ test('a kill after any write of an exchange loses neither a local move nor a rem
     await tablet.restart_app()
     await sync_devices(tablet, phone)
     const { books, completions } = tablet.storage
-    assert.deepEqual([phone.get_stored_position('emma'), books.get(BOOK_ID).status, completions.get(BOOK_ID).length], [MINUTE_MS, 'finished', 1])
+    assert.equal(phone.get_stored_position('emma'), MINUTE_MS)
+    assert.deepEqual([books.get(BOOK_ID).status, completions.get(BOOK_ID).length], ['finished', 1])
   }
 })

@@ -6,7 +6,8 @@ import { test } from 'node:test'
 import { MINUTE_MS } from '#test/support/playback.js'
 import { BOOK_ID, start_cluster } from '#test/support/sync-cluster.js'
 
-const take_pushed_entries = (device) => device.network.requests.splice(0).flatMap(({ method, body }) => method === 'PUT' ? Object.values(body) : [])
+const take_pushed_entries = (device) =>
+  device.network.requests.splice(0).flatMap(({ method, body }) => method === 'PUT' ? Object.values(body) : [])
 
 const take_pushed_positions = (device) => take_pushed_entries(device).map((entry) => entry.positionMs)
 
@@ -74,7 +75,8 @@ test('a failed push is retried with backoff, and neither a retry nor a restart c
   const { add_group, advance_time } = start_cluster(test_context)
   const [device] = await add_group()
   const attempt_times_sec = []
-  device.network.get_fault = ({ method }) => method === 'PUT' && attempt_times_sec.push(device.clock.get_monotonic_ms() / 1000) && 'lose_request'
+  device.network.get_fault = ({ method }) =>
+    method === 'PUT' && attempt_times_sec.push(device.clock.get_monotonic_ms() / 1000) && 'lose_request'
   device.move_to(MINUTE_MS)
   await advance_time(400_000)
   assert.deepEqual([device.get_status(), attempt_times_sec], ['waiting', [1, 3, 7, 15, 31, 63, 127, 247, 367]])
