@@ -21,14 +21,14 @@ export const create_memory_sync_store = () => {
 
   return {
     check_health: async () => {},
-    increment_counter: async ({ counter_key, increment, time_ms, window_ms }) => {
+    increment_counters: async ({ increments, time_ms, window_ms }) => increments.map(({ counter_key, increment }) => {
       const counter = request_counters.get(counter_key)
       const next_counter = counter?.window_end_ms > time_ms
         ? { ...counter, request_count: counter.request_count + increment }
         : { request_count: increment, window_end_ms: time_ms + window_ms }
       request_counters.set(counter_key, next_counter)
       return next_counter
-    },
+    }),
     delete_expired_counters: async ({ time_ms }) => {
       for (const [counter_key, counter] of request_counters) if (counter.window_end_ms <= time_ms) request_counters.delete(counter_key)
     },

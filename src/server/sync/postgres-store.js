@@ -4,6 +4,7 @@
 import { run_transaction } from '#server/database/pool.js'
 
 import { create_unauthorized_error, create_unknown_code_error } from './errors.js'
+import { delete_expired_counters, increment_counters } from './postgres-counters.js'
 import { copy_positions, create_position_writer, get_positions } from './postgres-positions.js'
 
 const delete_group_if_empty = async ({ client, group_id }) => {
@@ -62,29 +63,13 @@ const redeem_pairing_code = async ({ client, token_hash, code_hash, time_ms }) =
   await delete_group_if_empty({ client, group_id: source_group_id })
 }
 
-const increment_counter = async ({ client, counter_key, increment, time_ms, window_ms }) => {
-  const { rows: [counter] } = await client.query(`
-    INSERT INTO request_counters AS stored (counter_key, request_count, window_ends_at) VALUES ($1, $4, $3)
-    ON CONFLICT (counter_key) DO UPDATE SET
-      request_count = CASE WHEN stored.window_ends_at > $2 THEN stored.request_count + $4 ELSE $4 END,
-      window_ends_at = CASE WHEN stored.window_ends_at > $2 THEN stored.window_ends_at ELSE $3 END
-    RETURNING request_count, window_ends_at`, [counter_key, new Date(time_ms), new Date(time_ms + window_ms), increment])
-  return { request_count: counter.request_count, window_end_ms: counter.window_ends_at.getTime() }
-}
-
-const delete_expired_counters = async ({ client, time_ms }) => {
-  await client.query(`
-    DELETE FROM request_counters
-    WHERE counter_key IN (SELECT counter_key FROM request_counters WHERE window_ends_at <= $1 FOR UPDATE SKIP LOCKED)`, [new Date(time_ms)])
-}
-
 export const create_postgres_sync_store = ({ pool }) => {
   const bind_pool = (run_query) => (params) => run_query({ client: pool, ...params })
   const bind_transaction = (run_queries) => (params) =>
     run_transaction({ pool, run_queries: (client) => run_queries({ client, ...params }) })
   return {
     check_health: async () => { await pool.query('SELECT') },
-    increment_counter: bind_pool(increment_counter),
+    increment_counters: bind_pool(increment_counters),
     delete_expired_counters: bind_pool(delete_expired_counters),
     create_device: bind_pool(create_device),
     count_devices: bind_pool(count_devices),

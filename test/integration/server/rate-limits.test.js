@@ -47,7 +47,7 @@ for (const [store_name, sync_store] of Object.entries({ memory: create_memory_sy
 
     test('a limit reached on one server applies on the other, and takes few writes', async (test_context) => {
       const send_request = await start_servers({ test_context, sync_store })
-      const { mock } = test_context.mock.method(sync_store, 'increment_counter')
+      const { mock } = test_context.mock.method(sync_store, 'increment_counters')
       const count_refusals = async (length) => (await Promise.all(Array.from({ length }, () => send_request('GET /devices/me'))))
         .filter(({ status }) => status === 429).length
       assert.deepEqual([await count_refusals(DEFAULT_RATE_LIMIT_PER_MINUTE + 1), await count_refusals(30), mock.callCount()], [1, 30, 21])
