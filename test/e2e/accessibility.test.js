@@ -8,6 +8,7 @@ import axe from 'axe-core'
 import { TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { get_button, open_tab, press_button } from '#test/support/browser.js'
+import { choose_files, M4B_FIXTURE_PATH, open_import } from '#test/support/import-book.js'
 import { list_layout_problems } from '#test/support/layout-problems.js'
 import { choose_menu_item, get_shelf_book, seed_library } from '#test/support/library-screens.js'
 import { tour_screens } from '#test/support/screen-tour.js'
@@ -69,10 +70,15 @@ test('the focused field and "Save" stay above a landscape keyboard', async () =>
       const { left, top, bottom } = element.getBoundingClientRect()
       return [top + 1, bottom - 1].every((y) => element.contains(document.elementFromPoint(left + 1, y)))
     }
-    const elements = [document.activeElement, document.querySelector('[aria-label=Save]')]
-    return document.documentElement.matches('.keyboard-visible') && document.activeElement.matches('textarea') && elements.every(is_uncovered)
+    const elements = [document.activeElement, ...document.querySelectorAll('[aria-label=Save]')]
+    return document.documentElement.matches('.keyboard-visible') && document.activeElement.matches('input, textarea') && elements.every(is_uncovered)
   })
   await seed_library({ page })
+  await open_import(page)
+  await choose_files(page, [M4B_FIXTURE_PATH])
+  await page.getByRole('textbox', { name: 'Author' }).focus()
+  await wait_for_uncovered_form()
+  await press_button(page, 'Cancel')
   await get_shelf_book(page, 'Emma').click()
   await press_button(page, 'Rate and review')
   await page.getByRole('textbox').focus()

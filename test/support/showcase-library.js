@@ -29,20 +29,20 @@ const CURRENT_CHAPTER_INDEX = 5
 
 // In Shelf order. A book with `stars` is finished, and one without a cover `variant` has no art.
 const BOOKS = [
-  { title: 'Moby-Dick', author: 'Herman Melville', variant: 46, duration_min: 1436, fraction: 0.12 },
-  { title: 'Emma', author: 'Jane Austen', variant: 36, duration_min: 962, stars: 5, review: 'Even funnier aloud. Miss Bates needs a voice.' },
-  { title: 'Walden', author: 'Henry D. Thoreau', variant: 14, duration_min: 680 },
-  { title: 'Dracula', author: 'Bram Stoker', variant: 10, duration_min: 931, fraction: 0.7 },
-  { title: 'The Time Machine', author: 'H. G. Wells', variant: 19, duration_min: 221, stars: 4 },
+  { title: 'Moby-Dick', author: 'Herman Melville', variant: 18, duration_min: 1436, fraction: 0.12 },
+  { title: 'Emma', author: 'Jane Austen', variant: 22, duration_min: 962, stars: 5, review: 'Even funnier aloud. Miss Bates needs a voice.' },
+  { title: 'Walden', author: 'Henry D. Thoreau', variant: 42, duration_min: 680 },
+  { title: 'Dracula', author: 'Bram Stoker', variant: 66, duration_min: 931, fraction: 0.7 },
+  { title: 'The Time Machine', author: 'H. G. Wells', variant: 47, duration_min: 221, stars: 4 },
   { title: 'Jane Eyre', author: 'Charlotte Brontë', variant: 13, duration_min: 1117, stars: 4.5, review: 'Made every walk home longer.' },
-  { title: 'Treasure Island', author: 'R. L. Stevenson', variant: 15, duration_min: 452, stars: 3.5 },
-  { title: 'Frankenstein', author: 'Mary Shelley', variant: 44, duration_min: 496 },
-  { title: 'Middlemarch', author: 'George Eliot', variant: 48, duration_min: 1905, fraction: 0.33 },
-  { title: 'The Odyssey', author: 'Homer', variant: 52, duration_min: 678, stars: 4 },
-  { title: 'Kidnapped', author: 'R. L. Stevenson', variant: 12, duration_min: 470 },
-  { title: 'Persuasion', author: 'Jane Austen', variant: 30, duration_min: 497, stars: 4.5 },
-  { title: 'White Fang', author: 'Jack London', variant: 18, duration_min: 463 },
-  { title: 'Candide', author: 'Voltaire', variant: 48, duration_min: 226, stars: 3 },
+  { title: 'Treasure Island', author: 'R. L. Stevenson', variant: 43, duration_min: 452, stars: 3.5 },
+  { title: 'Frankenstein', author: 'Mary Shelley', variant: 37, duration_min: 496 },
+  { title: 'Middlemarch', author: 'George Eliot', variant: 104, duration_min: 1905, fraction: 0.33 },
+  { title: 'The Odyssey', author: 'Homer', variant: 59, duration_min: 678, stars: 4 },
+  { title: 'Kidnapped', author: 'R. L. Stevenson', variant: 124, duration_min: 470 },
+  { title: 'Persuasion', author: 'Jane Austen', variant: 9, duration_min: 497, stars: 4.5 },
+  { title: 'White Fang', author: 'Jack London', variant: 11, duration_min: 463 },
+  { title: 'Candide', author: 'Voltaire', variant: 118, duration_min: 226, stars: 3 },
   { title: LONG_TITLE, author: 'Daniel Defoe', duration_min: 815, stars: 3.5 },
   { title: '吾輩は猫である', author: '夏目漱石', duration_min: 1290, fraction: 0.05 },
   { title: 'ألف ليلة وليلة', author: '', duration_min: 2410, hasAudio: false }
@@ -74,7 +74,7 @@ const store_featured_book = (storage) => {
   store_rating({ storage, book, stars: 4.5, ratedAt: get_past_timestamp(40) })
   store_note({ storage, book, positionMs: 3_492_000, text: 'The world is full of obvious things which nobody by any chance ever observes.' })
   store_note({ storage, book, positionMs: 5_130_000, note: 'Why steal only one boot?' })
-  return { book, variant: 26 }
+  return { book, variant: 82 }
 }
 
 const store_listed_book = ({ storage, index, variant, duration_min, stars, review = null, fraction = stars ? 1 : 0, ...fields }) => {

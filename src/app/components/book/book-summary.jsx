@@ -37,7 +37,7 @@ export const BookSummary = ({ book }) => {
       <BookCover book={book} size={cover_size} />
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH_PT * fontScale }]}>
         {!is_title_long && title}
-        <Text selectable>{format_author(book.author)}</Text>
+        <Text selectable style={styles.author}>{format_author(book.author)}</Text>
         <View>{detail_lines.map((line, index) => Boolean(line) && <Text key={index} variant='secondary' color='text_muted'>{line}</Text>)}</View>
         {rating && <Stars value={rating.stars} size={18} />}
       </View>
@@ -47,6 +47,7 @@ export const BookSummary = ({ book }) => {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  title: { width: '100%' },
+  title: { width: '100%', textAlign: 'left' },
+  author: { textAlign: 'left' },
   details: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs }
 })

@@ -15,10 +15,12 @@ import { Text } from './text.jsx'
 const COMPACT_SIZE_PT = 80
 const THUMBNAIL_MAX_SIZE_PT = 220
 
+const get_initial = (title) => title.replace(/^(the|an?) (?=\S)/i, '').match(/[\p{L}\p{N}]/u)?.[0].toUpperCase()
+
 /** Returns the font size, as a fraction of the cover's, at which the longest word fits a line and a short title fills about three. */
 const get_title_scale = (title) => {
   const line_length = Math.max(title.length / 2.5, ...title.split(/\s/).map((word) => word.length))
-  return Math.min(0.16, Math.max(0.09, 0.66 / (line_length * GLYPH_WIDTH_EM)))
+  return Math.min(0.14, Math.max(0.09, 0.66 / (line_length * GLYPH_WIDTH_EM)))
 }
 
 const TypographicCover = ({ title, author, size }) => {
@@ -28,14 +30,14 @@ const TypographicCover = ({ title, author, size }) => {
   if (size < COMPACT_SIZE_PT) {
     return (
       <View style={[styles.art, styles.initial, background_style]}>
-        <Text variant='display' allowFontScaling={false} style={get_text_style(0.45)}>{title.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase()}</Text>
+        <Text variant='display' allowFontScaling={false} style={get_text_style(0.45)}>{get_initial(title)}</Text>
       </View>
     )
   }
   const title_scale = get_title_scale(title)
   return (
     <View style={[styles.art, styles.typographic, background_style]}>
-      <Text variant='strong' allowFontScaling={false} numberOfLines={Math.floor(0.42 / title_scale)} style={get_text_style(title_scale)}>{title}</Text>
+      <Text variant='strong' allowFontScaling={false} numberOfLines={Math.floor(0.43 / title_scale)} style={get_text_style(title_scale)}>{title}</Text>
       <View style={{ gap: size * 0.03 }}>
         <View style={[styles.rule, { backgroundColor: COVER_TEXT_COLOR }]} />
         <Text allowFontScaling={false} numberOfLines={2} style={get_text_style(0.062)}>{author}</Text>

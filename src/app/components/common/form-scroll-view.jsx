@@ -1,6 +1,6 @@
 // Keeps the focused field, with its label and its error, visible above the keyboard.
 
-import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react'
+import { createContext, useContext, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react'
 import { ScrollView } from 'react-native'
 
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
@@ -11,9 +11,10 @@ const MARGIN_PT = SPACE.sm
 /** Null while the keyboard is hidden. */
 const ViewportContext = createContext(null)
 
-export const FormScrollView = ({ ref, children, ...props }) => {
-  const default_ref = useRef(null)
-  const scroll_ref = ref ?? default_ref
+/** A `ScrollView`, which can also be the `renderScrollComponent` of a list. */
+export const FormScrollView = ({ ref, onLayout, onScroll, children, ...props }) => {
+  const scroll_ref = useRef(null)
+  useImperativeHandle(ref, () => scroll_ref.current, [])
   const offset_ref = useRef(0)
   const [height, set_height] = useState(0)
   const is_keyboard_visible = useKeyboardVisible()
@@ -24,17 +25,20 @@ export const FormScrollView = ({ ref, children, ...props }) => {
       scroll_ref.current?.scrollTo({ y: Math.max(0, Math.min(top - MARGIN_PT, Math.max(min_offset, offset_ref.current))), animated: false })
     })
     return is_keyboard_visible ? { max_field_height: height - 2 * MARGIN_PT, reveal_field } : null
-  }, [is_keyboard_visible, height, scroll_ref])
+  }, [is_keyboard_visible, height])
+
+  const handle_layout = (event) => {
+    set_height(event.nativeEvent.layout.height)
+    onLayout?.(event)
+  }
+
+  const handle_scroll = (event) => {
+    offset_ref.current = event.nativeEvent.contentOffset.y
+    onScroll?.(event)
+  }
 
   return (
-    <ScrollView
-      {...props}
-      ref={scroll_ref}
-      keyboardShouldPersistTaps='handled'
-      scrollEventThrottle={100}
-      onLayout={({ nativeEvent }) => set_height(nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => { offset_ref.current = nativeEvent.contentOffset.y }}
-    >
+    <ScrollView scrollEventThrottle={100} {...props} ref={scroll_ref} keyboardShouldPersistTaps='handled' onLayout={handle_layout} onScroll={handle_scroll}>
       <ViewportContext value={viewport}>{children}</ViewportContext>
     </ScrollView>
   )

@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native'
 import { sum_by } from '#app/common/collections.js'
 import { format_bytes, format_count, format_integer } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
+import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -94,7 +95,7 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
         maxToRenderPerBatch={4}
         windowSize={7}
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps='handled'
+        renderScrollComponent={(props) => <FormScrollView {...props} />}
         contentContainerStyle={margin_style}
       />
     </Page>

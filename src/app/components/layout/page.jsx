@@ -61,7 +61,7 @@ export const Page = ({ title, actions, footer, has_back_button = false, has_unsa
         </BarTextScale>
       </View>
       {is_scrollable
-        ? <FormScrollView ref={scroll_ref} contentContainerStyle={[styles.content, margin_style]}>{children}</FormScrollView>
+        ? <FormScrollView ref={scroll_ref} tabIndex={0} contentContainerStyle={[styles.content, margin_style]}>{children}</FormScrollView>
         : <View style={styles.fill}>{children}</View>}
       {Boolean(footer) && <View style={[styles.footer, margin_style, bar_style]}><BarTextScale>{footer}</BarTextScale></View>}
     </View>

@@ -12,13 +12,14 @@ import { BarTextScale, Text } from '#app/components/common/text.jsx'
 import { press_emitter } from '#app/components/common/touchable.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { hide_toast } from '#app/store/toast.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 const CONFIRMATION_DURATION_MS = 4000
 // An error or an action needs time to be read and answered.
 const EXTENDED_DURATION_MS = 10_000
-// Beneath a page's header, and clear of the controls at the bottom of Player and of forms.
+// Beneath a page's header. A short window has no room there, but has it between the header's buttons.
 const FLOATING_TOP_PT = 60
 
 /** Announces the toast and hides it in time. A change of `view_key` also hides a confirmation, unless the same input caused both. */
@@ -46,6 +47,7 @@ export const useToastLifetime = (view_key) => {
 export const Toast = ({ is_floating = false }) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const { is_short } = useWindowClass()
   const dispatch = useDispatch()
   const toast = useSelector((state) => state.toast)
   if (toast === null) return null
@@ -56,7 +58,7 @@ export const Toast = ({ is_floating = false }) => {
   }
 
   const frame_style = is_floating
-    ? [styles.floating_frame, { top: insets.top + FLOATING_TOP_PT }]
+    ? [styles.floating_frame, { top: insets.top + (is_short ? 0 : FLOATING_TOP_PT) }]
     : [styles.bar, { paddingLeft: insets.left, paddingRight: insets.right }]
 
   return (

@@ -32,7 +32,7 @@ export const PlayerTitles = ({ book, is_compact }) => {
       <View style={styles.titles}>
         {counter && <Text variant='label' color='text_muted'>{counter}</Text>}
         <Text variant={is_large ? 'title' : 'display'} numberOfLines={2} style={styles.title}>{title}</Text>
-        <Text variant='secondary' color='text_muted' numberOfLines={1}>{subtitle}</Text>
+        <Text variant='secondary' color='text_muted' numberOfLines={1} style={styles.subtitle}>{subtitle}</Text>
       </View>
     </Touchable>
   )
@@ -40,5 +40,6 @@ export const PlayerTitles = ({ book, is_compact }) => {
 
 const useStyles = create_styles_hook((tokens) => ({
   titles: { gap: SPACE.xs },
-  title: { textShadowColor: tokens.glow, textShadowRadius: 6 }
+  subtitle: { textAlign: 'left' },
+  title: { textAlign: 'left', textShadowColor: tokens.glow, textShadowRadius: 6 }
 }))

@@ -31,7 +31,7 @@ export const ShelfItem = memo(function ShelfItem ({ book, geometry, is_selected,
 
   const artwork = (
     <View style={{ width: cover_size }}>
-      <View style={!book.hasAudio && styles.dimmed}><BookCover book={book} size={cover_size} /></View>
+      <BookCover book={book} size={cover_size} />
       {is_grid && !book.hasAudio && <Text variant='caption' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.badge}>{NO_AUDIO_LABEL}</Text>}
       {is_selecting && <View style={styles.check}><CheckMark is_checked={is_selected} /></View>}
     </View>
@@ -70,6 +70,5 @@ const useStyles = create_styles_hook((tokens) => ({
   row_details: { flexDirection: 'column-reverse', gap: SPACE.xs },
   text: { textAlign: 'left' },
   check: { position: 'absolute', top: 0, right: 0, borderWidth: 2, borderColor: tokens.background },
-  dimmed: { opacity: 0.55 },
   badge: { position: 'absolute', right: 7, bottom: 7, left: 7, padding: SPACE.xs, textAlign: 'center', backgroundColor: tokens.background_inset }
 }))
