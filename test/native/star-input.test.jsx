@@ -13,6 +13,8 @@ test.each([
 ])('at %d stars, the screen reader action %s gives %d', (value, action_name, expected_value) => {
   const on_change = jest.fn()
   render(<ThemeProvider theme={light_theme}><StarInput value={value} on_change={on_change} /></ThemeProvider>)
-  fireEvent(screen.getByRole('slider', { name: 'Rating' }), 'accessibilityAction', { nativeEvent: { actionName: action_name } })
+  const slider = screen.getByLabelText('Rating')
+  expect(slider.props.role ?? slider.props.accessibilityRole).toBe('adjustable')
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: action_name } })
   expect(on_change).toHaveBeenCalledWith(expected_value)
 })

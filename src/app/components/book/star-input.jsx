@@ -52,7 +52,8 @@ export const StarInput = ({ value, on_change }) => {
       <View
         accessible
         tabIndex={0}
-        role='slider'
+        // VoiceOver cannot adjust `role='slider'`.
+        accessibilityRole='adjustable'
         aria-label='Rating'
         // In half stars, because the native accessibility value holds only integers.
         aria-valuemin={0}

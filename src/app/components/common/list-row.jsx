@@ -6,7 +6,7 @@ import { SPACE, TEXT_VARIANTS, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
-import { Touchable } from './touchable.jsx'
+import { get_platform_role, Touchable } from './touchable.jsx'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }]
 const TOUCH_ONLY_PROPS = { role: null, tabIndex: null, accessible: false, importantForAccessibility: 'no' }
@@ -18,7 +18,7 @@ const TITLE_OUTSET_PT = (TOUCH_TARGET_PT - TEXT_VARIANTS.body.lineHeight) / 2
  * With `on_press` the whole row takes touches, and to assistive technology its title is the control, which receives the other props.
  */
 export const ListRow = ({ title, title_line_count, description, value, icon, color = 'text', leading, trailing, style, ...props }) => {
-  const { on_press, is_disabled = false, label = value ? `${title}, ${value}` : title, ...aria_props } = props
+  const { on_press, role = 'button', is_disabled = false, label = value ? `${title}, ${value}` : title, ...aria_props } = props
   const { is_stacked } = useWindowClass()
   const title_ref = useRef(null)
   const render_detail = (text, style) => Boolean(text) && <Text variant='secondary' color='text_muted' style={style}>{text}</Text>
@@ -27,7 +27,7 @@ export const ListRow = ({ title, title_line_count, description, value, icon, col
   const touch_props = on_press && { ...TOUCH_ONLY_PROPS, accessible_ref: title_ref, is_disabled, on_press }
   const control_props = on_press && {
     accessible: true,
-    role: 'button',
+    role: get_platform_role(role),
     tabIndex: 0,
     'aria-label': label,
     'aria-disabled': is_disabled,

@@ -1,7 +1,7 @@
 // The modal layer beneath dialogs and menus. An overlay is open while it is mounted.
 
 import { createContext, useContext, useEffect, useId } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -13,6 +13,9 @@ import { SPACE } from '#app/styles/metrics.js'
 
 import { FocusScope } from './focus-scope.jsx'
 
+const MAX_WIDTH_PT = 480
+const LANDSCAPE_MAX_WIDTH_PT = 600
+
 /** Holds `overlay_ids`, those of the open overlays with the top one last, and `set_overlay_ids`. */
 export const OverlayStackContext = createContext(null)
 
@@ -21,13 +24,16 @@ const OverlayModal = ({ label, is_bottom_aligned = false, is_covered, on_dismiss
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const { is_narrow, is_short } = useWindowClass()
+  const padding = is_bottom_aligned ? 0 : is_narrow || is_short ? SPACE.xs : SPACE.md
+  // On iOS, Paper applies `maxWidth` to an inner view, which would not be centered.
+  const width = Math.min(useWindowDimensions().width - 2 * padding, is_short ? LANDSCAPE_MAX_WIDTH_PT : MAX_WIDTH_PT)
   return (
     <Modal
       visible
       onDismiss={() => on_dismiss()}
       overlayAccessibilityLabel='Dismiss'
-      style={[styles.wrapper, is_bottom_aligned ? styles.bottom_wrapper : { padding: is_narrow || is_short ? SPACE.xs : SPACE.md }]}
-      contentContainerStyle={[styles.container, is_short && styles.wide_container]}
+      style={[styles.wrapper, is_bottom_aligned ? styles.bottom_wrapper : { padding }]}
+      contentContainerStyle={[styles.container, { width }]}
     >
       <View
         role='dialog'
@@ -61,8 +67,7 @@ export const Overlay = (props) => {
 const useStyles = create_styles_hook((tokens) => ({
   wrapper: { alignItems: 'center' },
   bottom_wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACE.md },
-  container: { width: '100%', maxWidth: 480, maxHeight: '100%' },
-  wide_container: { maxWidth: 600 },
+  container: { maxHeight: '100%' },
   surface: {
     flexShrink: 1,
     maxHeight: '100%',

@@ -1,7 +1,7 @@
 import SearchIcon from 'lucide-react-native/icons/search'
 import XIcon from 'lucide-react-native/icons/x'
 import { useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { Platform, TextInput, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { create_styles_hook } from '#app/hooks/use-styles.js'
@@ -40,7 +40,9 @@ export const TextField = ({ label, is_label_hidden = false, error, hint, on_chan
           aria-invalid={Boolean(error)}
           placeholderTextColor={tokens.text_muted}
           cursorColor={tokens.accent}
-          selectionColor={tokens.glow}
+          selectionHandleColor={tokens.accent}
+          // iOS also draws the caret in this color, and adds transparency to the highlight by itself.
+          selectionColor={Platform.OS === 'ios' ? tokens.accent : tokens.glow}
           keyboardAppearance={is_dark ? 'dark' : 'light'}
           {...props}
           onChangeText={on_change}

@@ -13,6 +13,8 @@ export const BarTextScale = ({ children }) => <MaxFontScaleContext value={BAR_MA
 export const Text = ({ variant = 'body', color = 'text', style, ...props }) => (
   <NativeText
     maxFontSizeMultiplier={useContext(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant]}
+    // Unlike `View`, the native `Text` ignores `aria-live`.
+    accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
     {...props}
     style={[TEXT_VARIANTS[variant], { color: useTokens()[color] }, style]}
   />

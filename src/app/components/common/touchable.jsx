@@ -1,9 +1,12 @@
 import { useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { create_emitter } from '#app/common/emitter.js'
 import { useTokens } from '#app/hooks/use-styles.js'
+
+/** `tab` and `menuitem` have no trait on iOS, where VoiceOver would announce them as plain text. */
+export const get_platform_role = (role) => Platform.OS === 'ios' && ['tab', 'menuitem'].includes(role) ? 'button' : role
 
 /** Emits `{ element, role }` for each press of any control, before the control's own callback runs. */
 export const press_emitter = create_emitter()
@@ -25,7 +28,7 @@ export const Touchable = ({ label, role = 'button', on_press, on_long_press, is_
     <TouchableRipple
       {...props}
       ref={ref}
-      role={role}
+      role={get_platform_role(role)}
       aria-label={label}
       disabled={is_disabled}
       onPress={create_handler(on_press)}

@@ -1,5 +1,5 @@
-import { useMemo } from 'react'
-import { KeyboardAvoidingView, useColorScheme } from 'react-native'
+import { useEffect, useMemo } from 'react'
+import { Appearance, KeyboardAvoidingView, useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -14,6 +14,8 @@ export const ThemedRoot = ({ appearance = 'system', children }) => {
   const is_keyboard_visible = useKeyboardVisible()
   // The keyboard covers the home bar.
   const insets = useMemo(() => is_keyboard_visible ? { ...window_insets, bottom: 0 } : window_insets, [is_keyboard_visible, window_insets])
+  // Native pickers, text menus and the share sheet follow the setting too.
+  useEffect(() => { Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance) }, [appearance])
   return (
     <KeyboardAvoidingView behavior='padding' style={{ flex: 1, backgroundColor: theme.tokens.background }}>
       <PaperProvider theme={theme}><SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext></PaperProvider>

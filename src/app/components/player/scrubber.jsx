@@ -81,7 +81,8 @@ export const Scrubber = ({ book }) => {
       <View
         {...track_props}
         accessible
-        role='slider'
+        // VoiceOver cannot adjust `role='slider'`.
+        accessibilityRole='adjustable'
         tabIndex={0}
         aria-label='Position'
         aria-valuemin={0}
