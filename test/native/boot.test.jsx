@@ -5,13 +5,14 @@
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
-import { act, render, screen } from '@testing-library/react-native'
-import { AppRegistry } from 'react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Appearance, AppRegistry, Platform } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { open_storage } from '#app/storage/open-storage.js'
 import { key_value_store } from '#native/key-value-store.js'
 import { select_documents } from '#test/fakes/libraries/documents-picker.js'
-import { create_incoming_files, emit_url, set_foreground } from '#test/fakes/libraries/react-native.js'
+import { create_incoming_files, emit_url, press_back, set_foreground } from '#test/fakes/libraries/react-native.js'
 import { read_shared_item } from '#test/fakes/libraries/share.js'
 import { advance_audio, is_audible, player, press_remote_control } from '#test/fakes/libraries/track-player.js'
 import { decode_image } from '#test/support/decode-image.js'
@@ -102,6 +103,37 @@ const open_every_screen = () => visit_screens([
   [/^Storage used/, 'The Salt Road']
 ])
 
+const swipe_from_edge = (translationX) => fireGestureHandler(getByGestureTestId('edge-swipe'), [{ translationX, velocityX: 0 }])
+
+const go_back = () => act(async () => Platform.OS === 'ios' ? swipe_from_edge(120) : press_back())
+
+const leave_edited_book = async () => {
+  await visit_screens([['Shelf', 'The Salt Road', 'tab'], [/^The Salt Road, /, /^Chapters/], ['Edit', 'Edit book']])
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Unsaved title')
+  if (Platform.OS === 'ios') await act(async () => swipe_from_edge(30))
+  expect(screen.queryByText('Discard your changes?')).toBeNull()
+  await go_back()
+  await wait_for_text('Discard your changes?')
+  // The centered view is the one that is limited in width.
+  expect(screen.getByTestId(Platform.OS === 'ios' ? 'modal-surface-outer-layer' : 'modal-surface')).toHaveStyle({ width: 480 })
+  await go_back()
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Unsaved title')
+  await go_back()
+  await press_control('Discard')
+  await go_back()
+  await find_by_role('heading', 'Shelf')
+}
+
+const check_native_controls = async () => {
+  await press_control(/^Open player/)
+  const { role, accessibilityRole } = screen.getByLabelText('Position').props
+  expect(role ?? accessibilityRole).toBe('adjustable')
+  await visit_screens([['Close player', 'Shelf'], ['Settings', 'Appearance', 'tab']])
+  const scheme_spy = jest.spyOn(Appearance, 'setColorScheme')
+  await act(async () => fireEvent.press(screen.getByLabelText('Dark')))
+  expect(scheme_spy.mock.calls).toEqual([['dark']])
+}
+
 test('the app imports books, plays one, takes a lock-screen pause and opens every screen', async () => {
   const console_spies = ['error', 'warn'].map((method_name) => jest.spyOn(console, method_name))
   const Root = await load_root_component()
@@ -111,5 +143,7 @@ test('the app imports books, plays one, takes a lock-screen pause and opens ever
   await pause_from_lock_screen(Root)
   await open_every_screen()
   expect(JSON.parse(read_shared_item().text).books).toHaveLength(2)
+  await leave_edited_book()
+  await check_native_controls()
   expect(console_spies.flatMap((spy) => spy.mock.calls)).toEqual([])
 }, TEST_TIMEOUT_MS)

@@ -1,19 +1,20 @@
-import { useEffect, useEffectEvent } from 'react'
+import { createContext, useContext, useEffect, useEffectEvent } from 'react'
 
-import { useAppContext } from './use-app-context.js'
 import { useScreenActive } from './use-screen-active.js'
 
-/** Replaces the action of Android's back button with `on_press` while `is_enabled` and the screen is active. */
+/** Holds the set of handlers that replace going back. The newest one runs. */
+export const BackHandlersContext = createContext(null)
+
+/** Replaces the action of the back button or swipe with `on_press` while `is_enabled` and the screen is active. */
 export const useBackPress = ({ on_press, is_enabled = true }) => {
-  const { app_lifecycle } = useAppContext()
+  const back_handlers = useContext(BackHandlersContext)
   const is_subscribed = useScreenActive() && is_enabled
   const handle_press = useEffectEvent(on_press)
 
   useEffect(() => {
     if (!is_subscribed) return
-    return app_lifecycle.subscribe_back_press(() => {
-      handle_press()
-      return true
-    })
-  }, [app_lifecycle, is_subscribed])
+    const handler = () => handle_press()
+    back_handlers.add(handler)
+    return () => { back_handlers.delete(handler) }
+  }, [back_handlers, is_subscribed])
 }

@@ -1,20 +1,19 @@
 // The app's frame: the mounted screens, the mini-player, the tabs and the toast.
 
-import { memo, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react'
+import { memo, useEffect, useLayoutEffect, useMemo, useState } from 'react'
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native'
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
-import { matchRoutes, useNavigate, useRoutes } from 'react-router-native'
+import { matchRoutes, useRoutes } from 'react-router-native'
 
 import { FocusScope } from '#app/components/common/focus-scope.jsx'
 import { OverlayStackContext } from '#app/components/common/overlay.jsx'
 import { MiniPlayer } from '#app/components/player/mini-player.jsx'
-import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
 import { ScreenActiveContext } from '#app/hooks/use-screen-active.js'
 import { useScreenStack } from '#app/hooks/use-screen-stack.js'
-import { ROUTES } from '#app/routes.js'
 
+import { BackNavigation } from './back-navigation.jsx'
 import { Layer } from './layer.jsx'
 import { TabBar } from './tab-bar.jsx'
 import { Toast, useToastLifetime } from './toast.jsx'
@@ -28,20 +27,7 @@ const Screen = memo(function Screen ({ screen_routes, location, is_active }) {
   )
 })
 
-const useDefaultBackPress = ({ tab_path, stack_depth }) => {
-  const { app_lifecycle } = useAppContext()
-  const navigate = useNavigate()
-  const handle_press = useEffectEvent(() => {
-    if (stack_depth > 0) navigate(-1)
-    else if (tab_path !== ROUTES.shelf) navigate(ROUTES.shelf, { replace: true })
-    else return false
-    return true
-  })
-  // A layout effect subscribes before any screen does, which gives this listener the lowest priority.
-  useLayoutEffect(() => app_lifecycle.subscribe_back_press(() => handle_press()), [app_lifecycle])
-}
-
-/** `screen_routes` are route objects with the optional fields `is_full_screen` and `theme`. */
+/** `screen_routes` are route objects with the optional fields `is_full_screen`, `has_back_swipe` and `theme`. */
 export const Shell = ({ screen_routes }) => {
   const app_theme = useTheme()
   const insets = useSafeAreaInsets()
@@ -51,11 +37,10 @@ export const Shell = ({ screen_routes }) => {
   const overlay_stack = useMemo(() => ({ overlay_ids, set_overlay_ids }), [overlay_ids])
   const insets_above_bars = useMemo(() => ({ ...insets, bottom: 0 }), [insets])
   const { root_props, tap_blocker, block_second_tap } = useDoubleTapGuard()
-  useDefaultBackPress({ tab_path, stack_depth })
 
   const routed_screens = screens.map((screen) => ({ ...screen, route: matchRoutes(screen_routes, screen.location)[0].route }))
   const active_screen = routed_screens.find((screen) => screen.is_active)
-  const { is_full_screen = false, theme = app_theme } = active_screen?.route ?? {}
+  const { is_full_screen = false, has_back_swipe = true, theme = app_theme } = active_screen?.route ?? {}
   const has_overlay = overlay_ids.length > 0
   const has_floating_toast = is_full_screen || has_overlay
   const view_key = [active_screen?.key, ...overlay_ids].join()
@@ -75,19 +60,21 @@ export const Shell = ({ screen_routes }) => {
     <OverlayStackContext value={overlay_stack}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <View {...root_props} style={styles.fill}>
-        <Portal.Host>
-          <Layer is_visible={!is_full_screen} is_interactive={!is_full_screen && !has_overlay}>
-            <SafeAreaInsetsContext value={insets_above_bars}>
-              <View style={styles.fill}>{render_screens(routed_screens.filter(({ route }) => !route.is_full_screen))}</View>
-            </SafeAreaInsetsContext>
-            {!has_floating_toast && <Toast />}
-            {!is_keyboard_visible && <MiniPlayer />}
-            {!is_keyboard_visible && <TabBar tab_path={tab_path} />}
-          </Layer>
-          <Layer is_visible={is_full_screen} is_interactive={is_full_screen && !has_overlay}>
-            {render_screens(routed_screens.filter(({ route }) => route.is_full_screen))}
-          </Layer>
-        </Portal.Host>
+        <BackNavigation tab_path={tab_path} stack_depth={stack_depth} has_back_swipe={has_back_swipe}>
+          <Portal.Host>
+            <Layer is_visible={!is_full_screen} is_interactive={!is_full_screen && !has_overlay}>
+              <SafeAreaInsetsContext value={insets_above_bars}>
+                <View style={styles.fill}>{render_screens(routed_screens.filter(({ route }) => !route.is_full_screen))}</View>
+              </SafeAreaInsetsContext>
+              {!has_floating_toast && <Toast />}
+              {!is_keyboard_visible && <MiniPlayer />}
+              {!is_keyboard_visible && <TabBar tab_path={tab_path} />}
+            </Layer>
+            <Layer is_visible={is_full_screen} is_interactive={is_full_screen && !has_overlay}>
+              {render_screens(routed_screens.filter(({ route }) => route.is_full_screen))}
+            </Layer>
+          </Portal.Host>
+        </BackNavigation>
         {has_floating_toast && <ThemeProvider theme={theme}><Toast is_floating /></ThemeProvider>}
         {tap_blocker}
       </View>
