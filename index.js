@@ -11,7 +11,7 @@ import app_config from './app.json'
 
 const { Root, start_app } = create_app({ services: create_native_services(), config: { server_url: app_config.serverUrl || null } })
 
-// A headset button can start Android's playback service without a screen. `Root` retries a failed start and reports it.
+// Android can restart its playback service without a screen. `Root` retries a failed start and reports it.
 start_app().catch(() => {})
 
 AppRegistry.registerComponent(app_config.name, () => Root)
