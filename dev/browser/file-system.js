@@ -1,77 +1,116 @@
 // `FileSystem` for browsers, on the origin private file system.
 
+import create_limiter from 'p-limit'
+
 import { translate_errors } from '#app/services.js'
 import { download_stream } from '#dev/download-stream.js'
 
 const ERROR_CODES = { NotFoundError: 'not_found', QuotaExceededError: 'no_space', AbortError: 'aborted' }
+// The browser process writes a Blob without passing its bytes through the page. Progress and abort apply between slices.
+const COPY_SLICE_BYTES = 16 * 1024 * 1024
+// Enough to hide the latency of each call to the browser process.
+const MOVE_CONCURRENCY = 32
 
-const move_handle = async ({ handle, target_parent, target_name }) => {
-  if (handle.kind === 'file') return handle.move(target_parent, target_name)
-  // Browsers move only files, so a directory is moved entry by entry.
-  const target_directory = await target_parent.getDirectoryHandle(target_name, { create: true })
-  for (const child of await Array.fromAsync(handle.values())) await move_handle({ handle: child, target_parent: target_directory, target_name: child.name })
+const split_path = (path) => {
+  const segments = path.split('/')
+  return { name: segments.pop(), parent_path: segments.join('/') }
+}
+
+const describe_handle = async (handle) => {
+  const is_directory = handle.kind === 'directory'
+  return { name: handle.name, is_directory, size_bytes: is_directory ? 0 : (await handle.getFile()).size }
 }
 
 /** Also has `open_blob` and `open_writable`, which the other stand-ins use. */
 export const create_file_system = async ({ device_name, source_registry }) => {
   const root = await (await navigator.storage.getDirectory()).getDirectoryHandle(device_name, { create: true })
+  // Each lookup is a call to the browser process. The device lock keeps other pages from invalidating this cache.
+  const handles_by_path = new Map([['', root]])
 
-  const get_directory = async (segments, options) => {
-    let directory = root
-    for (const name of segments) directory = await directory.getDirectoryHandle(name, options)
-    return directory
+  const get_cached_handle = async (path, get_child) => {
+    const { name, parent_path } = split_path(path)
+    const handle = handles_by_path.get(path) ?? await get_child(await get_handle(parent_path), name)
+    handles_by_path.set(path, handle)
+    return handle
   }
 
-  const resolve_parent = async (path) => {
-    const segments = path.split('/')
-    return { parent: await get_directory(segments.slice(0, -1)), name: segments.at(-1) }
-  }
+  const get_handle = (path, options) => get_cached_handle(path, (parent, name) => parent.getFileHandle(name, options).catch((error) => {
+    if (error.name !== 'TypeMismatchError') throw error
+    return parent.getDirectoryHandle(name)
+  }))
 
-  const get_handle = async (path, options) => {
-    const { parent, name } = await resolve_parent(path)
-    return parent.getFileHandle(name, options).catch((error) => error.name === 'TypeMismatchError' ? parent.getDirectoryHandle(name) : Promise.reject(error))
-  }
-
+  const list_handles = async (path) => Array.fromAsync((await get_handle(path)).values())
   const open_blob = async ({ path }) => (await get_handle(path)).getFile()
   const open_writable = async ({ path }) => (await get_handle(path, { create: true })).createWritable()
   const has_path = ({ path }) => get_handle(path).then(() => true, () => false)
 
+  const create_directory = async ({ path }) => {
+    if (!handles_by_path.has(path)) await create_directory({ path: split_path(path).parent_path })
+    await get_cached_handle(path, (parent, name) => parent.getDirectoryHandle(name, { create: true }))
+  }
+
   const remove_path = async ({ path }) => {
     if (!await has_path({ path })) return
-    const { parent, name } = await resolve_parent(path)
-    await parent.removeEntry(name, { recursive: true })
+    const { name, parent_path } = split_path(path)
+    await (await get_handle(parent_path)).removeEntry(name, { recursive: true }).finally(() => {
+      for (const cached_path of handles_by_path.keys()) {
+        if (cached_path === path || cached_path.startsWith(`${path}/`)) handles_by_path.delete(cached_path)
+      }
+    })
+  }
+
+  const move_handle = async ({ handle, target_path }) => {
+    const { name, parent_path } = split_path(target_path)
+    const target_parent = await get_handle(parent_path)
+    if (handle.kind === 'file') return handle.move(target_parent, name)
+    // Browsers move only files, so a directory is moved entry by entry.
+    await create_directory({ path: target_path })
+    const move_child = (child) => move_handle({ handle: child, target_path: `${target_path}/${child.name}` })
+    await create_limiter(MOVE_CONCURRENCY).map(await Array.fromAsync(handle.values()), move_child)
+  }
+
+  const move_path = async ({ source_path, target_path }) => {
+    const handle = await get_handle(source_path)
+    await move_handle({ handle, target_path })
+    if (handle.kind === 'file') handles_by_path.delete(source_path)
+    else await remove_path({ path: source_path })
+  }
+
+  const write_blob = async ({ path, blob, on_progress, signal }) => {
+    const writable = await open_writable({ path })
+    try {
+      for (let offset = 0; offset < blob.size; offset += COPY_SLICE_BYTES) {
+        signal?.throwIfAborted()
+        await writable.write(blob.slice(offset, offset + COPY_SLICE_BYTES))
+        on_progress?.(Math.min(offset + COPY_SLICE_BYTES, blob.size))
+      }
+      await writable.close()
+    } catch (error) {
+      // An open stream would keep its file from being removed.
+      await writable.abort()
+      throw error
+    }
   }
 
   const service = {
     open_blob,
     open_writable,
     has_path,
+    create_directory,
     remove_path,
-    create_directory: async ({ path }) => { await get_directory(path.split('/'), { create: true }) },
-    list_directory: async ({ path }) => Promise.all((await Array.fromAsync((await get_directory(path.split('/'))).values())).map(async (handle) => (
-      { name: handle.name, is_directory: handle.kind === 'directory', size_bytes: handle.kind === 'file' ? (await handle.getFile()).size : 0 }
-    ))),
+    move_path,
+    list_directory: async ({ path }) => Promise.all((await list_handles(path)).map(describe_handle)),
     get_file_size: async ({ path }) => (await open_blob({ path })).size,
-    read_range: async ({ path, offset, length }) => new Uint8Array(await (await open_blob({ path })).slice(offset, offset + length).arrayBuffer()),
+    read_range: async ({ path, offset, length }) => {
+      const blob = await open_blob({ path })
+      return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer())
+    },
     read_text: async ({ path }) => (await open_blob({ path })).text(),
-    write_file: async ({ path, content }) => new Blob([content]).stream().pipeTo(await open_writable({ path })),
-    move_path: async ({ source_path, target_path }) => {
-      const { parent, name } = await resolve_parent(target_path)
-      await move_handle({ handle: await get_handle(source_path), target_parent: parent, target_name: name })
-      await remove_path({ path: source_path })
-    },
+    write_file: ({ path, content }) => write_blob({ path, blob: new Blob([content]) }),
     list_source_directory: ({ uri }) => source_registry.get_content(uri),
-    copy_source: async ({ uri, path, on_progress, signal }) => {
-      let copied_bytes = 0
-      const progress_counter = new TransformStream({
-        transform: (chunk, controller) => {
-          controller.enqueue(chunk)
-          on_progress?.(copied_bytes += chunk.length)
-        }
-      })
-      await source_registry.get_content(uri).stream().pipeThrough(progress_counter).pipeTo(await open_writable({ path }), { signal })
-    },
-    download_file: ({ path, ...params }) => download_stream({ ...params, write_stream: async (stream) => stream.pipeTo(await open_writable({ path })) }),
+    copy_source: ({ uri, ...params }) => write_blob({ ...params, blob: source_registry.get_content(uri) }),
+    download_file: ({ path, ...params }) =>
+      download_stream({ ...params, write_stream: async (stream) => stream.pipeTo(await open_writable({ path })) }),
     get_free_bytes: async () => {
       const { quota, usage } = await navigator.storage.estimate()
       return quota - usage

@@ -30,7 +30,10 @@ export const create_source_registry = () => {
       }
       return children_by_directory.get(directory_path)
     }
-    for (const file of files) get_children(file.webkitRelativePath.split('/').slice(0, -1)).push(register_source({ name: file.name, content: file }))
+    for (const file of files) {
+      const directory = file.webkitRelativePath.split('/').slice(0, -1)
+      get_children(directory).push(register_source({ name: file.name, content: file }))
+    }
     return children_by_directory.get('')
   }
 

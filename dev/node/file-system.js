@@ -2,7 +2,6 @@
 
 import { copyFile, mkdir, open, readdir, readFile, realpath, rename, rm, stat, statfs, writeFile } from 'node:fs/promises'
 import { basename, join, sep } from 'node:path'
-import { Writable } from 'node:stream'
 import { pathToFileURL } from 'node:url'
 
 import { translate_errors } from '#app/services.js'
@@ -13,11 +12,12 @@ const ERROR_CODES = { ENOENT: 'not_found', ENOSPC: 'no_space' }
 /** Returns the `Source` for the file or directory at `absolute_path`. */
 export const describe_source = async (absolute_path) => {
   const stats = await stat(absolute_path)
-  return { uri: absolute_path, name: basename(absolute_path), size_bytes: stats.isDirectory() ? 0 : stats.size, is_directory: stats.isDirectory() }
+  const is_directory = stats.isDirectory()
+  return { uri: absolute_path, name: basename(absolute_path), size_bytes: is_directory ? 0 : stats.size, is_directory }
 }
 
 // An entry that cannot be described, such as a dangling link, is listed without a size and fails when it is copied.
-// A link to one of its own ancestors is left out.
+// A link to one of its own ancestors is omitted.
 const list_sources = async (directory) => {
   const sources = await Promise.all((await readdir(directory, { withFileTypes: true })).map(async (entry) => {
     const uri = join(directory, entry.name)
@@ -31,25 +31,21 @@ const list_sources = async (directory) => {
   return sources.flat()
 }
 
-export const read_handle_range = async ({ handle, offset, length }) => {
-  const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset)
+export const read_file_range = async ({ absolute_path, offset, length }) => {
+  const handle = await open(absolute_path)
+  const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset).finally(() => handle.close())
   return buffer.subarray(0, bytesRead)
 }
 
-/** Also has `open_writable`, which the archive extractor uses. */
 export const create_file_system = ({ root_directory }) => {
   const resolve_path = (path) => join(root_directory, path)
 
   const service = {
-    open_writable: async ({ path }) => Writable.toWeb((await open(resolve_path(path), 'w')).createWriteStream()),
     create_directory: async ({ path }) => { await mkdir(resolve_path(path), { recursive: true }) },
     list_directory: async ({ path }) => (await list_sources(resolve_path(path))).map(({ uri, ...entry }) => entry),
     has_path: ({ path }) => stat(resolve_path(path)).then(() => true, () => false),
     get_file_size: async ({ path }) => (await stat(resolve_path(path))).size,
-    read_range: async ({ path, offset, length }) => {
-      const handle = await open(resolve_path(path))
-      return read_handle_range({ handle, offset, length }).finally(() => handle.close())
-    },
+    read_range: ({ path, offset, length }) => read_file_range({ absolute_path: resolve_path(path), offset, length }),
     read_text: async ({ path }) => new TextDecoder().decode(await readFile(resolve_path(path))),
     write_file: ({ path, content }) => writeFile(resolve_path(path), content),
     move_path: ({ source_path, target_path }) => rename(resolve_path(source_path), resolve_path(target_path)),

@@ -54,6 +54,18 @@ export const contract = {
     assert.isEmpty(await file_system.list_directory({ path: 'tmp' }))
   },
 
+  'a path that was moved or removed is absent, and can be created again': async ({ file_system }) => {
+    for (const content of ['first', 'second']) {
+      await file_system.create_directory({ path: 'a/b' })
+      await file_system.write_file({ path: 'a/b/1.txt', content })
+      await file_system.move_path({ source_path: 'a/b/1.txt', target_path: 'a/b/2.txt' })
+      assert.isFalse(await file_system.has_path({ path: 'a/b/1.txt' }))
+      assert.equal(await file_system.read_text({ path: 'a/b/2.txt' }), content)
+      await file_system.remove_path({ path: 'a' })
+      assert.isFalse(await file_system.has_path({ path: 'a/b/2.txt' }))
+    }
+  },
+
   'a missing path or parent rejects with not_found': async ({ file_system }) => {
     const params = { path: 'missing/a', source_path: 'missing/a', target_path: 'b', offset: 0, length: 1, content: 'text' }
     for (const name of ['list_directory', 'get_file_size', 'read_range', 'read_text', 'write_file', 'move_path']) {

@@ -11,25 +11,50 @@ import { import_inputs, open_library } from '#test/support/import-library.js'
 
 const AUDIO = build_audio()
 
-const build_list = (length, build_item) => Array.from({ length }, (_, index) => build_item(index))
-
-test('each kind of unusable pick has its own message', async (test_context) => {
+test('each kind of invalid source has its own message', async (test_context) => {
   const { error_rows } = await import_inputs(test_context, {
-    'cut.zip': (await build_zip({ '1.mp3': AUDIO })).subarray(0, 5000),
+    'truncated.zip': (await build_zip({ '1.mp3': AUDIO })).subarray(0, 2000),
     'documents/a.pdf': 'text',
-    'locked.zip': await build_zip({ '1.mp3': AUDIO }, { password: 'secret', zipCrypto: true }),
+    'encrypted.zip': await build_zip({ '1.mp3': AUDIO }, { password: 'secret', zipCrypto: true }),
     'store.aax': 'audio',
     'text.zip': await build_zip({ 'a.txt': 'text' })
   })
   assert.deepEqual(Object.fromEntries(error_rows.map(({ file_name, message }) => [file_name, message])), {
-    'cut.zip': 'This file appears damaged or unsupported',
+    'truncated.zip': 'This file appears damaged or unsupported',
     documents: 'No audio tracks found',
-    'locked.zip': 'This ZIP needs a password. Unzip it first, then import the folder.',
+    'encrypted.zip': 'This ZIP needs a password. Unzip it first, then import the folder.',
     'store.aax': 'This file is copy-protected and unsupported. Flyleaf plays only DRM-free files.',
     'text.zip': 'No audio tracks found'
   })
   assert.deepEqual((await import_inputs(test_context, { 'notes.txt': 'text' })).errors, [['notes.txt', 'no_audio']])
 })
+
+test('a protected file in a directory or a ZIP is reported, and the audio beside it imports', async (test_context) => {
+  const files = { 'A/a.AAX': 'audio', 'B/b.aaxc': 'audio', 'B/b.m4b': AUDIO, 'C.zip': await build_zip({ 'c.m4p': 'audio' }) }
+  const { outline, errors } = await import_inputs(test_context, files)
+  assert.deepEqual(outline, [['B', 'b.m4b']])
+  assert.deepEqual(errors, [['a.AAX', 'drm_protected'], ['b.aaxc', 'drm_protected'], ['c.m4p', 'drm_protected']])
+})
+
+test('an uncompressed ZIP with an audio extension is not imported as one track', async (test_context) => {
+  const { outline, errors } = await import_inputs(test_context, { 'Z.mp3': await build_zip({ '1.mp3': AUDIO, '2.mp3': AUDIO }) })
+  assert.deepEqual({ outline, errors }, { outline: [], errors: [['Z.mp3', 'corrupt_file']] })
+})
+
+test('a ZIP entry whose name is too long for the file system is named in the error row', async (test_context) => {
+  const name = `${'я'.repeat(300)}.mp3`
+  const { errors } = await import_inputs(test_context, { 'Z.zip': await build_zip({ '1.mp3': AUDIO, [name]: AUDIO }) })
+  assert.deepEqual(errors, [[name, 'corrupt_file']])
+})
+
+// Offsets in a ZIP's local file header; the same fields are 2 bytes later in its central directory header.
+for (const [field_name, offset] of [['checksum', 14], ['uncompressed size', 22]]) {
+  test(`a deflated ZIP entry with a wrong ${field_name} is corrupt_file`, async (test_context) => {
+    const archive = await build_zip({ '1.mp3': build_audio({ duration_ms: 9_000_000 }) }, { level: 1, dataDescriptor: false })
+    for (const field_offset of [offset, archive.lastIndexOf('PK\x01\x02') + offset + 2]) archive.writeUInt32LE(3000, field_offset)
+    assert.deepEqual((await import_inputs(test_context, { 'Z.zip': archive })).errors, [['1.mp3', 'corrupt_file']])
+  })
+}
 
 test('a ZIP entry with a wrong checksum fails its own book, and its row names it', async (test_context) => {
   const archive = await build_zip({ 'A/1.mp3': AUDIO, 'A/2.mp3': build_audio({ title: 'MARKER' }), 'A/3.mp3': AUDIO, 'B/1.mp3': AUDIO })
@@ -54,7 +79,7 @@ test('an entry that is listed but never written fails its book', async (test_con
   assert.deepEqual(errors, [['2.mp3', 'corrupt_file']])
 })
 
-test('a book that does not fit is refused by its unpacked size before extraction, and a smaller one imports', async (test_context) => {
+test('a ZIP that exceeds the free space is rejected before extraction, and a smaller book imports', async (test_context) => {
   const extract_entries = test_context.mock.fn()
   const library = await open_library(test_context, () => ({
     file_system: { get_free_bytes: async () => SPACE_MARGIN_BYTES + 1_000_000 },
@@ -79,10 +104,11 @@ test('a track that is listed but cannot be copied fails its book, and a link cyc
   await symlink('..', join(paths[0], 'B/parent'))
   const { commits, error_rows } = await import_paths({ ...await open_library(test_context), paths })
   assert.deepEqual(commits.map(({ book }) => book.title), ['B'])
-  assert.deepEqual(error_rows.map(({ file_name, directory, code }) => [file_name, directory, code]), [['2.mp3', ['L', 'A'], 'transfer_failed']])
+  const errors = error_rows.map(({ file_name, directory, code }) => [file_name, directory, code])
+  assert.deepEqual(errors, [['2.mp3', ['L', 'A'], 'transfer_failed']])
 })
 
-test('16 directory levels import, and a 17th is refused', async (test_context) => {
+test('16 directory levels import, and a 17th is rejected', async (test_context) => {
   const { outline, errors, error_rows } = await import_inputs(test_context, {
     [`${'a/'.repeat(16)}1.mp3`]: AUDIO,
     [`${'b/'.repeat(17)}1.mp3`]: AUDIO,
@@ -94,15 +120,17 @@ test('16 directory levels import, and a 17th is refused', async (test_context) =
 
 const build_file = (index) => ({ uri: `file-${index}`, name: `${index}.mp3`, size_bytes: 1, is_directory: false, is_encrypted: false })
 
-for (const [name, entry_count, message] of [['Pick.zip', 20_001, /20,000 files/], ['Pick', 200_001, /200,000 files/], ['Pick', 5001, /5,000 tracks/]]) {
-  test(`${entry_count} entries in ${name} are refused before anything is copied`, async (test_context) => {
-    const list_files = async () => build_list(entry_count, build_file)
+const LIMIT_CASES = [['Source.zip', 20_001, /20,000 files/], ['Source', 200_001, /200,000 files/], ['Source', 5001, /5,000 tracks/]]
+
+for (const [name, entry_count, message] of LIMIT_CASES) {
+  test(`${entry_count} entries in ${name} are rejected before anything is copied`, async (test_context) => {
+    const list_files = async () => Array.from({ length: entry_count }, (_value, index) => build_file(index))
     const transfer_files = test_context.mock.fn()
     const { importer } = await open_library(test_context, () => ({
       file_system: { list_source_directory: list_files, copy_source: transfer_files },
       archive_extractor: { list_entries: list_files, extract_entries: transfer_files }
     }))
-    await importer.add_sources({ sources: [{ uri: 'pick', name, size_bytes: null, is_directory: name === 'Pick' }] })
+    await importer.add_sources({ sources: [{ uri: 'source', name, size_bytes: null, is_directory: name === 'Source' }] })
     const [row, ...other_rows] = importer.get_state().error_rows
     assert.deepEqual([row.file_name, row.code, other_rows, transfer_files.mock.callCount()], [name, 'limit_exceeded', [], 0])
     assert.match(row.message, message)

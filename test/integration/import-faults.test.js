@@ -6,7 +6,7 @@ import { dirname, join } from 'node:path'
 import { test } from 'node:test'
 
 import { get_audio_directory, get_thumbnail_path } from '#app/storage/paths.js'
-import { create_node_services, import_paths, start_import_context } from '#dev/node/import-paths.js'
+import { create_node_services, import_paths, stage_paths, start_import_context } from '#dev/node/import-paths.js'
 import { create_memory_key_value_store } from '#test/fakes/key-value-store.js'
 import { inject_fault } from '#test/support/import-faults.js'
 import { build_audio, build_image, build_zip, write_inputs } from '#test/support/import-inputs.js'
@@ -42,12 +42,13 @@ const read_books = ({ storage, root_directory }) => {
     chapters: storage.chapters.get(id).map(({ title, startMs }) => [title, startMs])
   }]))
   const directory_names = ['books', 'covers'].flatMap((name) => readdirSync(join(root_directory, name)))
-  const orphan_ids = [...storage.tracks.list_ids(), ...storage.chapters.list_ids(), ...directory_names].filter((id) => !storage.books.has(id))
+  const orphan_ids = [...storage.tracks.list_ids(), ...storage.chapters.list_ids(), ...directory_names]
+    .filter((id) => !storage.books.has(id))
   assert.deepEqual([Object.keys(files), orphan_ids], [[], []])
   return books
 }
 
-/** Returns a function that opens a copy of a library with one whole book and one whose audio was freed. */
+/** Returns a function that opens a copy of a library with one complete book and one whose audio was freed. */
 const prepare_library = async (test_context) => {
   const { library, books: [freed_book] } = await import_inputs(test_context, { ...FREED_FILES, 'Other.m4b': build_audio({ cover: IMAGE }) })
   await library.file_system.remove_path({ path: get_audio_directory(freed_book.id) })
@@ -71,7 +72,7 @@ const prepare_library = async (test_context) => {
 }
 
 for (const mode of ['error', 'kill']) {
-  test(`each book is whole or absent after the fault "${mode}" at any operation`, async (test_context) => {
+  test(`each book is complete or absent after the fault "${mode}" at any operation`, async (test_context) => {
     const copy_library = await prepare_library(test_context)
     const paths = await write_inputs(test_context, PICKED_FILES)
     const originals = read_tree(dirname(paths[0]))
@@ -88,17 +89,17 @@ for (const mode of ['error', 'kill']) {
       return { books: read_books(final_context), error_rows: result?.error_rows, operation_names: fault.operation_names }
     }
 
-    const { books: whole_books, operation_names } = await run_import(Infinity)
-    assert.deepEqual(Object.keys(whole_books).sort(), ['Freed', 'Other', 'Single', 'Zipped'])
-    assert.ok(Object.values(whole_books).every(({ hasAudio, cover }) => hasAudio && cover !== null))
+    const { books: complete_books, operation_names } = await run_import(Infinity)
+    assert.deepEqual(Object.keys(complete_books).sort(), ['Freed', 'Other', 'Single', 'Zipped'])
+    assert.ok(Object.values(complete_books).every(({ hasAudio, cover }) => hasAudio && cover !== null))
     test_context.diagnostic(`${operation_names.length} operations`)
 
     for (const [operation_index, operation_name] of operation_names.entries()) {
       const { books, error_rows } = await run_import(operation_index)
       const message = `${mode} at operation ${operation_index}, ${operation_name}`
-      const failed_titles = Object.keys(whole_books).filter((title) => !books[title]?.hasAudio)
-      for (const title of Object.keys(whole_books)) {
-        assert.deepEqual(books[title], (failed_titles.includes(title) ? initial_books : whole_books)[title], message)
+      const failed_titles = Object.keys(complete_books).filter((title) => !books[title]?.hasAudio)
+      for (const title of Object.keys(complete_books)) {
+        assert.deepEqual(books[title], (failed_titles.includes(title) ? initial_books : complete_books)[title], message)
       }
       if (mode === 'error') assert.equal(error_rows.length > 0, failed_titles.length > 0, message)
       if (mode === 'error' && operation_name !== 'get_free_bytes') assert.ok(failed_titles.length <= 1, message)
@@ -106,3 +107,26 @@ for (const mode of ['error', 'kill']) {
     assert.deepEqual(read_tree(dirname(paths[0])), originals)
   })
 }
+
+test('a commit that fails at any operation keeps its edited draft, and a retry adds the complete book', async (test_context) => {
+  const copy_library = await prepare_library(test_context)
+  const paths = await write_inputs(test_context, PICKED_FILES)
+
+  const run_import = async (operation_index) => {
+    const fault = inject_fault({ services: copy_library(), mode: 'error', operation_index })
+    const context = await start_import_context(fault.services)
+    const { importer } = context
+    const { id, tracks } = (await stage_paths({ importer, paths })).drafts.at(-1)
+    importer.edit_book({ draft_id: id, title: 'Edited', tracks: tracks.toReversed() })
+    await fault.run_task(importer.confirm_import)
+    await importer.confirm_import()
+    assert.deepEqual([importer.get_state().phase, await list_temporary_files(context)], ['idle', []])
+    return { books: read_books(context), operation_names: fault.operation_names }
+  }
+
+  const { books: expected_books, operation_names } = await run_import(Infinity)
+  assert.deepEqual(expected_books.Edited.tracks.map(([file_name]) => file_name), ['2.mp3', '1.mp3'])
+  for (const [operation_index, operation_name] of operation_names.entries()) {
+    assert.deepEqual((await run_import(operation_index)).books, expected_books, `operation ${operation_index}, ${operation_name}`)
+  }
+})

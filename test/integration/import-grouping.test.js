@@ -9,7 +9,8 @@ import { build_audio, build_image, build_zip, write_inputs } from '#test/support
 import { import_inputs, open_library } from '#test/support/import-library.js'
 
 const UNTAGGED = build_audio()
-const DAMAGED = Buffer.alloc(4000)
+const CORRUPT = Buffer.alloc(4000)
+const ONE_TRACK_ZIP = await build_zip({ '1.mp3': UNTAGGED })
 
 const build_album = (album, tags) => build_audio({ album, ...tags })
 
@@ -27,11 +28,11 @@ const GROUPING_CASES = {
     [['A', 'a1.m4b', 'a2.m4b'], ['B', 'b1.m4b'], ['B', 'b2.m4b'], ['c1', 'c1.m4a'], ['c2', 'c2.m4a']]
   ],
   'loose files group by album, and those without one form one book': [
-    { '1.mp3': build_album('A'), '2.MP3': UNTAGGED, '3.mp3': build_album('a '), '4.aac': UNTAGGED, 'notes.txt': 'text', '._1.mp3': DAMAGED },
+    { '1.mp3': build_album('A'), '2.MP3': UNTAGGED, '3.mp3': build_album('a '), '4.aac': UNTAGGED, 'notes.txt': 'text', '._1.mp3': CORRUPT },
     [['A', '1.mp3', '3.mp3'], ['2', '2.MP3', '4.aac']]
   ],
-  'a picked file without a usable extension is judged by its content': [
-    { 'Shared audio': UNTAGGED, 'Shared ZIP': await build_zip({ '1.mp3': UNTAGGED }), 'Unsupported.opus': UNTAGGED },
+  'a picked file without a known extension is identified by its content': [
+    { 'Shared audio': UNTAGGED, 'Shared ZIP': ONE_TRACK_ZIP, 'Unsupported.opus': UNTAGGED },
     [['Shared audio', 'Shared audio'], ['Shared ZIP', '1.mp3']], ['Unsupported.opus']
   ],
   'a directory is one book whatever its album tags and formats': [
@@ -60,41 +61,54 @@ const GROUPING_CASES = {
     },
     [['Emma', '1.mp3', '2.mp3'], ['Kim', '1.mp3', '1.mp3']]
   ],
+  'a disc ZIP merges with disc directories, unless they are its extracted copy': [
+    {
+      'A CD1.zip': ONE_TRACK_ZIP,
+      'A CD2/2.mp3': UNTAGGED,
+      'L/B CD1.zip': ONE_TRACK_ZIP,
+      'L/B CD1/1.mp3': UNTAGGED,
+      'L/B CD2/2.mp3': UNTAGGED,
+      'L/C/CD1.zip': ONE_TRACK_ZIP,
+      'L/C/CD2/2.mp3': UNTAGGED
+    },
+    [['A', '1.mp3', '2.mp3'], ['B', '1.mp3', '2.mp3'], ['B CD1', '1.mp3'], ['C', '1.mp3', '2.mp3']]
+  ],
   'a ZIP in a directory is a book of its own, and one without audio is ignored': [
     { 'L/A/1.mp3': UNTAGGED, 'L/A.zip': await build_zip({ './2.mp3': UNTAGGED }), 'L/A/extras.zip': await build_zip({ 'map.pdf': 'map' }) },
     [['A', '1.mp3'], ['A', '2.mp3']]
   ],
   'backslashes in a ZIP separate directories': [
-    { 'Z.zip': await build_zip({ 'A\\1.mp3': UNTAGGED, 'B\\1.mp3': UNTAGGED, '__MACOSX\\A\\1.mp3': DAMAGED }, { level: 6 }) },
+    { 'Z.zip': await build_zip({ 'A\\1.mp3': UNTAGGED, 'B\\1.mp3': UNTAGGED, '__MACOSX\\A\\1.mp3': CORRUPT }, { level: 6 }) },
     [['A', '1.mp3'], ['B', '1.mp3']]
   ],
-  'damaged tracks fail their own directory, with one row': [
-    { 'A/a.mp3': UNTAGGED, 'A/b.mp3': DAMAGED, 'A/c.mp3': '', 'B/a.mp3': UNTAGGED },
+  'corrupt tracks fail their own directory, with one row': [
+    { 'A/a.mp3': UNTAGGED, 'A/b.mp3': CORRUPT, 'A/c.mp3': '', 'B/a.mp3': UNTAGGED },
     [['B', 'a.mp3']], ['b.mp3']
   ],
-  'a damaged part ZIP fails the other parts of its book': [
-    { 'A Part 1.zip': await build_zip({ 'A/1.mp3': UNTAGGED }), 'A Part 2.zip': DAMAGED, 'B.zip': await build_zip({ '1.mp3': UNTAGGED }) },
+  'a corrupt part ZIP fails the other parts of its book': [
+    { 'A Part 1.zip': await build_zip({ 'A/1.mp3': UNTAGGED }), 'A Part 2.zip': CORRUPT, 'B.zip': ONE_TRACK_ZIP },
     [['B', '1.mp3']], ['A Part 2.zip']
   ],
-  'a damaged M4B fails its other parts and no other book': [
-    { 'D/A Part 1.m4b': build_album('A'), 'D/A Part 2.m4b': DAMAGED, 'D/B.m4b': build_album('B'), 'D/C.m4b': DAMAGED },
+  'a corrupt M4B fails its other parts and no other book': [
+    { 'D/A Part 1.m4b': build_album('A'), 'D/A Part 2.m4b': CORRUPT, 'D/B.m4b': build_album('B'), 'D/C.m4b': CORRUPT },
     [['B', 'B.m4b']], ['A Part 2.m4b', 'C.m4b']
   ],
-  'a damaged loose file fails the book whose numbering it shares': [
-    { 'a 1.mp3': build_album('A'), 'a 2.mp3': DAMAGED, 'b 1.mp3': build_album('B'), 'other.mp3': DAMAGED, 's 1.m4b': UNTAGGED, 's 2.m4b': DAMAGED },
+  'a corrupt loose file fails the book whose numbering it shares': [
+    { 'a 1.mp3': build_album('A'), 'a 2.mp3': CORRUPT, 'b 1.mp3': build_album('B'), 'other.mp3': CORRUPT, 's 1.m4b': UNTAGGED, 's 2.m4b': CORRUPT },
     [['B', 'b 1.mp3'], ['s 1', 's 1.m4b']], ['a 2.mp3', 'other.mp3', 's 2.m4b']
   ]
 }
 
-for (const [name, [files, expected_outline, damaged_names = []]] of Object.entries(GROUPING_CASES)) {
+for (const [name, [files, expected_outline, corrupt_names = []]] of Object.entries(GROUPING_CASES)) {
   test(name, async (test_context) => {
     const { outline, errors } = await import_inputs(test_context, files)
-    assert.deepEqual({ outline, errors }, { outline: expected_outline, errors: damaged_names.map((file_name) => [file_name, 'corrupt_file']) })
+    assert.deepEqual(outline, expected_outline)
+    assert.deepEqual(errors, corrupt_names.map((file_name) => [file_name, 'corrupt_file']))
   })
 }
 
 test('two picked directories of the same name are two books', async (test_context) => {
-  const paths = [...await write_inputs(test_context, { 'Book/1.mp3': UNTAGGED }), ...await write_inputs(test_context, { 'Book/2.mp3': UNTAGGED })]
+  const paths = (await Promise.all(['Book/1.mp3', 'Book/2.mp3'].map((path) => write_inputs(test_context, { [path]: UNTAGGED })))).flat()
   assert.equal((await import_paths({ ...await open_library(test_context), paths })).commits.length, 2)
 })
 

@@ -8,12 +8,9 @@ import sharp from 'sharp'
 
 import { build_id3v2, build_picture_frame, build_text_frame } from './audio/id3.js'
 import { create_scratch_directory } from './scratch-file-system.js'
+import { build_silent_mp3 } from './silent-mp3.js'
 
 const FRAME_IDS = { title: 'TIT2', artist: 'TPE1', album: 'TALB', track: 'TRCK', disc: 'TPOS' }
-
-// MPEG-1 layer 3, 32 kbit/s, 48 kHz, mono: 24 ms of silence.
-const SILENT_FRAME = Buffer.concat([Buffer.from([0xff, 0xfb, 0x14, 0xc0])], 96)
-const FRAME_DURATION_MS = 24
 
 /** Returns an ID3v2.4 tag with the image `cover` and the `tags` of `FRAME_IDS`. */
 export const build_tag = ({ cover, ...tags }) => {
@@ -22,8 +19,7 @@ export const build_tag = ({ cover, ...tags }) => {
 }
 
 /** Returns a playable MP3. Books are grouped by extension, so it also stands in for an M4B. */
-export const build_audio = ({ duration_ms = 3000, ...tags } = {}) =>
-  Buffer.concat([build_tag(tags), Buffer.alloc(Math.round(duration_ms / FRAME_DURATION_MS) * SILENT_FRAME.length, SILENT_FRAME)])
+export const build_audio = ({ duration_ms = 3000, ...tags } = {}) => Buffer.concat([build_tag(tags), build_silent_mp3(duration_ms)])
 
 /** Returns a JPEG that a test can recognize by its `width`. */
 export const build_image = (width) => sharp({ create: { width, height: 40, channels: 3, background: 'teal' } }).jpeg().toBuffer()

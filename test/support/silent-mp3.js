@@ -1,6 +1,6 @@
-// MPEG-2.5 Layer III at 8 kHz, 8 kbit/s, mono: a frame is 72 bytes and lasts 72 ms.
-const FRAME_HEADER = [0xff, 0xe3, 0x18, 0xc4]
-const FRAME_LENGTH = 72
+// MPEG-2 Layer III at 24 kHz, 8 kbit/s, mono: a frame is 24 bytes and lasts 24 ms.
+const FRAME_HEADER = [0xff, 0xf3, 0x14, 0xc4]
+const FRAME_LENGTH = 24
 
 /** Returns a playable MP3 of silence that lasts `duration_ms`, rounded up to whole frames. */
 export const build_silent_mp3 = (duration_ms) => {

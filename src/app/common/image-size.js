@@ -1,4 +1,7 @@
-// The output rules that every `ImageResizer` follows.
+// The input limit of covers, and the output rules that every `ImageResizer` follows.
+
+// An image is decoded from memory, so a larger one is not read.
+export const MAX_COVER_BYTES = 32 * 1024 * 1024
 
 export const JPEG_QUALITY_PERCENT = 85
 

@@ -1,7 +1,6 @@
 // Turns the staged files of one group into drafts and error rows.
 
 import { parse_cue_sheet } from '#app/metadata/cue.js'
-import { ImportError } from '#app/metadata/import-error.js'
 
 import { list_track_chapters } from './build-chapters.js'
 import { create_draft } from './drafts.js'
@@ -10,7 +9,7 @@ import { get_extension, has_mp4_extension } from './file-names.js'
 import { group_tracks } from './group-tracks.js'
 import { read_sidecar_file, stage_cover } from './stage-cover.js'
 
-// Room for the 10,000 chapters that a book can have.
+// Sufficient for the 10,000 chapters that a book can have.
 const MAX_CUE_SHEET_BYTES = 2_000_000
 
 // These concern a book as a whole, not one of its files.
@@ -24,9 +23,7 @@ const get_track_format = ({ name, format }) => {
 const analyze_file = async ({ metadata_reader, file }) => {
   try {
     const metadata = await metadata_reader.read_metadata(file)
-    const duration_ms = Math.round(metadata.duration_ms)
-    if (!(duration_ms > 0)) throw new ImportError({ code: 'corrupt_file' })
-    return { ...file, ...metadata, duration_ms, format: get_track_format({ name: file.name, format: metadata.format }) }
+    return { ...file, ...metadata, format: get_track_format({ name: file.name, format: metadata.format }) }
   } catch (error) {
     return { ...file, error }
   }
@@ -57,7 +54,8 @@ const find_error_row = (files) => {
 /** Resolves with `{ draft }` or `{ error_row }` for each book in `files`, and never rejects. `run_limited` bounds concurrent work. */
 export const analyze_group = async ({ files, is_loose, run_limited, ...params }) => {
   const { metadata_reader, staging_area, signal } = params
-  const analyzed_files = await run_limited.map(files, (file) => file.error || signal.aborted ? file : analyze_file({ metadata_reader, file }))
+  const analyze_staged_file = (file) => file.error || signal.aborted ? file : analyze_file({ metadata_reader, file })
+  const analyzed_files = await run_limited.map(files, analyze_staged_file)
   if (signal.aborted) return []
 
   const books = group_tracks({ files: analyzed_files, is_loose })

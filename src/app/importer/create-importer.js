@@ -31,7 +31,7 @@ export const create_importer = ({
     /** Takes `draft_id` and any of `title`, `author` and reordered `tracks`. */
     edit_book: (params) => session.edit_book(params),
     set_book_included: (params) => session.set_book_included(params),
-    /** Joins the drafts of `draft_ids` in their listed order. Throws when the result is past a limit. */
+    /** Joins the drafts of `draft_ids` in their listed order. Throws when the result exceeds a limit. */
     merge_books: (params) => session.merge_books(params),
     /** Replaces the draft of `draft_id` with one draft per entry of `track_groups`. */
     split_book: (params) => session.split_book(params),

@@ -7,11 +7,15 @@ import { find_title_index, get_stem, split_disc_marker } from './file-names.js'
 
 const FALLBACK_TITLE = 'Untitled'
 
-/** Returns `text` trimmed and cut to `max_length` code points. */
-const shorten_text = (text, max_length) => [...text.trim().slice(0, 2 * max_length).normalize('NFC')].slice(0, max_length).join('').trimEnd()
+/** Returns `text` trimmed and truncated to `max_length` code points. */
+const truncate_text = (text, max_length) => {
+  // A code point has at most two code units, so the rest of a long tag is never iterated.
+  const code_points = [...text.trim().slice(0, 2 * max_length).normalize('NFC')]
+  return code_points.slice(0, max_length).join('').trimEnd()
+}
 
 /** Returns `text`, which may be null, as one line within `max_length`. */
-export const clean_line = (text, max_length = MAX_LENGTHS.title) => shorten_text((text ?? '').replace(/\p{Cc}+/gu, ' '), max_length)
+export const normalize_line = (text, max_length = MAX_LENGTHS.title) => truncate_text((text ?? '').replace(/\p{Cc}+/gu, ' '), max_length)
 
 /** Returns the most frequent non-empty value, the first on a tie, or null. */
 const find_most_frequent = (values) => list_groups(values.filter((value) => value !== null && value !== ''), (value) => value)
@@ -22,7 +26,7 @@ export const choose_title = (names) => {
   const present_names = names.filter((name) => name?.trim())
   const parsed_names = present_names.map(split_disc_marker)
   const has_several_discs = count_distinct(parsed_names, ({ disc_number }) => disc_number) > 1
-  return clean_line(find_most_frequent(has_several_discs ? parsed_names.map(({ base_name }) => base_name) : present_names))
+  return normalize_line(find_most_frequent(has_several_discs ? parsed_names.map(({ base_name }) => base_name) : present_names))
 }
 
 const detect_title = (tracks) => {
@@ -36,12 +40,12 @@ const detect_title = (tracks) => {
     const title = choose_title(tracks.map(get_name))
     if (title !== '') return title
   }
-  return clean_line(get_stem(tracks[0].name)) || FALLBACK_TITLE
+  return normalize_line(get_stem(tracks[0].name)) || FALLBACK_TITLE
 }
 
 /** Returns the detail fields of a Book record. A tag outside the input limits is shortened or dropped. */
 export const detect_details = ({ clock, tracks }) => {
-  const find_line = (tag_name, max_length) => find_most_frequent(tracks.map(({ tags }) => clean_line(tags[tag_name], max_length)))
+  const find_line = (tag_name, max_length) => find_most_frequent(tracks.map(({ tags }) => normalize_line(tags[tag_name], max_length)))
   const find_number = (tag_name, is_valid) => find_most_frequent(tracks.map(({ tags }) => tags[tag_name]).filter(is_valid))
   const description = tracks.find(({ tags }) => tags.description?.trim())?.tags.description
   const max_year = get_max_year(clock)
@@ -53,6 +57,6 @@ export const detect_details = ({ clock, tracks }) => {
     series: find_line('series', MAX_LENGTHS.series),
     seriesIndex: find_number('series_index', (index) => Number.isFinite(index) && index >= 0 && index <= MAX_SERIES_INDEX),
     year: find_number('year', (year) => Number.isInteger(year) && year >= MIN_YEAR && year <= max_year),
-    description: description === undefined ? null : shorten_text(description, MAX_LENGTHS.description)
+    description: description === undefined ? null : truncate_text(description, MAX_LENGTHS.description)
   }
 }

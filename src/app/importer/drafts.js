@@ -4,6 +4,7 @@ import { v4 as create_uuid } from 'uuid'
 
 import { count_distinct, group_by, list_groups, sum_by } from '#app/common/collections.js'
 import { author_schema, title_schema } from '#app/library/book-details.js'
+import { check_chapter_count } from '#app/metadata/import-error.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
 
 import { build_chapters, list_track_titles } from './build-chapters.js'
@@ -12,11 +13,11 @@ import { get_album_key } from './group-tracks.js'
 import { check_limit, LIMITS } from './limits.js'
 import { get_directory_path } from './track-order.js'
 
-/** `details` stay as detected, while `title` and `author` hold the typed text. Throws when the book is past a limit. */
+/** `details` stay as detected, while `title` and `author` hold the edited text. Throws when the book exceeds a limit. */
 export const create_draft = ({ clock, tracks }) => {
   check_limit({ limit: LIMITS.book_tracks, count: tracks.length })
   const chapter_count = build_chapters({ tracks }).length
-  check_limit({ limit: LIMITS.book_chapters, count: chapter_count })
+  check_chapter_count(chapter_count)
   const details = detect_details({ clock, tracks })
   const duration_ms = sum_by(tracks, ({ duration_ms }) => duration_ms)
   return {
@@ -54,7 +55,7 @@ export const list_split_options = (tracks) => [
   { name: 'by_file', track_groups: tracks.map((track) => [track]) }
 ]
 
-/** Gives `draft` the id of the first of `previous_drafts`, and whatever was typed in them. */
+/** Gives `draft` the id of the first of `previous_drafts`, and their edited title and author. */
 const inherit_edits = ({ draft, previous_drafts }) => {
   const get_field = (name) => (previous_drafts.find((previous) => previous[name] !== previous.details[name]) ?? draft)[name]
   return { ...draft, id: previous_drafts[0].id, title: get_field('title'), author: get_field('author') }
@@ -72,7 +73,7 @@ export const split_draft = ({ clock, draft, track_groups }) => {
   const parts_by_title = group_by(parts, ({ title }) => title)
   const track_titles = list_track_titles(track_groups.map(([track]) => track))
   return parts.map((part, index) => {
-    // Single tracks that share an album or a directory are told apart by their own names.
+    // Single tracks that share an album or a directory take their track titles, which are distinct.
     const title = part.tracks.length === 1 && parts_by_title.get(part.title).length > 1 ? track_titles[index] : part.title
     const named_part = { ...part, title, details: { ...part.details, title } }
     return index === 0 ? inherit_edits({ draft: named_part, previous_drafts: [draft] }) : named_part

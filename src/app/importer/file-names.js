@@ -1,7 +1,10 @@
-// What a file, directory or album name says: file kinds, disc markers and numbering.
+// Parses file, directory and album names: file kinds, disc markers and numbering.
+
+// Audible and Apple FairPlay. They count as audio so that they are reported, but are never staged.
+const PROTECTED_EXTENSIONS = ['aa', 'aax', 'aaxc', 'm4p']
 
 const FILE_KINDS = new Map(Object.entries({
-  audio: ['m4b', 'm4a', 'mp3', 'aac', 'flac'],
+  audio: ['m4b', 'm4a', 'mp3', 'aac', 'flac', ...PROTECTED_EXTENSIONS],
   image: ['jpg', 'jpeg', 'png', 'webp', 'gif'],
   cue_sheet: ['cue'],
   archive: ['zip']
@@ -10,6 +13,7 @@ const FILE_KINDS = new Map(Object.entries({
 // Besides macOS metadata, the recycle bins and thumbnail caches of Windows and of network drives.
 const IGNORED_NAME_PATTERN = /^(\.|(__MACOSX|\$RECYCLE\.BIN|#recycle|@eaDir)$)/i
 const FORMAT_NAME_PATTERN = /^(mp3|m4b|m4a|aac|flac|audio)s?$/i
+// An optional bracket, a keyword that does not end a longer word, the captured number, and an optional "of N".
 const DISC_MARKER_PATTERN = /[([{]? ?(?<![\p{Ll}\p{Lu}])(?:dis[ck]|cd|part|pt)[\s._#-]*(\d+)(?:[\s_]*(?:of|\/)[\s_]*\d+)? ?[)\]}]?$/iu
 const TRAILING_SEPARATOR_PATTERN = /[\s,;:._–—-]{1,8}$/
 
@@ -17,14 +21,20 @@ export const get_extension = (name) => /\.(\w{1,5})$/.exec(name)?.[1].toLowerCas
 
 export const get_stem = (name) => name.replace(/(?<=.)\.\w{1,5}$/, '')
 
+/** Returns the path segments of a ZIP entry, which Windows tools separate with backslashes. */
+export const split_entry_name = (entry_name, separator = /[\\/]/) =>
+  entry_name.split(separator).filter((segment) => segment !== '' && segment !== '.')
+
 /** Returns `audio`, `image`, `cue_sheet`, `archive` or null. */
 export const get_file_kind = (name) => FILE_KINDS.get(get_extension(name)) ?? null
 
 export const has_mp4_extension = (name) => /\.m4[ab]$/i.test(name)
 
+export const has_protected_extension = (name) => PROTECTED_EXTENSIONS.includes(get_extension(name))
+
 export const is_ignored_name = (name) => IGNORED_NAME_PATTERN.test(name)
 
-export const is_format_name = (name) => FORMAT_NAME_PATTERN.test(name.trim())
+const is_format_name = (name) => FORMAT_NAME_PATTERN.test(name.trim())
 
 /** Returns `name` without its disc marker as `base_name`, and the marker's `disc_number` or null. */
 export const split_disc_marker = (name) => {

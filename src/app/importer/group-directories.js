@@ -10,14 +10,14 @@ import { sort_naturally } from './natural-sort.js'
 // Over three hours of speech. A numbered M4B of this size is more often a book of a series than a chapter.
 const WHOLE_BOOK_MIN_BYTES = 100_000_000
 
-/** Disc markers are left out, and so is a name that repeats its parent's, as in "Title/Title (Disc 1)". */
+/** Disc markers are omitted, and so is a name that repeats its parent's, as in "Title/Title (Disc 1)". */
 export const get_directory_key = ({ directory, namespace }) => {
   if (directory.length === 0) return ''
   const name_keys = directory.map(get_name_key).filter((key, index, keys) => key !== '' && key !== keys[index - 1])
   return [namespace, ...name_keys].join('/')
 }
 
-// Rippers mix "CD 2" with "Disc 1", which the order of their names would exchange.
+// Rippers mix "CD 2" with "Disc 1", which natural order would reverse.
 const sort_discs = (files) => {
   const discs = list_groups(files, ({ directory }) => directory.join('/'))
   const get_disc_number = ([{ directory }]) => split_disc_marker(directory.at(-1) ?? '').disc_number
@@ -29,10 +29,11 @@ const sort_discs = (files) => {
 export const group_directories = ({ files }) => {
   const audio_files = files.filter(({ kind }) => kind === 'audio')
   const sorted_files = sort_naturally({ items: audio_files, get_path: ({ directory, name }) => [...directory, name].join('/') })
-  return list_groups(sorted_files, get_directory_key).map((files) => ({ files: sort_discs(files), is_loose: files[0].directory.length === 0 }))
+  return list_groups(sorted_files, get_directory_key)
+    .map((files) => ({ files: sort_discs(files), is_loose: files[0].directory.length === 0 }))
 }
 
-/** Returns the books that `group` appears to hold, as `{ title, directory, files, size_bytes }`; `directory` is the path above the title. */
+/** Returns `{ title, directory, files, size_bytes }` for each probable book of a group; `directory` is the path above the title. */
 export const list_candidates = ({ files, is_loose }) => {
   const is_one_book = !is_loose && is_numbered_sequence(files) && files.every(({ size_bytes }) => size_bytes < WHOLE_BOOK_MIN_BYTES)
   const file_groups = list_groups(files, ({ name }) => !is_one_book && has_mp4_extension(name) ? get_name_key(get_stem(name)) : null)

@@ -14,7 +14,9 @@ const get_file_key = ({ name }) => `${get_name_key(get_stem(name))}.${get_extens
 const get_sequence_key = ({ name }) =>
   get_sequence_prefix(name) === null ? null : `${get_sequence_prefix(name)}.${get_extension(name)}`
 
-const group_loose_tracks = (tracks) => list_groups(tracks, (track) => `${is_mp4_track(track)}/${get_album_key(track)}`).flatMap((album_tracks) => {
+const get_loose_key = (track) => `${is_mp4_track(track)}/${get_album_key(track)}`
+
+const group_loose_tracks = (tracks) => list_groups(tracks, get_loose_key).flatMap((album_tracks) => {
   const is_one_book = !is_mp4_track(album_tracks[0]) || (get_album_key(album_tracks[0]) !== '' && has_distinct_numbers(album_tracks))
   return is_one_book ? [album_tracks] : album_tracks.map((track) => [track])
 })
@@ -45,7 +47,7 @@ const index_books = ({ books, get_key }) => {
 // A failed file has no tags, so its name decides which book it fails.
 const assign_failed_files = ({ books, failed_files, is_loose }) => {
   const get_directory_key = (file) => is_loose || is_mp4_track(file) ? null : 'directory'
-  // A picked M4B is a whole book, so a similar name does not tie a failed file to it.
+  // A picked M4B is a complete book, so a similar name does not assign a failed file to it.
   const sequence_books = books.filter((book) => !is_loose || book.length > 1 || !is_mp4_track(book[0]))
   const lookups = [[books, get_directory_key], [books, get_file_key], [sequence_books, get_sequence_key]]
     .map(([indexed_books, get_key]) => ({ get_key, find_book: index_books({ books: indexed_books, get_key }) }))

@@ -2,9 +2,9 @@
 
 import { v4 as create_uuid } from 'uuid'
 
-import { commit_import } from './commit-import.js'
+import { commit_drafts } from './commit-drafts.js'
 import { has_detected_details, merge_drafts, split_draft } from './drafts.js'
-import { create_book_error_row, create_error_row } from './error-rows.js'
+import { create_error_row } from './error-rows.js'
 import { IDLE_IMPORT_STATE } from './import-state.js'
 import { find_removed_match, find_shelf_match } from './shelf-match.js'
 import { stage_cover } from './stage-cover.js'
@@ -12,8 +12,6 @@ import { stage_selection } from './stage-selection.js'
 import { create_staging_area } from './staging-area.js'
 
 const DEFERRED = { is_deferred: true }
-
-const FULL_STORAGE_CODES = ['storage_write_failed', 'no_space']
 
 /** `run_exclusively` serializes the jobs of all sessions, so that a session starts after the previous one has cleaned up. */
 export const create_import_session = ({ services, import_state, run_exclusively }) => {
@@ -120,35 +118,21 @@ export const create_import_session = ({ services, import_state, run_exclusively 
     })
   }
 
-  /** A draft that full storage refused stays in review with its edits, unless its files have left the staging area. */
-  const can_retry = async ({ draft, error }) => FULL_STORAGE_CODES.includes(error.code) &&
-    (await Promise.all(draft.tracks.map(({ path }) => file_system.has_path({ path })))).every(Boolean)
+  const list_included_drafts = () => get_state().drafts.filter(({ is_included }) => is_included)
 
-  const commit_drafts = async () => {
-    const drafts = signal.aborted ? [] : get_state().drafts.filter(({ is_included }) => is_included)
-    const commits = []
-    const error_rows = []
-    const retry_drafts = []
-    for (const [item_index, draft] of drafts.entries()) {
-      if (signal.aborted) break
-      const on_progress = (fraction) => patch_progress({ item_index, fraction })
-      try {
-        commits.push({ draft, book: await commit_import({ ...params, draft, on_progress }) })
-      } catch (error) {
-        if (!signal.aborted) error_rows.push(create_book_error_row({ files: draft.tracks, error }))
-        if (await can_retry({ draft, error })) retry_drafts.push(draft)
-      }
-    }
+  /** A draft whose commit fails stays in review with its edits. */
+  const commit_review = async () => {
+    const drafts = list_included_drafts()
+    const { commits, error_rows, retry_drafts } = await commit_drafts({ ...params, drafts, on_progress: patch_progress })
     patch_state({ drafts: retry_drafts, error_rows, has_edits: retry_drafts.length > 0 }, DEFERRED)
     return commits
   }
 
   const confirm_import = async () => {
-    const { phase, drafts } = get_state()
-    const items = drafts.filter(({ is_included }) => is_included).map(({ title, size_bytes }) => ({ name: title, size_bytes }))
-    if (phase !== 'review' || items.length === 0) return { commits: [], is_cancelled: false }
+    const items = list_included_drafts().map(({ title, size_bytes }) => ({ name: title, size_bytes }))
+    if (get_state().phase !== 'review' || items.length === 0) return { commits: [], is_cancelled: false }
     start_progress({ phase: 'saving', items })
-    return { commits: await run_job(commit_drafts), is_cancelled: signal.aborted }
+    return { commits: await run_job(commit_review), is_cancelled: signal.aborted }
   }
 
   const cancel_import = () => {

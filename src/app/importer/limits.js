@@ -1,10 +1,9 @@
 // The limits of an import, and the errors that name them.
 
 import { format_bytes, format_integer } from '#app/common/format.js'
-import { MAX_CHAPTER_COUNT } from '#app/metadata/errors.js'
 import { ImportError } from '#app/metadata/import-error.js'
 
-// Covers, records and the system need room after the audio is copied.
+// Covers, records and the system need free space after the audio is copied.
 export const SPACE_MARGIN_BYTES = 10_000_000
 
 const define_limit = (max_count, get_message) => ({ max_count, message: get_message(format_integer(max_count)) })
@@ -13,11 +12,10 @@ export const LIMITS = {
   archive_entries: define_limit(20_000, (limit) => `A ZIP can hold at most ${limit} files. Unzip it first, then import the folder.`),
   selection_entries: define_limit(200_000, (limit) => `One import can hold at most ${limit} files. Choose a smaller folder.`),
   directory_levels: define_limit(16, (limit) => `Folders can be at most ${limit} levels deep. Choose a folder closer to the audio.`),
-  book_tracks: define_limit(5000, (limit) => `A book can have at most ${limit} tracks.`),
-  book_chapters: define_limit(MAX_CHAPTER_COUNT, (limit) => `A book can have at most ${limit} chapters.`)
+  book_tracks: define_limit(5000, (limit) => `A book can have at most ${limit} tracks.`)
 }
 
-/** Returns the error for a `count` past `limit`, one of `LIMITS`, or null. */
+/** Returns the error for a `count` above `limit`, one of `LIMITS`, or null. */
 export const find_limit_error = ({ limit, count }) =>
   count > limit.max_count ? new ImportError({ code: 'limit_exceeded', message: limit.message }) : null
 

@@ -2,11 +2,11 @@
 
 import { ImportError } from '#app/metadata/import-error.js'
 
-import { get_file_kind, is_ignored_name } from './file-names.js'
+import { get_file_kind, is_ignored_name, split_entry_name } from './file-names.js'
 import { check_limit, find_limit_error, LIMITS } from './limits.js'
 
 const describe_entry = ({ entry, level_count }) => {
-  const segments = entry.name.normalize('NFC').split(/[\\/]/).filter((segment) => segment !== '' && segment !== '.')
+  const segments = split_entry_name(entry.name.normalize('NFC'))
   const is_directory = entry.is_directory || entry.name.endsWith('\\')
   if (is_directory || segments.some((segment) => segment !== '..' && is_ignored_name(segment))) return null
   const name = segments.pop() ?? ''

@@ -1,6 +1,7 @@
 // Natural order of paths: numbers by value, and case, accents and punctuation ignored.
 // It uses no `Intl`, so every device and locale gives a book the same track order.
 
+import { sort_by } from '#app/common/collections.js'
 import { fold_text } from '#app/common/text-search.js'
 
 // Sorts before every character of a segment's key, so that a name precedes its own extensions.
@@ -17,13 +18,9 @@ const get_segment_key = (segment) => fold_text(segment)
 
 const get_path_key = (path) => path.replace(/\.[a-z]\w{1,3}$/i, '').split('/').map(get_segment_key).join(SEGMENT_SEPARATOR)
 
-const compare_text = (left, right) => left < right ? -1 : Number(left > right)
-
 /** Returns a sorted copy of `items`. `get_path(item)` uses `/` as its separator. */
-export const sort_naturally = ({ items, get_path = (item) => item }) => items
-  .map((item) => {
-    const path = get_path(item)
-    return { item, path, key: get_path_key(path) }
-  })
-  .sort((left, right) => compare_text(left.key, right.key) || compare_text(left.path, right.path))
-  .map(({ item }) => item)
+export const sort_naturally = ({ items, get_path = (item) => item }) => {
+  // The path itself follows the key, to order paths whose keys are equal.
+  const entries = items.map((item) => ({ item, key: `${get_path_key(get_path(item))}\0${get_path(item)}` }))
+  return sort_by(entries, ({ key }) => key).map(({ item }) => item)
+}

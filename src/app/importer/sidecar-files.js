@@ -1,4 +1,4 @@
-// Finds the cover image and the CUE sheets that lie beside a book's tracks.
+// Finds the cover image and the CUE sheets in the directories of a book's tracks.
 
 import { count_distinct, group_by } from '#app/common/collections.js'
 

@@ -1,7 +1,7 @@
 // Stages a book's cover: the embedded one, else an image beside its tracks.
 
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { write_cover_files } from '#app/library/cover-files.js'
-import { MAX_COVER_BYTES } from '#app/library/set-cover.js'
 
 // Tracks mostly embed the same image, so an undecodable one is not tried on every track.
 const MAX_ATTEMPT_COUNT = 3

@@ -8,6 +8,7 @@ import { ImportError } from '#app/metadata/import-error.js'
 import { ServiceError } from '#app/services.js'
 import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 
+import { split_entry_name } from './file-names.js'
 import { create_space_error, has_space } from './limits.js'
 
 /** `signal.throwIfAborted`, which React Native lacks. */
@@ -55,16 +56,17 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
   const discard_path = (path) => file_system.remove_path({ path }).catch(() => {})
 
   const copy_file = async ({ files: [file], path, on_progress }) => {
-    const report_bytes = (copied_bytes) => on_progress({ file, fraction: file.size_bytes ? Math.min(1, copied_bytes / file.size_bytes) : 0 })
+    const report_bytes = (copied_bytes) =>
+      on_progress({ file, fraction: file.size_bytes ? Math.min(1, copied_bytes / file.size_bytes) : 0 })
     await file_system.copy_source({ uri: file.uri, path, signal, on_progress: report_bytes })
     return [{ ...file, path, size_bytes: await file_system.get_file_size({ path }) }]
   }
 
   // An extractor may keep a backslash in a name, and lists a symbolic link without writing it.
   const locate_entry = async ({ file, output_directory }) => {
-    for (const name of new Set([file.entry_name.replaceAll('\\', '/'), file.entry_name])) {
-      const path = [output_directory, ...name.split('/').filter((segment) => segment !== '' && segment !== '.')].join('/')
-      const size_bytes = await file_system.get_file_size({ path }).catch((error) => error.code === 'not_found' ? null : Promise.reject(error))
+    const segment_lists = [split_entry_name(file.entry_name), split_entry_name(file.entry_name, '/')]
+    for (const path of new Set(segment_lists.map((segments) => [output_directory, ...segments].join('/')))) {
+      const size_bytes = await file_system.get_file_size({ path }).catch((error) => { if (error.code !== 'not_found') throw error })
       if (size_bytes === file.size_bytes) return { ...file, path }
     }
     return { ...file, error: new ImportError({ code: 'corrupt_file' }) }
@@ -83,7 +85,7 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
   }
 
   // Files of unknown size need at least the space that proved too small.
-  const describe_full_disk = async (files) => {
+  const create_full_disk_error = async (files) => {
     const free_bytes = await file_system.get_free_bytes().catch(() => 0)
     return create_space_error({ size_bytes: Math.max(free_bytes, sum_by(files, ({ size_bytes }) => size_bytes ?? 0)), free_bytes })
   }
@@ -103,7 +105,7 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
         const first_half = await run_transfer({ files: files.slice(0, middle_index), on_progress })
         return first_half.concat(await run_transfer({ files: files.slice(middle_index), on_progress }))
       }
-      const error = cause.code === 'no_space' ? await describe_full_disk(files) : cause
+      const error = cause.code === 'no_space' ? await create_full_disk_error(files) : cause
       return files.map((file) => ({ ...file, error }))
     }
   }

@@ -1,7 +1,7 @@
 // Bounds-checked access to binary fields.
 
 import { sum_by } from '#app/common/collections.js'
-import { create_corrupt_error } from './errors.js'
+import { create_corrupt_error } from './import-error.js'
 
 const check_bounds = (bytes, offset, length) => {
   if (offset < 0 || offset + length > bytes.length) throw create_corrupt_error(`Field at offset ${offset} is outside ${bytes.length} bytes`)

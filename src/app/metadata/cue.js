@@ -1,8 +1,8 @@
 // Chapters from a CUE sheet.
 
 import { sort_by } from '#app/common/collections.js'
-import { check_chapter_count } from './errors.js'
-import { clean_text, decode_text } from './text.js'
+import { check_chapter_count } from './import-error.js'
+import { normalize_text, decode_text } from './text.js'
 
 const FRAMES_PER_SECOND = 75
 // INDEX 01 starts a track; INDEX 00 starts the gap before it.
@@ -24,7 +24,7 @@ export const parse_cue_text = (text) => {
     const [command, track] = [keyword.toUpperCase(), tracks.at(-1)]
     if (command === 'FILE') file_names.add(argument)
     if (command === 'TRACK') tracks.push({ title: '', start_ms: null })
-    if (command === 'TITLE' && track) track.title = clean_text(remove_quotes(argument))
+    if (command === 'TITLE' && track) track.title = normalize_text(remove_quotes(argument))
     if (command === 'INDEX' && track) track.start_ms ??= parse_start_ms(argument)
     check_chapter_count(tracks.length)
   }

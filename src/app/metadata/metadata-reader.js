@@ -2,22 +2,22 @@
 
 import { sort_by } from '#app/common/collections.js'
 import { read_identifier } from './bytes.js'
-import { check_chapter_count, create_corrupt_error, ignore_corruption } from './errors.js'
+import { check_chapter_count, create_corrupt_error, ignore_corruption } from './import-error.js'
 import { FLAC_SIGNATURE, read_flac } from './flac/read-flac.js'
-import { FIRST_BOX_TYPES, read_mp4 } from './mp4/read-mp4.js'
+import { has_mp4_signature, read_mp4 } from './mp4/read-mp4.js'
 import { read_mpeg } from './mpeg/read-mpeg.js'
 import { list_leading_tags, read_outer_tags } from './outer-tags.js'
 import { parse_overdrive_markers } from './overdrive.js'
 import { create_range_reader } from './range-reader.js'
 import { select_tags } from './tags.js'
-import { clean_text } from './text.js'
+import { normalize_text } from './text.js'
 
 /**
  * What one tag or container of a file holds. A file's sections are listed in order of precedence.
  * @typedef {object} MetadataSection
  * @property {Map<string, string[]>[]} tag_blocks
  * @property {{ title: string, start_ms: number }[]} chapters
- * @property {{ read_image: Function, location: object } | null} cover `read_image({ reader, location })` loads it; `location` holds no bytes.
+ * @property {{ read_image: Function, location: object } | null} cover `read_image({ reader, location })` loads its bytes.
  *
  * @typedef {object} AudioMetadata
  * @property {'mp4' | 'mp3' | 'aac' | 'flac'} format
@@ -32,11 +32,16 @@ import { clean_text } from './text.js'
 // One year. A longer time comes from a damaged header.
 const MAX_TIME_MS = 365 * 24 * 60 * 60 * 1000
 
+const SIGNATURE_BYTES = 8
+export const ZIP_SIGNATURE = 'PK\x03\x04'
+
 const read_audio = async (reader) => {
   const leading_tags = await list_leading_tags(reader)
   const start = leading_tags.at(-1)?.next_offset ?? 0
-  const signature = await reader.read_bytes({ start, end: start + 8 })
-  if (FIRST_BOX_TYPES.includes(read_identifier(signature, 4))) return read_mp4({ reader, start })
+  const signature = await reader.read_bytes({ start, end: start + SIGNATURE_BYTES })
+  // The uncompressed entries of a ZIP would otherwise parse as one MPEG stream.
+  if (read_identifier(signature, 0) === ZIP_SIGNATURE) throw create_corrupt_error('The file is a ZIP archive')
+  if (has_mp4_signature(signature)) return read_mp4({ reader, start })
   const { sections, end } = await read_outer_tags({ reader, leading_tags, start })
   const read_stream = read_identifier(signature, 0) === FLAC_SIGNATURE ? read_flac : read_mpeg
   const audio = await read_stream({ reader, start, end })
@@ -51,7 +56,7 @@ const select_chapters = ({ sections, tag_blocks }) => {
     chapter_kind: !standard_chapters && chapters.length > 0 ? 'overdrive' : 'standard',
     chapters: sort_by(chapters, ({ start_ms }) => start_ms)
       .filter(({ start_ms }) => start_ms <= MAX_TIME_MS)
-      .map(({ title, start_ms }) => ({ title: clean_text(title), start_ms: Math.round(start_ms) }))
+      .map(({ title, start_ms }) => ({ title: normalize_text(title), start_ms: Math.round(start_ms) }))
   }
 }
 

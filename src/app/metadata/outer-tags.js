@@ -1,7 +1,7 @@
 // The tags around an MP3, ADTS or FLAC stream: ID3v2 before it; ID3v1, APEv2, Lyrics3 and ID3v2 after it.
 
 import { read_identifier, read_uint32_le } from './bytes.js'
-import { read_syncsafe, read_tag_header, TAG_HEADER_BYTES } from './id3/frames.js'
+import { get_tag_body_size, read_tag_header, TAG_HEADER_BYTES } from './id3/frames.js'
 import { read_id3 } from './id3/read-id3.js'
 import { decode_picture, decode_tags, MAX_TEXT_BYTES } from './tag-decoder.js'
 
@@ -9,6 +9,7 @@ import { decode_picture, decode_tags, MAX_TEXT_BYTES } from './tag-decoder.js'
 const MAX_TAG_COUNT = 8
 const ID3V1_BYTES = 128
 const APE_FOOTER_BYTES = 32
+const APE_FOOTER_OFFSETS = { size: 12, flags: 20 }
 const LYRICS3_FOOTER_BYTES = 15
 
 /** Returns the headers of the ID3v2 tags at the start of the file. */
@@ -26,17 +27,19 @@ export const list_leading_tags = async (reader) => {
 const parse_footer = (bytes) => {
   const ape_footer = bytes.subarray(-APE_FOOTER_BYTES)
   if (read_identifier(ape_footer, 0, 8) === 'APETAGEX') {
-    const has_header = read_uint32_le(ape_footer, 20) >>> 31
-    return { kind: 'ape', size_bytes: read_uint32_le(ape_footer, 12) + (has_header ? APE_FOOTER_BYTES : 0) }
+    const has_header = read_uint32_le(ape_footer, APE_FOOTER_OFFSETS.flags) >>> 31
+    return { kind: 'ape', size_bytes: read_uint32_le(ape_footer, APE_FOOTER_OFFSETS.size) + (has_header ? APE_FOOTER_BYTES : 0) }
   }
   const lyrics_match = /^(\d{6})LYRICS200$/.exec(read_identifier(bytes.subarray(-LYRICS3_FOOTER_BYTES), 0, LYRICS3_FOOTER_BYTES))
   if (lyrics_match) return { kind: 'lyrics3', size_bytes: Number(lyrics_match[1]) + LYRICS3_FOOTER_BYTES }
   const id3_footer = bytes.subarray(-TAG_HEADER_BYTES)
-  if (read_identifier(id3_footer, 0) === '3DI\x04') return { kind: 'id3v2', size_bytes: read_syncsafe(id3_footer, 6) + 2 * TAG_HEADER_BYTES }
+  if (read_identifier(id3_footer, 0) === '3DI\x04') {
+    return { kind: 'id3v2', size_bytes: get_tag_body_size(id3_footer) + 2 * TAG_HEADER_BYTES }
+  }
   return read_identifier(bytes, 0, 3) === 'TAG' ? { kind: 'id3v1', size_bytes: ID3V1_BYTES } : null
 }
 
-// In file order, which puts ID3v1 and its shortened values last.
+// In file order, which puts ID3v1 and its truncated values last.
 const list_trailing_tags = async ({ reader, start }) => {
   const tags = []
   while (tags.length < MAX_TAG_COUNT) {

@@ -29,4 +29,7 @@ export const create_range_reader = ({ file_system, path, size_bytes }) => {
   return { size_bytes, read_bytes }
 }
 
-export const create_memory_reader = (bytes) => ({ size_bytes: bytes.length, read_bytes: async ({ start, end }) => bytes.subarray(start, end) })
+export const create_memory_reader = (bytes) => ({
+  size_bytes: bytes.length,
+  read_bytes: async ({ start, end }) => bytes.subarray(start, end)
+})

@@ -2,25 +2,28 @@
 
 import { parseBuffer } from 'music-metadata'
 
-import { clean_text } from './text.js'
+import { normalize_text } from './text.js'
 
-export const MAX_COVER_BYTES = 32 * 1024 * 1024
 // Enough for 10,000 OverDrive markers in UTF-16.
 export const MAX_TEXT_BYTES = 4 * 1024 * 1024
 
-// Resolves with null for a malformed tag. The parser is selected by extension, because selection by content or MIME type throws under Metro.
+// Resolves with null for a malformed tag.
+// The parser is selected by extension, because selection by content or MIME type throws under Metro.
 const parse_container = ({ bytes, extension }) => parseBuffer(bytes, { path: `tag.${extension}` }).catch(() => null)
 
 // `TXXX:Series-Part`, `----:com.apple.iTunes:SERIES_PART` and `series part` all become `SERIESPART`.
 const normalize_key = (id) => id.split(':').at(-1).toUpperCase().replace(/[\s_-]/g, '')
 
 // An ID3 comment with a descriptor holds a program's private data, such as iTunNORM.
-const get_text = (value) => typeof value === 'object' ? (!value.descriptor && value.text) || '' : String(value ?? '')
+const get_text = (value) => {
+  if (typeof value !== 'object') return String(value ?? '')
+  return value.descriptor ? '' : value.text ?? ''
+}
 
 const create_tag_block = (native_tags) => {
   const tag_block = new Map()
   for (const { id, value } of native_tags) {
-    const [key, text] = [normalize_key(id), clean_text(get_text(value))]
+    const [key, text] = [normalize_key(id), normalize_text(get_text(value))]
     if (text === '') continue
     if (!tag_block.has(key)) tag_block.set(key, [])
     tag_block.get(key).push(text)

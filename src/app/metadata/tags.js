@@ -30,8 +30,10 @@ const FIELDS = {
   disc_number: { keys: ['TPOS', 'DISK', 'DISCNUMBER', 'DISC'], parse_texts: parse_ordinal }
 }
 
+const select_field = ({ tag_blocks, keys, parse_texts = get_first_text }) => tag_blocks
+  .flatMap((tag_block) => keys.filter((key) => tag_block.has(key)).map((key) => parse_texts(tag_block.get(key))))
+  .find((value) => value !== null) ?? null
+
 /** Takes each field from the first of `tag_blocks` that has it. An absent field is null. */
-export const select_tags = (tag_blocks) => Object.fromEntries(Object.entries(FIELDS).map(([name, { keys, parse_texts = get_first_text }]) => {
-  const values = tag_blocks.flatMap((tag_block) => keys.filter((key) => tag_block.has(key)).map((key) => parse_texts(tag_block.get(key))))
-  return [name, values.find((value) => value !== null) ?? null]
-}))
+export const select_tags = (tag_blocks) =>
+  Object.fromEntries(Object.entries(FIELDS).map(([name, field]) => [name, select_field({ tag_blocks, ...field })]))

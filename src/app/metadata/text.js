@@ -4,7 +4,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 export const decode_text = (bytes, encoding = 'utf-8') => legacyHookDecode(bytes, encoding)
 
 /** Returns `text` up to its null terminator, trimmed and in NFC. */
-export const clean_text = (text) => text.split('\0', 1)[0].trim().normalize('NFC')
+export const normalize_text = (text) => text.split('\0', 1)[0].trim().normalize('NFC')
 
 /** Parses `[[h:]m:]s[.fraction]` into milliseconds, or returns null. */
 export const parse_timestamp = (text) => {

@@ -6,7 +6,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 
 import { ImportError } from '#app/metadata/import-error.js'
-import { build_image, join_bytes } from '#test/support/audio/bytes.js'
+import { build_fake_jpeg, join_bytes } from '#test/support/audio/bytes.js'
 import { build_comment_block, build_cue_block, build_flac } from '#test/support/audio/flac.js'
 import { build_ape_tag, build_chapter_frame, build_id3v2, build_picture_frame, build_text_frame } from '#test/support/audio/id3.js'
 import { build_mp3_frames } from '#test/support/audio/mpeg.js'
@@ -17,10 +17,10 @@ const FILES = {
   ...Object.fromEntries(['tagged.m4b', 'fragmented.m4a', 'tagged.mp3', 'tagged.aac', 'tagged.flac'].map((name) => [name, load_audio_fixture(name)])),
   'an MP3 with ID3v2.4 and APEv2': join_bytes(
     build_id3v2({
-      frames: [build_text_frame('TXXX', 'a\0b'), build_picture_frame({ image: build_image(200) }), create_chapters(3).map(build_chapter_frame)]
+      frames: [build_text_frame('TXXX', 'a\0b'), build_picture_frame({ image: build_fake_jpeg(200) }), create_chapters(3).map(build_chapter_frame)]
     }),
     build_mp3_frames({ frame_count: 6, get_bitrate_kbps: () => 32 }),
-    build_ape_tag({ Title: 'Title', 'Cover Art (Front)': join_bytes('\0', build_image(40)) })
+    build_ape_tag({ Title: 'Title', 'Cover Art (Front)': join_bytes('\0', build_fake_jpeg(40)) })
   ),
   'a FLAC with a CUESHEET block': build_flac({ blocks: [build_comment_block({ comments: ['TITLE=a'] }), build_cue_block([[0, 0, 5], [9000]])] })
 }

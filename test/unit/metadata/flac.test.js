@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { build_image, join_bytes } from '#test/support/audio/bytes.js'
+import { build_fake_jpeg, join_bytes } from '#test/support/audio/bytes.js'
 import { build_comment_block, build_cue_block, build_flac, build_picture_block, FLAC_FRAME_MS } from '#test/support/audio/flac.js'
 import { build_id3v1, build_id3v2, build_text_frame } from '#test/support/audio/id3.js'
 import { assert_import_error, create_chapters, read_virtual_file, repeat_zeros } from '#test/support/audio/virtual-file.js'
@@ -33,7 +33,7 @@ test('accepts ID3 tags and other bytes around the stream, and prefers its own co
   const { format, duration_ms, tags } = await read_virtual_file(
     build_id3v2({ frames: [build_text_frame('TIT2', 'ID3v2'), build_text_frame('TPE1', 'ID3v2')] }),
     build_flac({ blocks: [build_comment_block({ comments: ['title=Vorbis'] })] }),
-    build_image(100_000),
+    build_fake_jpeg(100_000),
     build_id3v1({ album: 'ID3v1' })
   )
   assert.deepEqual([format, duration_ms, tags.title, tags.artist, tags.album], ['flac', 10 * FLAC_FRAME_MS, 'Vorbis', 'ID3v2', 'ID3v1'])
@@ -58,11 +58,11 @@ test('refuses more than 10,000 chapter comments', () =>
   assert_import_error(read_comments(create_chapters(10_001).map((_chapter, index) => `CHAPTER${index}=${index}`)), 'limit_exceeded'))
 
 test('reads the front cover from a block or a comment', async () => {
-  const image = build_image(500_000)
-  const blocks = [build_picture_block({ image: build_image(50), picture_type: 4 }), build_picture_block({ image })]
+  const image = build_fake_jpeg(500_000)
+  const blocks = [build_picture_block({ image: build_fake_jpeg(50), picture_type: 4 }), build_picture_block({ image })]
   const metadata = await read_flac({ blocks })
   assert.ok(metadata.cover.equals(image))
   assert.ok(metadata.read_bytes < 100_000, `${metadata.read_bytes} bytes`)
   const { cover } = await read_comments([`METADATA_BLOCK_PICTURE=${join_bytes(blocks[0].payload).toString('base64')}`])
-  assert.deepEqual(cover, build_image(50))
+  assert.deepEqual(cover, build_fake_jpeg(50))
 })

@@ -4,7 +4,7 @@ import { deflateSync } from 'node:zlib'
 
 import { parseBuffer } from 'music-metadata'
 
-import { build_image, encode_uint, encode_uints, encode_utf16be, join_bytes } from '#test/support/audio/bytes.js'
+import { build_fake_jpeg, encode_uint, encode_uints, encode_utf16be, join_bytes } from '#test/support/audio/bytes.js'
 import {
   apply_unsynchronization, build_ape_tag, build_chapter_frame, build_frame, build_id3v1, build_id3v2, build_picture_frame, build_text_frame
 } from '#test/support/audio/id3.js'
@@ -13,7 +13,7 @@ import { assert_import_error, create_chapters, read_virtual_file } from '#test/s
 
 const AUDIO = build_mp3_frames({ frame_count: 49 })
 const AUDIO_DURATION_MS = 1280
-const IMAGE = build_image(300)
+const IMAGE = build_fake_jpeg(300)
 const TITLE_CONTENT = join_bytes(0, 'L\'Haÿ')
 const PICTURE_CONTENT = join_bytes(0, 'image/jpeg\0', 3, '\0', IMAGE)
 
@@ -94,18 +94,18 @@ test('reads stacked and appended ID3v2 tags', async () => {
 })
 
 test('reads the front cover only on request, and skips one over 32 MB', async () => {
-  const image = build_image(1_000_000)
+  const image = build_fake_jpeg(1_000_000)
   const metadata = await read_tag({ frames: [build_picture_frame({ image: IMAGE, picture_type: 4 }), build_picture_frame({ image })] })
   assert.ok(metadata.cover.equals(image))
   assert.ok(metadata.read_bytes < 150_000, `${metadata.read_bytes} bytes`)
-  const frames = [build_picture_frame({ image: build_image(33 * 2 ** 20) }), build_text_frame('TIT2', 'Title')]
+  const frames = [build_picture_frame({ image: build_fake_jpeg(33 * 2 ** 20) }), build_text_frame('TIT2', 'Title')]
   const { read_cover, tags } = await read_tag({ frames })
   assert.deepEqual([read_cover, tags.title], [null, 'Title'])
 })
 
 test('sorts CHAP frames, finds a title after an image and drops a malformed frame', async () => {
   const frames = [
-    build_chapter_frame({ title: 'Last', start_ms: 900, leading_frames: build_picture_frame({ image: build_image(50_000) }) }),
+    build_chapter_frame({ title: 'Last', start_ms: 900, leading_frames: build_picture_frame({ image: build_fake_jpeg(50_000) }) }),
     build_frame({ id: 'CHAP', content: 'short\0' }),
     build_frame({ id: 'CTOC', content: ['toc\0', encode_uints(0)] }),
     build_chapter_frame({ start_ms: 20 })

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { build_image, encode_uint, encode_uints, encode_utf16be } from '#test/support/audio/bytes.js'
+import { build_fake_jpeg, encode_uint, encode_uints, encode_utf16be } from '#test/support/audio/bytes.js'
 import { build_box, build_fragment, build_fragmented_mp4, build_item, build_meta_box, build_mp4, build_nero_box } from '#test/support/audio/mp4.js'
 import { assert_import_error, create_chapters, load_audio_fixture, read_virtual_file } from '#test/support/audio/virtual-file.js'
 
@@ -95,11 +95,11 @@ test('a malformed item does not discard the others', async () => {
 })
 
 test('reads a cover only on request, whatever its data type, and skips one over 32 MB', async () => {
-  const image = build_image(1_000_000)
+  const image = build_fake_jpeg(1_000_000)
   const metadata = await read_items([build_item({ type: 'covr', value: image, data_type: 0 })])
   assert.ok(metadata.cover.equals(image))
   assert.ok(metadata.read_bytes < 100_000)
-  assert.equal((await read_items([build_item({ type: 'covr', value: build_image(33 * 2 ** 20), data_type: 13 })])).read_cover, null)
+  assert.equal((await read_items([build_item({ type: 'covr', value: build_fake_jpeg(33 * 2 ** 20), data_type: 13 })])).read_cover, null)
 })
 
 test('sums fragments that have no start times', async () => {

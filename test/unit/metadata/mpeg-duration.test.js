@@ -5,7 +5,7 @@ import fc from 'fast-check'
 
 import { sum_by } from '#app/common/collections.js'
 import { create_seeded_random } from '#dev/seeded-random.js'
-import { build_image, join_bytes } from '#test/support/audio/bytes.js'
+import { build_fake_jpeg, join_bytes } from '#test/support/audio/bytes.js'
 import { build_id3v1, build_id3v2, build_picture_frame } from '#test/support/audio/id3.js'
 import {
   ADTS_FRAME_MS, BITRATES_KBPS, build_adts_frame, build_mp3_frames, build_vbri_frame, build_xing_frame, MP3_FRAME_MS
@@ -28,7 +28,8 @@ const read_duration = async (...parts) => {
 
 test('uses an accurate Xing or VBRI header, less the encoder delay and padding', async () => {
   assert.deepEqual(await read_duration(build_vbri_frame(HEADER_FIELDS), VARIABLE_FRAMES), [DURATION_MS, false])
-  assert.deepEqual(await read_duration(build_xing_frame({ ...HEADER_FIELDS, gapless: [576, 1629] }), VARIABLE_FRAMES), [DURATION_MS - 50, false])
+  const xing_frame = build_xing_frame({ ...HEADER_FIELDS, gapless: [576, 1629] })
+  assert.deepEqual(await read_duration(xing_frame, VARIABLE_FRAMES), [DURATION_MS - 50, false])
 })
 
 test('ignores a header that overstates or understates the length', async () => {
@@ -45,7 +46,7 @@ test('counts the frames of a short file without a header', async () => {
 })
 
 test('skips other data before, between and after the frames', async () => {
-  const [duration_ms] = await read_duration(build_image(100_000), CONSTANT_FRAMES, build_image(5000), CONSTANT_FRAMES, build_image(70_000))
+  const [duration_ms] = await read_duration(build_fake_jpeg(100_000), CONSTANT_FRAMES, build_fake_jpeg(5000), CONSTANT_FRAMES, build_fake_jpeg(70_000))
   assert.equal(duration_ms, 2 * DURATION_MS)
 })
 
@@ -69,7 +70,7 @@ test('computes a constant bitrate exactly in a few reads, past 4 GiB, with or wi
 })
 
 test('does not count the covers of concatenated files as audio', async () => {
-  const tag = build_id3v2({ frames: [build_picture_frame({ image: build_image(30_000) })] })
+  const tag = build_id3v2({ frames: [build_picture_frame({ image: build_fake_jpeg(30_000) })] })
   const header = build_xing_frame({ frame_count: FRAME_COUNT, size_bytes: CONSTANT_FRAMES.length })
   const [duration_ms] = await read_duration(repeat_bytes(join_bytes(tag, header, CONSTANT_FRAMES), 40))
   assert_within(duration_ms, 40 * DURATION_MS, 40 * MP3_FRAME_MS)
@@ -88,8 +89,23 @@ test('estimates a long variable bitrate within 2% from a bounded sample', () => 
   const metadata = await read_virtual_file(sections.map(({ pattern, repeat_count }) => repeat_bytes(pattern, repeat_count)))
   assert_within(metadata.duration_ms, expected_ms, 0.02 * expected_ms)
   assert.equal(metadata.is_duration_estimated, true)
-  assert.ok(metadata.read_bytes < 13_000_000, `${metadata.read_bytes} bytes`)
+  assert.ok(metadata.read_count < 330 && metadata.read_bytes < 11_300_000, `${metadata.read_count} reads, ${metadata.read_bytes} bytes`)
 }), { run_count: 10 }))
+
+test('scans a chapter-length variable-bitrate file exactly, in a few reads', async () => {
+  const { duration_ms, read_count } = await read_virtual_file(repeat_bytes(VARIABLE_FRAMES, 50))
+  assert.equal(duration_ms, 50 * DURATION_MS)
+  assert.ok(read_count <= 16, `${read_count} reads`)
+})
+
+test('estimates within 2% when a short first section has a much lower bitrate', async () => {
+  const low_bitrate_frames = build_mp3_frames({ frame_count: FRAME_COUNT, get_bitrate_kbps: () => 32 })
+  for (const repeat_count of [3, 10, 20, 40, 80]) {
+    const [duration_ms] = await read_duration(repeat_bytes(low_bitrate_frames, repeat_count), repeat_bytes(CONSTANT_FRAMES, 1000))
+    const expected_ms = (repeat_count + 1000) * DURATION_MS
+    assert_within(duration_ms, expected_ms, 0.02 * expected_ms)
+  }
+})
 
 test('counts ADTS frames, including those with several blocks', async () => {
   const metadata = await read_virtual_file(

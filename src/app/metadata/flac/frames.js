@@ -1,13 +1,17 @@
 // Locates the first and last frames of a FLAC stream, whose sample numbers show its real length.
 
+import { read_uint } from '#app/metadata/bytes.js'
+
+// A header is a sync code, four codes (block size, sample rate, channels, sample size), a number, optional fields and a CRC-8.
 const MAX_HEADER_BYTES = 16
+const NUMBER_OFFSET = 4
 // By block size code. Codes 6 and 7 store the size after the sample number.
 const BLOCK_SIZES = [0, 192, 576, 1152, 2304, 4608, 0, 0, 256, 512, 1024, 2048, 4096, 8192, 16384, 32768]
 const BLOCK_SIZE_FIELD_BYTES = { 6: 1, 7: 2 }
 const SAMPLE_RATE_FIELD_BYTES = { 12: 1, 13: 2, 14: 2 }
 // The first window holds a typical frame; the second holds the largest that real encoders write.
 const TAIL_WINDOWS_BYTES = [24 * 1024, 1024 * 1024]
-// Bounds the checksum work on data that is full of header lookalikes.
+// Bounds the checksum work on data with many false sync codes.
 const MAX_CANDIDATE_COUNT = 8
 
 const create_crc_table = ({ polynomial, bit_count }) => Uint16Array.from({ length: 256 }, (_value, byte) => {
@@ -18,20 +22,27 @@ const create_crc_table = ({ polynomial, bit_count }) => Uint16Array.from({ lengt
 const CRC8_TABLE = create_crc_table({ polynomial: 0x07, bit_count: 8 })
 const CRC16_TABLE = create_crc_table({ polynomial: 0x8005, bit_count: 16 })
 
+// The frame or sample number is coded like UTF-8, in up to seven bytes. Returns its `value` and `end` offset, or null.
+const parse_coded_number = (bytes) => {
+  const prefix_length = Math.clz32(~bytes[NUMBER_OFFSET] << 24)
+  if (prefix_length === 1 || prefix_length > 7) return null
+  const end = NUMBER_OFFSET + Math.max(1, prefix_length)
+  const leading_bits = bytes[NUMBER_OFFSET] & 0x7f >> prefix_length
+  return { value: bytes.subarray(NUMBER_OFFSET + 1, end).reduce((value, byte) => value * 64 + (byte & 0x3f), leading_bits), end }
+}
+
 // Returns `{ start_sample, end_sample }` of the frame at the start of `bytes`, or null.
 const parse_frame_header = ({ bytes, nominal_block_size }) => {
   if (bytes[0] !== 0xff || (bytes[1] & 0xfe) !== 0xf8 || bytes[3] & 1) return null
-  // The frame or sample number is coded like UTF-8, in up to seven bytes.
-  const prefix_length = Math.clz32(~bytes[4] << 24)
-  const number_end = 4 + Math.max(1, prefix_length)
+  const number = parse_coded_number(bytes)
   const block_size_code = bytes[2] >> 4
-  const block_size_end = number_end + (BLOCK_SIZE_FIELD_BYTES[block_size_code] ?? 0)
+  if (number === null || block_size_code === 0) return null
+  const block_size_end = number.end + (BLOCK_SIZE_FIELD_BYTES[block_size_code] ?? 0)
   const crc_offset = block_size_end + (SAMPLE_RATE_FIELD_BYTES[bytes[2] & 15] ?? 0)
-  if (block_size_code === 0 || prefix_length === 1 || prefix_length > 7) return null
   if (bytes.subarray(0, crc_offset).reduce((crc, byte) => CRC8_TABLE[crc ^ byte], 0) !== bytes[crc_offset]) return null
-  const number = bytes.subarray(5, number_end).reduce((value, byte) => value * 64 + (byte & 0x3f), bytes[4] & 0x7f >> prefix_length)
-  const block_size = BLOCK_SIZES[block_size_code] || bytes.subarray(number_end, block_size_end).reduce((value, byte) => value * 256 + byte, 0) + 1
-  const start_sample = bytes[1] & 1 ? number : number * nominal_block_size
+  const block_size = BLOCK_SIZES[block_size_code] || read_uint(bytes, number.end, block_size_end - number.end) + 1
+  const has_variable_block_size = (bytes[1] & 1) === 1
+  const start_sample = has_variable_block_size ? number.value : number.value * nominal_block_size
   return { start_sample, end_sample: start_sample + block_size }
 }
 
@@ -65,7 +76,8 @@ const find_last_frame = ({ bytes, nominal_block_size }) => {
 export const read_sample_range = async ({ reader, start, end, nominal_block_size }) => {
   const first_frame = parse_frame_header({ bytes: await reader.read_bytes({ start, end: start + MAX_HEADER_BYTES }), nominal_block_size })
   for (const window_bytes of TAIL_WINDOWS_BYTES) {
-    const last_frame = find_last_frame({ bytes: await reader.read_bytes({ start: Math.max(start, end - window_bytes), end }), nominal_block_size })
+    const bytes = await reader.read_bytes({ start: Math.max(start, end - window_bytes), end })
+    const last_frame = find_last_frame({ bytes, nominal_block_size })
     if (last_frame) return { start_sample: first_frame?.start_sample ?? 0, ...last_frame }
   }
   return null

@@ -1,8 +1,9 @@
 // The duration, tags, cover and chapters of a FLAC stream.
 
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { concat_bytes, encode_identifier, encode_uint32, read_uint } from '#app/metadata/bytes.js'
-import { create_corrupt_error, ignore_corruption } from '#app/metadata/errors.js'
-import { decode_picture, decode_tags, limit_ranges, MAX_COVER_BYTES, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
+import { create_corrupt_error, ignore_corruption } from '#app/metadata/import-error.js'
+import { decode_picture, decode_tags, limit_ranges, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
 import { parse_comment_chapters, read_cue_block_chapters } from './chapters.js'
 import { read_sample_range } from './frames.js'
 
@@ -27,6 +28,7 @@ const list_blocks = async ({ reader, start }) => {
   throw create_corrupt_error(`More than ${MAX_BLOCK_COUNT} FLAC metadata blocks`)
 }
 
+// In bits: minimum and maximum block size (16 each) and frame size (24 each), sample rate (20), format (8), sample count (36).
 const parse_stream_info = (bytes) => ({
   nominal_block_size: read_uint(bytes, 2, 2),
   sample_rate_hz: read_uint(bytes, 10, 3) >> 4,

@@ -1,7 +1,7 @@
 // Chapters from ID3v2 CHAP frames.
 
 import { read_uint } from '#app/metadata/bytes.js'
-import { check_chapter_count, ignore_corruption } from '#app/metadata/errors.js'
+import { check_chapter_count, ignore_corruption } from '#app/metadata/import-error.js'
 import { create_memory_reader } from '#app/metadata/range-reader.js'
 import { decode_text } from '#app/metadata/text.js'
 import { list_frames, read_frame_content } from './frames.js'

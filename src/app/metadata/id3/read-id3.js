@@ -1,15 +1,26 @@
 // The text, cover and chapters of one ID3v2 tag.
 
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { concat_bytes, encode_identifier, encode_uint32 } from '#app/metadata/bytes.js'
-import { decode_picture, decode_tags, limit_ranges, MAX_COVER_BYTES, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
+import { decode_picture, decode_tags, limit_ranges, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
 import { read_id3_chapters } from './chapters.js'
 import { list_tag_frames, read_frame_content } from './frames.js'
 
 const V22_TEXT_IDS = {
-  TT2: 'TIT2', TP1: 'TPE1', TP2: 'TPE2', TAL: 'TALB', TCM: 'TCOM', TYE: 'TYER', TRK: 'TRCK', TPA: 'TPOS', TXX: 'TXXX', COM: 'COMM', TDS: 'TDES'
+  TT2: 'TIT2',
+  TP1: 'TPE1',
+  TP2: 'TPE2',
+  TAL: 'TALB',
+  TCM: 'TCOM',
+  TYE: 'TYER',
+  TRK: 'TRCK',
+  TPA: 'TPOS',
+  TXX: 'TXXX',
+  COM: 'COMM',
+  TDS: 'TDES'
 }
 const TEXT_IDS = new Set([...Object.entries(V22_TEXT_IDS).flat(), 'TDRC', 'TDRL', 'MVNM', 'MVIN'])
-// A picture frame of this size has room for its header fields only.
+// A picture frame of this size holds only its header fields.
 const EMPTY_PICTURE_BYTES = 20
 
 const encode_frame = ({ id, content }) => {
@@ -28,7 +39,8 @@ const build_container = async ({ frames, max_bytes }) => {
   return { bytes: concat_bytes([encode_identifier('ID3'), [4, 0, 0], encode_uint32(body.length, 7), body]), extension: 'mp3' }
 }
 
-const is_picture_frame = ({ id, start, end }) => ['APIC', 'PIC'].includes(id) && end - start > EMPTY_PICTURE_BYTES && end - start <= MAX_COVER_BYTES
+const is_picture_frame = ({ id, start, end }) =>
+  ['APIC', 'PIC'].includes(id) && end - start > EMPTY_PICTURE_BYTES && end - start <= MAX_COVER_BYTES
 
 const read_image = async ({ reader, location }) => {
   const frames = (await list_tag_frames({ reader, tag: location })).filter(is_picture_frame)
@@ -39,6 +51,7 @@ const read_image = async ({ reader, location }) => {
 export const read_id3 = async ({ reader, tag }) => {
   const frames = await list_tag_frames({ reader, tag })
   const chapters = await read_id3_chapters(frames)
-  const { tag_blocks } = await decode_tags(await build_container({ frames: frames.filter(({ id }) => TEXT_IDS.has(id)), max_bytes: MAX_TEXT_BYTES }))
+  const text_frames = frames.filter(({ id }) => TEXT_IDS.has(id))
+  const { tag_blocks } = await decode_tags(await build_container({ frames: text_frames, max_bytes: MAX_TEXT_BYTES }))
   return { tag_blocks, chapters, cover: frames.some(is_picture_frame) ? { read_image, location: tag } : null }
 }

@@ -1,7 +1,7 @@
-// MP4 chapters: a QuickTime text track, else a Nero list, which muxers cut off at 255 entries.
+// MP4 chapters: a QuickTime text track, else a Nero list, which muxers truncate at 255 entries.
 
 import { read_uint } from '#app/metadata/bytes.js'
-import { check_chapter_count, ignore_corruption } from '#app/metadata/errors.js'
+import { check_chapter_count, ignore_corruption } from '#app/metadata/import-error.js'
 import { decode_text } from '#app/metadata/text.js'
 import { index_boxes, read_payload } from './boxes.js'
 import { list_chapter_samples } from './sample-table.js'
@@ -12,6 +12,8 @@ const MAX_SAMPLE_BYTES = 2048
 // Samples within this span share one read.
 const BATCH_BYTES = 64 * 1024
 const NERO_TICKS_PER_MS = 10_000
+// A Nero entry is a 64-bit start time, an 8-bit title length and the title.
+const NERO_TITLE_OFFSET = 9
 
 const batch_samples = (samples) => {
   const batches = []
@@ -50,7 +52,8 @@ const read_quicktime_chapters = async ({ reader, tracks }) => {
   for (const batch of batch_samples(await list_chapter_samples({ reader, table: track.table }))) {
     const bytes = await reader.read_bytes({ start: batch.start, end: batch.end, should_read_ahead: false })
     for (const { start, end, start_time } of batch.samples) {
-      chapters.push({ title: parse_title(bytes.subarray(start - batch.start, end - batch.start)), start_ms: start_time * 1000 / track.time_scale })
+      const title = parse_title(bytes.subarray(start - batch.start, end - batch.start))
+      chapters.push({ title, start_ms: start_time * 1000 / track.time_scale })
     }
   }
   return chapters
@@ -62,9 +65,11 @@ const read_nero_chapters = async ({ reader, box }) => {
   const chapter_count = payload[0] === 0 ? read_uint(payload, 4, 1) : read_uint(payload, 5)
   const chapters = []
   let offset = payload[0] === 0 ? 5 : 9
-  while (chapters.length < chapter_count && offset + 9 <= payload.length) {
-    const title_end = offset + 9 + payload[offset + 8]
-    chapters.push({ title: decode_text(payload.subarray(offset + 9, title_end)), start_ms: read_uint(payload, offset, 8) / NERO_TICKS_PER_MS })
+  while (chapters.length < chapter_count && offset + NERO_TITLE_OFFSET <= payload.length) {
+    const title_start = offset + NERO_TITLE_OFFSET
+    const title_end = title_start + payload[title_start - 1]
+    const title = decode_text(payload.subarray(title_start, title_end))
+    chapters.push({ title, start_ms: read_uint(payload, offset, 8) / NERO_TICKS_PER_MS })
     check_chapter_count(chapters.length)
     offset = title_end
   }

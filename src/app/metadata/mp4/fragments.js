@@ -2,36 +2,42 @@
 
 import { sum_by } from '#app/common/collections.js'
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
-import { create_corrupt_error } from '#app/metadata/errors.js'
-import { get_time_field_bytes, list_boxes, read_box, read_payload } from './boxes.js'
+import { create_corrupt_error } from '#app/metadata/import-error.js'
+import { get_time_field_bytes, list_boxes, read_box, read_payload, VERSION_BYTES } from './boxes.js'
 
 // The second window also spans the random access index that ends a long file.
 const TAIL_WINDOWS_BYTES = [256 * 1024, 4 * 1024 * 1024]
 // Two boxes for each second of a 55-hour book.
 const MAX_BOX_COUNT = 400_000
 const MOOF_FIRST_BYTE = 'moof'.charCodeAt(0)
+// In trex and tfhd.
+const TRACK_ID_OFFSET = 4
+const TREX_DURATION_OFFSET = 12
+// In tfhd and trun, the fields from this offset on are present only with their flag.
+const OPTIONAL_FIELDS_OFFSET = 8
 const HEADER_FLAGS = { base_data_offset: 0x1, description_index: 0x2, default_duration: 0x8 }
 const RUN_FLAGS = { data_offset: 0x1, first_sample_flags: 0x4, sample_duration: 0x100 }
+// A sample's duration, size, flags and composition offset, of 32 bits each.
 const SAMPLE_FIELD_FLAGS = [0x100, 0x200, 0x400, 0x800]
 
 const read_default_duration = async ({ reader, extends_box, track_id }) => {
   for (const box of await list_boxes({ reader, parent: extends_box })) {
     const payload = await read_payload({ reader, box })
-    if (box.type === 'trex' && read_uint(payload, 4) === track_id) return read_uint(payload, 12)
+    if (box.type === 'trex' && read_uint(payload, TRACK_ID_OFFSET) === track_id) return read_uint(payload, TREX_DURATION_OFFSET)
   }
   return 0
 }
 
 const parse_default_duration = (header) => {
   const flags = read_uint(header, 0)
-  const offset = 8 + (flags & HEADER_FLAGS.base_data_offset ? 8 : 0) + (flags & HEADER_FLAGS.description_index ? 4 : 0)
+  const offset = OPTIONAL_FIELDS_OFFSET + (flags & HEADER_FLAGS.base_data_offset ? 8 : 0) + (flags & HEADER_FLAGS.description_index ? 4 : 0)
   return flags & HEADER_FLAGS.default_duration ? read_uint(header, offset) : null
 }
 
 const parse_run_duration = ({ payload, default_duration }) => {
-  const [flags, sample_count] = [read_uint(payload, 0), read_uint(payload, 4)]
+  const [flags, sample_count] = [read_uint(payload, 0), read_uint(payload, VERSION_BYTES)]
   if (!(flags & RUN_FLAGS.sample_duration)) return sample_count * default_duration
-  const table_offset = 8 + (flags & RUN_FLAGS.data_offset ? 4 : 0) + (flags & RUN_FLAGS.first_sample_flags ? 4 : 0)
+  const table_offset = OPTIONAL_FIELDS_OFFSET + (flags & RUN_FLAGS.data_offset ? 4 : 0) + (flags & RUN_FLAGS.first_sample_flags ? 4 : 0)
   const entry_bytes = 4 * SAMPLE_FIELD_FLAGS.filter((flag) => flags & flag).length
   let duration = 0
   for (let index = 0; index < sample_count; index += 1) duration += read_uint(payload, table_offset + index * entry_bytes)
@@ -42,11 +48,11 @@ const parse_run_duration = ({ payload, default_duration }) => {
 const read_track_fragment = async ({ reader, box, track_id, default_duration }) => {
   const children = await list_boxes({ reader, parent: box })
   const header = await read_payload({ reader, box: children.find(({ type }) => type === 'tfhd') })
-  if (read_uint(header, 4) !== track_id) return null
+  if (read_uint(header, TRACK_ID_OFFSET) !== track_id) return null
   const fragment = { start_time: null, duration: 0 }
   for (const child of children.filter(({ type }) => type === 'tfdt' || type === 'trun')) {
     const payload = await read_payload({ reader, box: child })
-    if (child.type === 'tfdt') fragment.start_time = read_uint(payload, 4, get_time_field_bytes(payload))
+    if (child.type === 'tfdt') fragment.start_time = read_uint(payload, VERSION_BYTES, get_time_field_bytes(payload))
     else fragment.duration += parse_run_duration({ payload, default_duration: parse_default_duration(header) ?? default_duration })
   }
   return fragment
@@ -72,7 +78,7 @@ const list_fragments = async ({ reader, offset, max_count = Infinity, ...track }
   return fragments
 }
 
-// A moof box is recognized by its type and that of its first child.
+// A moof box is recognized by two consecutive 8-byte headers: its own and that of its first child, mfhd.
 const find_last_fragment_offset = async (reader) => {
   for (const window_bytes of TAIL_WINDOWS_BYTES) {
     const start = Math.max(0, reader.size_bytes - window_bytes)

@@ -1,7 +1,8 @@
 // The tags and the cover in an MP4's iTunes item lists.
 
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { concat_bytes, encode_identifier, encode_uint32, read_uint } from '#app/metadata/bytes.js'
-import { decode_tags, limit_ranges, MAX_COVER_BYTES, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
+import { decode_tags, limit_ranges, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
 import { BOX_HEADER_BYTES, index_boxes, list_boxes, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
 
 const TEXT_ITEM_TYPES = new Set([
@@ -39,7 +40,9 @@ const encode_item = async ({ reader, item }) => {
 const build_container = async ({ reader, items }) => {
   const text_items = items.filter(({ type, key_box }) => key_box || TEXT_ITEM_TYPES.has(type))
   const encoded_items = []
-  for (const item of limit_ranges({ ranges: text_items, max_bytes: MAX_TEXT_BYTES })) encoded_items.push(await encode_item({ reader, item }))
+  for (const item of limit_ranges({ ranges: text_items, max_bytes: MAX_TEXT_BYTES })) {
+    encoded_items.push(await encode_item({ reader, item }))
+  }
   return { bytes: encode_box('ilst', concat_bytes(encoded_items)), extension: 'm4a' }
 }
 

@@ -1,8 +1,7 @@
 // The duration, tags, cover and chapters of an MP4 file (M4A, M4B).
 
-import { create_corrupt_error, ignore_corruption } from '#app/metadata/errors.js'
-import { ImportError } from '#app/metadata/import-error.js'
-import { index_boxes, list_boxes } from './boxes.js'
+import { create_corrupt_error, ignore_corruption, ImportError } from '#app/metadata/import-error.js'
+import { get_box_type, index_boxes, list_boxes } from './boxes.js'
 import { read_mp4_chapters } from './chapters.js'
 import { read_fragments_duration } from './fragments.js'
 import { read_item_list } from './item-list.js'
@@ -10,13 +9,15 @@ import { read_data_end } from './sample-table.js'
 import { read_edited_duration_ms, read_media_duration, read_track } from './tracks.js'
 
 // QuickTime files can omit ftyp.
-export const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'free', 'skip', 'wide']
+const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'free', 'skip', 'wide']
 // Common Encryption, Apple FairPlay and Audible.
 const ENCRYPTED_ENTRY_TYPES = ['enca', 'drms', 'aavd']
 // The codecs that phones decode: AAC or MP3, Apple Lossless, FLAC, Opus and Dolby Digital.
 const PLAYABLE_ENTRY_TYPES = ['mp4a', '.mp3', 'alac', 'fLaC', 'Opus', 'ac-3', 'ec-3']
 // Bounds the work on a file that repeats trak, udta or meta; real files have a few of each.
 const MAX_SAME_TYPE_COUNT = 32
+
+export const has_mp4_signature = (bytes) => FIRST_BOX_TYPES.includes(get_box_type(bytes))
 
 const filter_boxes = (boxes, type) => boxes.filter((box) => box.type === type).slice(0, MAX_SAME_TYPE_COUNT)
 
@@ -35,7 +36,8 @@ const select_audio_track = (tracks) => {
 }
 
 const read_duration_ms = async ({ reader, track, moov, movie_boxes }) => {
-  const [[extends_box], [movie_header_box]] = [filter_boxes(movie_boxes, 'mvex'), filter_boxes(movie_boxes, 'mvhd')]
+  const [extends_box] = filter_boxes(movie_boxes, 'mvex')
+  const [movie_header_box] = filter_boxes(movie_boxes, 'mvhd')
   const fragments_duration = extends_box ? await read_fragments_duration({ reader, offset: moov.end, extends_box, track_id: track.id }) : 0
   const duration_ms = (await read_media_duration({ reader, track }) + fragments_duration) * 1000 / track.time_scale
   if (fragments_duration > 0) return duration_ms

@@ -1,12 +1,14 @@
 // Queries on a track's sample table. An audio track's table has millions of entries, so only its ends are read.
 
 import { read_uint } from '#app/metadata/bytes.js'
-import { check_chapter_count } from '#app/metadata/errors.js'
-import { list_entry_offsets, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
+import { check_chapter_count } from '#app/metadata/import-error.js'
+import { list_entry_offsets, read_payload, TABLE_HEADER_BYTES, VERSION_BYTES } from './boxes.js'
 
+// An stts entry is a sample count and a sample duration.
 const TIME_ENTRY_BYTES = 8
+// An stsc entry is a first chunk number, a sample count and a description index.
 const CHUNK_RUN_BYTES = 12
-const SIZE_TABLE_OFFSET = 12
+const STSZ_OFFSETS = { constant_size: 4, sample_count: 8, sizes: 12 }
 // Muxers write chunks of a few thousand samples at most.
 const MAX_CHUNK_SAMPLE_COUNT = 65_536
 
@@ -14,17 +16,18 @@ const read_field = async ({ reader, box, offset, length = 4 }) =>
   read_uint(await read_payload({ reader, box: box && { start: box.start + offset, end: box.end }, max_bytes: length }), 0, length)
 
 const read_last_entry_field = async ({ reader, box, entry_bytes, offset, length }) => {
-  const entry_count = await read_field({ reader, box, offset: 4 })
+  const entry_count = await read_field({ reader, box, offset: VERSION_BYTES })
   return read_field({ reader, box, offset: TABLE_HEADER_BYTES + (entry_count - 1) * entry_bytes + offset, length })
 }
 
 const get_chunk_offset_table = ({ stco, co64 }) => co64 ? { box: co64, entry_bytes: 8 } : { box: stco, entry_bytes: 4 }
 
-export const read_sample_count = ({ reader, table }) => read_field({ reader, box: table.stsz ?? table.stz2, offset: 8 })
+export const read_sample_count = ({ reader, table }) =>
+  read_field({ reader, box: table.stsz ?? table.stz2, offset: STSZ_OFFSETS.sample_count })
 
 const read_sample_sizes = async ({ reader, table: { stsz }, first_index, sample_count }) => {
-  const constant_size = await read_field({ reader, box: stsz, offset: 4 })
-  const box = { start: stsz.start + SIZE_TABLE_OFFSET + first_index * 4, end: stsz.end }
+  const constant_size = await read_field({ reader, box: stsz, offset: STSZ_OFFSETS.constant_size })
+  const box = { start: stsz.start + STSZ_OFFSETS.sizes + first_index * 4, end: stsz.end }
   const bytes = await read_payload({ reader, box, max_bytes: sample_count * 4 })
   return Array.from({ length: sample_count }, (_value, index) => constant_size || read_uint(bytes, index * 4))
 }

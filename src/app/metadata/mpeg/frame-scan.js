@@ -1,13 +1,15 @@
 // Finds and counts frames in a window of a stream. A stream is `{ reader, start, end }`.
 
+import { sum_by } from '#app/common/collections.js'
 import { get_frame_duration_ms, parse_frame_header } from './frame-header.js'
 
 // Other data often resembles one header, so synchronizing takes a run of consistent frames.
 const SYNC_RUN_LENGTH = 4
-// Read past a window, to confirm a frame that starts near its end.
-const LOOKAHEAD_BYTES = 4096
+// Read past a window, to confirm a frame that starts near its end. It holds the largest layer III frame.
+const LOOKAHEAD_BYTES = 1536
 export const PROBE_BYTES = 8 * 1024
 const SEARCH_WINDOW_BYTES = 256 * 1024
+const RANGE_WINDOW_BYTES = 1024 * 1024
 // A file with no frame this far into it is not audio.
 const MAX_LEADING_BYTES = 2 * 1024 * 1024
 
@@ -31,7 +33,8 @@ export const scan_frames = async ({ stream, start, length, should_read_ahead = f
   let offset = 0
   while (offset !== -1 && offset < length) {
     const frame = parse_frame_header(bytes, offset)
-    if (frame && ((offset === last_frame?.end && is_same_stream(frame, last_frame)) || is_run_start(bytes, frame))) {
+    const is_next_frame = frame && offset === last_frame?.end && is_same_stream(frame, last_frame)
+    if (is_next_frame || (frame && is_run_start(bytes, frame))) {
       scan.frame_count += 1
       scan.frame_bytes += frame.end - offset
       scan.duration_ms += get_frame_duration_ms(frame)
@@ -46,6 +49,17 @@ export const scan_frames = async ({ stream, start, length, should_read_ahead = f
   const locate_frame = (frame) => frame && { ...frame, offset: start + frame.offset, end: start + frame.end }
   return { ...scan, first_frame: locate_frame(first_frame), last_frame: locate_frame(last_frame) }
 }
+
+/** Scans every frame from `start` to `end`, and resolves with one summary per read. */
+export const scan_range = async ({ stream, start, end }) => {
+  const scans = []
+  for (let offset = start; offset < end; offset += RANGE_WINDOW_BYTES) {
+    scans.push(await scan_frames({ stream, start: offset, length: Math.min(RANGE_WINDOW_BYTES, end - offset) }))
+  }
+  return scans
+}
+
+export const sum_durations_ms = (scans) => sum_by(scans, (scan) => scan.duration_ms)
 
 export const find_first_frame = async (stream) => {
   let { first_frame } = await scan_frames({ stream, start: stream.start, length: PROBE_BYTES, should_read_ahead: true })

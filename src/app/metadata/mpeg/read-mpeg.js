@@ -1,6 +1,6 @@
 // The format and duration of an MP3 or ADTS stream.
 
-import { create_corrupt_error, ignore_corruption } from '#app/metadata/errors.js'
+import { create_corrupt_error, ignore_corruption } from '#app/metadata/import-error.js'
 import { find_first_frame, find_last_frame } from './frame-scan.js'
 import { measure_duration } from './measure-duration.js'
 import { read_vbr_header } from './vbr-header.js'
@@ -10,7 +10,7 @@ const HEADER_TOLERANCE_MS = 100
 // The bitrates of layer III, with a margin for trimmed samples.
 const [MIN_BITRATE_KBPS, MAX_BITRATE_KBPS] = [7, 340]
 
-// False for a file that was cut or concatenated after it was encoded.
+// False for a file that was truncated or concatenated after it was encoded.
 const is_header_accurate = ({ header, size_bytes }) => {
   const bitrate_kbps = header.size_bytes * 8 / header.duration_ms
   const difference_ms = Math.abs(size_bytes - header.size_bytes) * 8 / bitrate_kbps

@@ -5,28 +5,37 @@ import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 // After the side information, whose size depends on the MPEG version and the channel count.
 const XING_OFFSETS = [13, 21, 36]
 const XING_FLAGS = { frame_count: 1, byte_count: 2, seek_table: 4, quality: 8 }
+// After `frame_count`, each field is present only with its flag.
+const XING_FIELD_OFFSETS = { flags: 4, frame_count: 8, byte_count: 12 }
 const SEEK_TABLE_BYTES = 100
 // The offset of the 12-bit encoder delay and padding in a LAME extension.
 const GAPLESS_OFFSET = 21
 const VBRI_OFFSET = 36
+const VBRI_FIELD_OFFSETS = { byte_count: 10, frame_count: 14 }
 
 const parse_xing = (bytes) => {
-  const flags = read_uint(bytes, 4)
+  const flags = read_uint(bytes, XING_FIELD_OFFSETS.flags)
   if (!(flags & XING_FLAGS.frame_count)) return null
   const get_field_size = (name, size_bytes) => flags & XING_FLAGS[name] ? size_bytes : 0
-  const lame_offset = 12 + get_field_size('byte_count', 4) + get_field_size('seek_table', SEEK_TABLE_BYTES) + get_field_size('quality', 4)
+  const lame_offset = XING_FIELD_OFFSETS.byte_count +
+    get_field_size('byte_count', 4) + get_field_size('seek_table', SEEK_TABLE_BYTES) + get_field_size('quality', 4)
   const has_gapless_field = /^(LAME|Lav[fc])/.test(read_identifier(bytes, lame_offset)) && lame_offset + GAPLESS_OFFSET + 3 <= bytes.length
   const gapless_field = has_gapless_field ? read_uint(bytes, lame_offset + GAPLESS_OFFSET, 3) : 0
   return {
-    frame_count: read_uint(bytes, 8),
-    size_bytes: flags & XING_FLAGS.byte_count ? read_uint(bytes, 12) : 0,
+    frame_count: read_uint(bytes, XING_FIELD_OFFSETS.frame_count),
+    size_bytes: flags & XING_FLAGS.byte_count ? read_uint(bytes, XING_FIELD_OFFSETS.byte_count) : 0,
     trimmed_sample_count: (gapless_field >> 12) + (gapless_field & 0xfff)
   }
 }
 
-const parse_vbri = (bytes) => read_identifier(bytes, 0) === 'VBRI'
-  ? { frame_count: read_uint(bytes, 14), size_bytes: read_uint(bytes, 10), trimmed_sample_count: 0 }
-  : null
+const parse_vbri = (bytes) => {
+  if (read_identifier(bytes, 0) !== 'VBRI') return null
+  return {
+    frame_count: read_uint(bytes, VBRI_FIELD_OFFSETS.frame_count),
+    size_bytes: read_uint(bytes, VBRI_FIELD_OFFSETS.byte_count),
+    trimmed_sample_count: 0
+  }
+}
 
 /** Returns the `duration_ms` and `size_bytes` (0 if absent) that the header in `frame` claims, or null without a header. */
 export const read_vbr_header = async ({ reader, frame }) => {
