@@ -1,15 +1,11 @@
 // `FileSystem` for browsers, on the origin private file system.
 
-import create_limiter from 'p-limit'
-
 import { translate_errors } from '#app/services.js'
 import { download_stream } from '#dev/download-stream.js'
 
 const ERROR_CODES = { NotFoundError: 'not_found', QuotaExceededError: 'no_space', AbortError: 'aborted' }
 // The browser process writes a Blob without passing its bytes through the page. Progress and abort apply between slices.
 const COPY_SLICE_BYTES = 16 * 1024 * 1024
-// Enough to hide the latency of each call to the browser process.
-const MOVE_CONCURRENCY = 32
 
 const split_path = (path) => {
   const segments = path.split('/')
@@ -59,21 +55,11 @@ export const create_file_system = async ({ device_name, source_registry }) => {
     })
   }
 
-  const move_handle = async ({ handle, target_path }) => {
-    const { name, parent_path } = split_path(target_path)
-    const target_parent = await get_handle(parent_path)
-    if (handle.kind === 'file') return handle.move(target_parent, name)
-    // Browsers move only files, so a directory is moved entry by entry.
-    await create_directory({ path: target_path })
-    const move_child = (child) => move_handle({ handle: child, target_path: `${target_path}/${child.name}` })
-    await create_limiter(MOVE_CONCURRENCY).map(await Array.fromAsync(handle.values()), move_child)
-  }
-
   const move_path = async ({ source_path, target_path }) => {
+    const { name, parent_path } = split_path(target_path)
     const handle = await get_handle(source_path)
-    await move_handle({ handle, target_path })
-    if (handle.kind === 'file') handles_by_path.delete(source_path)
-    else await remove_path({ path: source_path })
+    await handle.move(await get_handle(parent_path), name)
+    handles_by_path.delete(source_path)
   }
 
   const write_blob = async ({ path, blob, on_progress, signal }) => {
@@ -87,7 +73,7 @@ export const create_file_system = async ({ device_name, source_registry }) => {
       await writable.close()
     } catch (error) {
       // An open stream would keep its file from being removed.
-      await writable.abort()
+      await writable.abort().catch(() => {})
       throw error
     }
   }

@@ -3,9 +3,9 @@
 import { JPEG_QUALITY_PERCENT } from '#app/common/image-size.js'
 
 const encode_jpeg = ({ sharp, bytes, max_edge_px }) => sharp(bytes, { failOn: 'none' })
-  .resize(max_edge_px, max_edge_px, { fit: 'inside', withoutEnlargement: true })
+  .resize(max_edge_px, max_edge_px, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
   .flatten({ background: 'white' })
-  .jpeg({ quality: JPEG_QUALITY_PERCENT })
+  .jpeg({ quality: JPEG_QUALITY_PERCENT, optimiseCoding: false })
   .toBuffer()
 
 export const image_resizer = {

@@ -18,7 +18,7 @@
  * @property {(params: { path: string, offset: number, length: number }) => Promise<Uint8Array>} read_range The range must be non-empty and inside the file.
  * @property {(params: { path: string }) => Promise<string>} read_text UTF-8.
  * @property {(params: { path: string, content: Uint8Array | string }) => Promise<void>} write_file Replaces the file; the parent must exist.
- * @property {(params: { source_path: string, target_path: string }) => Promise<void>} move_path Renames a file or directory; the target must not exist and its parent must.
+ * @property {(params: { source_path: string, target_path: string }) => Promise<void>} move_path Renames a file; the target must not exist and its parent must.
  * @property {(params: { path: string }) => Promise<void>} remove_path Recursive and idempotent.
  * @property {(params: { uri: string }) => Promise<Source[]>} list_source_directory Unordered.
  * @property {(params: { uri: string, path: string, on_progress?: (copied_bytes: number) => void, signal?: AbortSignal }) => Promise<void>} copy_source Progress and abort are best effort; a failure can leave a partial file.

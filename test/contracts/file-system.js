@@ -45,12 +45,11 @@ export const contract = {
     assert.isFalse(await file_system.has_path({ path: 'a' }))
   },
 
-  'move_path renames a file and a directory': async ({ file_system }) => {
-    await file_system.create_directory({ path: 'tmp/book/disc' })
+  'move_path renames a file into another directory': async ({ file_system }) => {
+    for (const path of ['tmp', 'book']) await file_system.create_directory({ path })
     await file_system.write_file({ path: `tmp/${AWKWARD_NAME}`, content: 'audio' })
-    await file_system.move_path({ source_path: `tmp/${AWKWARD_NAME}`, target_path: 'tmp/book/disc/1.mp3' })
-    await file_system.move_path({ source_path: 'tmp/book', target_path: 'book' })
-    assert.equal(await file_system.read_text({ path: 'book/disc/1.mp3' }), 'audio')
+    await file_system.move_path({ source_path: `tmp/${AWKWARD_NAME}`, target_path: 'book/1.mp3' })
+    assert.equal(await file_system.read_text({ path: 'book/1.mp3' }), 'audio')
     assert.isEmpty(await file_system.list_directory({ path: 'tmp' }))
   },
 

@@ -50,7 +50,7 @@ test('tracks are reordered by track number, by arrows and by position', async (t
   assert.deepEqual(await read_outline(page), [['Book', ...[...'afgedbc'].map((name) => `${name}.mp3`)]])
 })
 
-test('books are merged, split and left out', async (test_context) => {
+test('books are merged, split and excluded', async (test_context) => {
   const files = Object.fromEntries([...'AAABC'].map((album, index) => [`${index + 1}.mp3`, build_audio({ album })]))
   const page = await open_review(await write_inputs(test_context, files))
   await press_button(page, 'Merge B')
@@ -70,7 +70,7 @@ test('books are merged, split and left out', async (test_context) => {
   assert.deepEqual(await read_outline(page), [['A', '1.mp3', '2.mp3'], ['B', '4.mp3', '5.mp3']])
 })
 
-test('a book without audio gets it back, and a book that has it starts left out', async () => {
+test('audio is attached to a book that lacks it, and a duplicate starts excluded', async () => {
   const page = await open_review([ZIP_FIXTURE_PATH])
   await get_field(page, 'Title').fill('Typed')
   await press_button(page, 'Move 10.mp3 up')

@@ -84,7 +84,7 @@ test('a directory of several books is a checklist that checks the free space', a
   const files = Object.fromEntries(Array.from({ length: 12 }, (_, index) => [`Library/Author ${index % 2}/Tale ${index}/1.mp3`, AUDIO]))
   const [directory] = await write_inputs(test_context, files)
   const page = await open_device({ viewport: 'small_phone' })
-  await page.evaluate(() => { window.flyleaf.context.file_system.get_free_bytes = async () => 10_050_000 })
+  await page.evaluate(() => { window.flyleaf.context.file_system.get_free_bytes = async () => 10_020_000 })
   await open_import(page)
   await choose_files(page, directory, 'Choose a folder')
   await wait_for_text(page, 'Not enough space')
@@ -94,7 +94,7 @@ test('a directory of several books is a checklist that checks the free space', a
 
   await choose_files(page, directory, 'Choose a folder')
   await press_button(page, 'Select none')
-  await page.getByRole('checkbox', { name: 'Tale 2, 12 KB' }).click()
+  await page.getByRole('checkbox', { name: 'Tale 2, 3 KB' }).click()
   await page.getByRole('textbox', { name: 'Search these books' }).fill('11 tale')
   await press_button(page, 'Select all')
   await assert_nothing_stored(page)
@@ -104,7 +104,8 @@ test('a directory of several books is a checklist that checks the free space', a
 })
 
 test('Cancel works at the start, at the checklist, during a copy and in review', async (test_context) => {
-  const [directory] = await write_inputs(test_context, Object.fromEntries([1, 2, 3, 4, 5, 6].map((number) => [`L/${number}/${number}.mp3`, AUDIO])))
+  const files = Object.fromEntries([1, 2, 3, 4, 5, 6].map((number) => [`L/${number}/${number}.mp3`, AUDIO]))
+  const [directory] = await write_inputs(test_context, files)
   const page = await open_device()
   await suspend_second_copy(page)
   const steps = [
@@ -135,7 +136,7 @@ test('Cancel works at the start, at the checklist, during a copy and in review',
   }
 })
 
-test('leaving an edited review asks first, and a kill during review leaves nothing', async () => {
+test('leaving an edited review needs confirmation, and a kill during review leaves no files', async () => {
   const page = await open_device()
   await open_import(page)
   await choose_files(page, [ZIP_FIXTURE_PATH])

@@ -12,6 +12,11 @@ export const create_fake_metadata_reader = ({ file_system }) => ({
   read_metadata: async ({ path }) => {
     const { error_code, tags, cover, ...fields } = JSON.parse(await file_system.read_text({ path }))
     if (error_code) throw new ImportError({ code: error_code })
-    return { ...DEFAULT_METADATA, ...fields, tags: { ...select_tags([]), ...tags }, read_cover: cover ? async () => Uint8Array.from(cover) : null }
+    return {
+      ...DEFAULT_METADATA,
+      ...fields,
+      tags: { ...select_tags([]), ...tags },
+      read_cover: cover ? async () => Uint8Array.from(cover) : null
+    }
   }
 })

@@ -28,7 +28,14 @@ const GROUPING_CASES = {
     [['A', 'a1.m4b', 'a2.m4b'], ['B', 'b1.m4b'], ['B', 'b2.m4b'], ['c1', 'c1.m4a'], ['c2', 'c2.m4a']]
   ],
   'loose files group by album, and those without one form one book': [
-    { '1.mp3': build_album('A'), '2.MP3': UNTAGGED, '3.mp3': build_album('a '), '4.aac': UNTAGGED, 'notes.txt': 'text', '._1.mp3': CORRUPT },
+    {
+      '1.mp3': build_album('A'),
+      '2.MP3': UNTAGGED,
+      '3.mp3': build_album('a '),
+      '4.aac': UNTAGGED,
+      'notes.txt': 'text',
+      '._1.mp3': CORRUPT
+    },
     [['A', '1.mp3', '3.mp3'], ['2', '2.MP3', '4.aac']]
   ],
   'a picked file without a known extension is identified by its content': [
@@ -94,7 +101,14 @@ const GROUPING_CASES = {
     [['B', 'B.m4b']], ['A Part 2.m4b', 'C.m4b']
   ],
   'a corrupt loose file fails the book whose numbering it shares': [
-    { 'a 1.mp3': build_album('A'), 'a 2.mp3': CORRUPT, 'b 1.mp3': build_album('B'), 'other.mp3': CORRUPT, 's 1.m4b': UNTAGGED, 's 2.m4b': CORRUPT },
+    {
+      'a 1.mp3': build_album('A'),
+      'a 2.mp3': CORRUPT,
+      'b 1.mp3': build_album('B'),
+      'other.mp3': CORRUPT,
+      's 1.m4b': UNTAGGED,
+      's 2.m4b': CORRUPT
+    },
     [['B', 'b 1.mp3'], ['s 1', 's 1.m4b']], ['a 2.mp3', 'other.mp3', 's 2.m4b']
   ]
 }

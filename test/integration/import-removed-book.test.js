@@ -19,11 +19,12 @@ const remove_rated_book = async (test_context, removal_overrides) => {
   const { library, books: [{ id: book_id }] } = await import_inputs(test_context, FILES)
   save_book_details({ ...library, book_id, details: { title: 'Corrected', author: 'Somebody' } })
   rate_book({ ...library, book_id, stars: 2, review: null })
-  const error = await remove_books({ ...library, playback: { unload_book: () => {} }, book_ids: [book_id], ...removal_overrides }).catch((error) => error)
+  const playback = { unload_book: () => {} }
+  const error = await remove_books({ ...library, playback, book_ids: [book_id], ...removal_overrides }).catch((error) => error)
   return { library, book_id, error }
 }
 
-test('a removed book returns with its corrected title and its ratings, and counts once', async (test_context) => {
+test('re-importing a removed book restores its id, edited title and ratings', async (test_context) => {
   const { library, book_id } = await remove_rated_book(test_context)
   const { storage } = library
   const { books: [book] } = await import_inputs(test_context, FILES, library)
@@ -42,7 +43,7 @@ test('the audio that a failed deletion left is replaced', async (test_context) =
   assert.deepEqual((await import_inputs(test_context, FILES, library)).outline, [['Corrected', 'Detected.mp3']])
 })
 
-test('after a kill at any operation of the commit, the rating is tagged as removed exactly when the book is absent', async (test_context) => {
+test('after a kill at any commit operation, a rating is marked removed only if its book is absent', async (test_context) => {
   for (let operation_index = 0, is_complete = false; !is_complete; operation_index += 1) {
     const { library, book_id } = await remove_rated_book(test_context)
     const fault = inject_fault({ services: library, mode: 'kill', operation_index })
@@ -52,6 +53,7 @@ test('after a kill at any operation of the commit, the rating is tagged as remov
 
     const { storage } = await start_import_context(library)
     const is_absent = !storage.books.has(book_id)
-    assert.deepEqual([storage.ratings.get(book_id)[0].removed, storage.removed_books.has(book_id)], [is_absent, is_absent], `operation ${operation_index}`)
+    const removal_flags = [storage.ratings.get(book_id)[0].removed, storage.removed_books.has(book_id)]
+    assert.deepEqual(removal_flags, [is_absent, is_absent], `operation ${operation_index}`)
   }
 })

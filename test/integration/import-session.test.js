@@ -55,23 +55,23 @@ test('sources that arrive during a copy, a review or a commit are all kept, also
   const sources = await create_sources(test_context, Object.fromEntries([...'ABCD'].map((title) => [`${title}.m4b`, AUDIO])))
   const add_source = (index) => importer.add_sources({ sources: [{ ...sources[index], size_bytes: null }] })
   await Promise.all([add_source(0), add_source(1)])
-  importer.edit_book({ draft_id: importer.get_state().drafts[0].id, title: 'Typed' })
+  importer.edit_book({ draft_id: importer.get_state().drafts[0].id, title: 'Edited' })
   await add_source(2)
   await Promise.all([importer.confirm_import(), importer.confirm_import(), add_source(3)])
-  assert.deepEqual(list_titles(storage.books.list_records()), ['Typed', 'B', 'C'])
+  assert.deepEqual(list_titles(storage.books.list_records()), ['Edited', 'B', 'C'])
   assert.equal(storage.books.list_records()[0].sizeBytes, AUDIO.length)
   assert.deepEqual([importer.get_state().phase, list_titles(importer.get_state().drafts)], ['review', ['D']])
 })
 
-test('a book keeps its detected sync key, by which a second import starts left out', async (test_context) => {
+test('a book keeps its detected sync key, by which a second import starts excluded', async (test_context) => {
   const { importer } = await open_library(test_context)
   const paths = await write_inputs(test_context, { 'Detected.mp3': AUDIO })
   const { drafts: [draft] } = await stage_paths({ importer, paths })
   assert.deepEqual((await stage_paths({ importer, paths })).drafts.map(({ is_included }) => is_included), [true, false])
-  importer.edit_book({ draft_id: draft.id, title: ' Typed ' })
+  importer.edit_book({ draft_id: draft.id, title: ' Edited ' })
   const { commits: [{ book }] } = await importer.confirm_import()
   const get_key = (title) => compute_sync_key({ title, author: '', duration_ms: 3000 })
-  assert.deepEqual([book.title, book.syncKey, book.detectedSyncKey], ['Typed', get_key('Typed'), get_key('Detected')])
+  assert.deepEqual([book.title, book.syncKey, book.detectedSyncKey], ['Edited', get_key('Edited'), get_key('Detected')])
   assert.equal((await stage_paths({ importer, paths })).drafts[0].is_included, false)
 })
 
@@ -80,15 +80,16 @@ test('audio attaches to a book without it in the stored order, keeping its detai
   const { importer, storage, file_system, root_directory } = library
   const files = { 'Book/1.mp3': AUDIO, 'Book/2.mp3': build_audio({ duration_ms: 6000 }) }
   const { drafts: [draft] } = await stage_paths({ importer, paths: await write_inputs(test_context, files) })
-  importer.edit_book({ draft_id: draft.id, title: 'Typed', tracks: draft.tracks.toReversed() })
+  importer.edit_book({ draft_id: draft.id, title: 'Edited', tracks: draft.tracks.toReversed() })
   const { commits: [{ book }] } = await importer.confirm_import()
   const chapters = storage.chapters.get(book.id)
   await file_system.remove_path({ path: get_audio_directory(book.id) })
   storage.tracks.update(book.id, (tracks) => tracks.map((track) => ({ ...track, filePath: null })))
   storage.books.patch(book.id, { hasAudio: false, status: 'inProgress' })
 
-  const { books: [attached_book], outline } = await import_inputs(test_context, { ...files, 'Book/cover.jpg': await build_image(10) }, library)
-  assert.deepEqual(outline, [['Typed', '2.mp3', '1.mp3']])
+  const files_with_cover = { ...files, 'Book/cover.jpg': await build_image(10) }
+  const { books: [attached_book], outline } = await import_inputs(test_context, files_with_cover, library)
+  assert.deepEqual(outline, [['Edited', '2.mp3', '1.mp3']])
   assert.deepEqual({ ...attached_book, coverPath: null }, { ...book, status: 'inProgress' })
   assert.deepEqual(storage.chapters.get(book.id), chapters)
   assert.deepEqual(await readFile(join(root_directory, storage.tracks.get(book.id)[0].filePath)), files['Book/2.mp3'])
@@ -96,7 +97,8 @@ test('audio attaches to a book without it in the stored order, keeping its detai
 
   storage.books.patch(book.id, { hasAudio: false })
   const joined_result = await import_inputs(test_context, { 'Book.m4b': build_audio({ duration_ms: 9600 }) }, library)
-  assert.deepEqual([joined_result.outline, joined_result.books[0].durationMs, storage.books.list_ids()], [[['Typed', 'Book.m4b']], 9600, [book.id]])
+  assert.deepEqual(joined_result.outline, [['Edited', 'Book.m4b']])
+  assert.deepEqual([joined_result.books[0].durationMs, storage.books.list_ids()], [9600, [book.id]])
 })
 
 test('untagged files attach to their book also when they are picked without their directory', async (test_context) => {
@@ -122,7 +124,7 @@ test('files that arrive as separate events form one selection', async (test_cont
   assert.deepEqual(library.importer.get_state().drafts.map(({ tracks }) => tracks.length), [2])
 })
 
-test('a track is stored under an ASCII name with the extension of its content, and a protected part fails its book', async (test_context) => {
+test('a track path is ASCII with the detected extension, and a protected part fails its book', async (test_context) => {
   const library = await open_library(test_context, (services) => ({ metadata_reader: create_fake_metadata_reader(services) }))
   const { books: [book, ...other_books], errors } = await import_inputs(test_context, {
     'A/1 é.M4B': encode_fake_audio({ format: 'mp4' }),

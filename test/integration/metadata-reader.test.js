@@ -21,7 +21,8 @@ test('the sample books are under 3 MB and import with their details, chapters an
   const { commits, error_rows } = await import_paths({ importer, paths })
   const books = sort_by(commits.map(({ book }) => book), (book) => book.title)
   assert.deepEqual(error_rows, [])
-  assert.deepEqual(books.map((book) => [book.title, book.author, book.series, book.seriesIndex, book.year, storage.chapters.get(book.id).length]), [
+  const count_chapters = (book) => storage.chapters.get(book.id).length
+  assert.deepEqual(books.map((book) => [book.title, book.author, book.series, book.seriesIndex, book.year, count_chapters(book)]), [
     ['Alice’s Adventures in Wonderland', 'Lewis Carroll', 'Alice', 1, 1865, 4],
     ['The Hound of the Baskervilles', 'Arthur Conan Doyle', 'Sherlock Holmes', 5, 1902, 6],
     ['Walden', 'Henry David Thoreau', null, null, 1854, 5]

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { clear_book_cover, MAX_COVER_BYTES, set_book_cover } from '#app/library/set-cover.js'
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
+import { clear_book_cover, set_book_cover } from '#app/library/set-cover.js'
 import { get_thumbnail_path } from '#app/storage/paths.js'
 import { image_resizer } from '#dev/node/image-resizer.js'
 import { build_image } from '#test/support/import-inputs.js'

@@ -1,4 +1,4 @@
-// Writes what a listener would pick: tagged audio, images, directories and ZIPs.
+// Builds import sources: tagged audio, images, directories and ZIPs.
 
 import { mkdir, readdir, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'

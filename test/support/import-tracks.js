@@ -1,6 +1,4 @@
-const TAG_NAMES = [
-  'title', 'artist', 'album', 'album_artist', 'narrator', 'composer', 'series', 'series_index', 'year', 'description', 'track_number', 'disc_number'
-]
+import { select_tags } from '#app/metadata/tags.js'
 
 /** Returns an analyzed track for the relative `path`. Other parameters are tags. */
 export const build_track = (path, { duration_ms = 10_000, chapters = [], chapter_kind = 'standard', ...tags } = {}) => ({
@@ -11,5 +9,5 @@ export const build_track = (path, { duration_ms = 10_000, chapters = [], chapter
   is_duration_estimated: false,
   chapters: chapters.map(([title, start_ms]) => ({ title, start_ms })),
   chapter_kind,
-  tags: { ...Object.fromEntries(TAG_NAMES.map((name) => [name, null])), ...tags }
+  tags: { ...select_tags([]), ...tags }
 })

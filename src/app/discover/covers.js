@@ -2,9 +2,10 @@
 
 import { v4 as create_uuid } from 'uuid'
 
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { create_api_error, REQUEST_TIMEOUT_MS } from '#app/api/create-api-client.js'
 import { UserError } from '#app/common/user-error.js'
-import { MAX_COVER_BYTES, set_book_cover } from '#app/library/set-cover.js'
+import { set_book_cover } from '#app/library/set-cover.js'
 import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 import { covers_response_schema, MAX_COVER_QUERY_LENGTH } from '#shared/catalog-api.js'
 

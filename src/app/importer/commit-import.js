@@ -104,7 +104,7 @@ const attach_audio = async ({ draft, book, ...params }) => {
 export const commit_import = async ({ storage, file_system, clock, signal, on_progress, draft }) => {
   const book = find_shelf_match({ storage, draft })
   const is_attachment = book?.hasAudio === false
-  // A removed book gets its id back, under which its ratings, completions and sessions are stored.
+  // A removed book's id is reused, under which its ratings, completions and sessions are stored.
   const book_id = is_attachment ? book.id : find_removed_match({ storage, draft })?.id ?? create_uuid()
   const params = { storage, file_system, clock, signal, on_progress, book_id, move_log: create_move_log({ file_system }) }
   try {

@@ -43,7 +43,7 @@ const detect_title = (tracks) => {
   return normalize_line(get_stem(tracks[0].name)) || FALLBACK_TITLE
 }
 
-/** Returns the detail fields of a Book record. A tag outside the input limits is shortened or dropped. */
+/** Returns the detail fields of a Book record. A tag outside the input limits is truncated or dropped. */
 export const detect_details = ({ clock, tracks }) => {
   const find_line = (tag_name, max_length) => find_most_frequent(tracks.map(({ tags }) => normalize_line(tags[tag_name], max_length)))
   const find_number = (tag_name, is_valid) => find_most_frequent(tracks.map(({ tags }) => tags[tag_name]).filter(is_valid))

@@ -46,7 +46,7 @@ export const create_import_session = ({ services, import_state, run_exclusively 
     })
   }
 
-  /** A copy of a book on the shelf, or of one of `other_drafts`, starts left out. A removed book starts with its last title and author. */
+  /** A copy of a book on the shelf, or of one of `other_drafts`, starts excluded. A removed book starts with its last title and author. */
   const apply_matches = (draft, other_drafts = []) => {
     const is_on_shelf = find_shelf_match({ storage, draft })?.hasAudio === true
     const is_repeated = other_drafts.some(({ detected_sync_key }) => detected_sync_key === draft.detected_sync_key)

@@ -3,13 +3,12 @@
 
 import { v4 as create_uuid } from 'uuid'
 
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { UserError } from '#app/common/user-error.js'
 import { get_cover_directory, get_thumbnail_path, TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 
 import { write_cover_files } from './cover-files.js'
 import { require_book } from './require-book.js'
-
-export const MAX_COVER_BYTES = 32 * 1024 * 1024
 
 // An undeleted file only wastes space, so its failure does not fail the change of cover.
 const discard_files = ({ file_system, paths }) => Promise.allSettled(paths.map((path) => file_system.remove_path({ path })))

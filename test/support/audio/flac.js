@@ -23,7 +23,10 @@ const build_audio_frame = ({ index, is_variable }) => {
 
 export const build_comment_block = ({ comments, claimed_count = comments.length }) => ({
   type: 4,
-  payload: [[0, claimed_count].map(encode_uint_le), comments.map((comment) => [encode_uint_le(Buffer.byteLength(comment)), Buffer.from(comment)])]
+  payload: [
+    [0, claimed_count].map(encode_uint_le),
+    comments.map((comment) => [encode_uint_le(Buffer.byteLength(comment)), Buffer.from(comment)])
+  ]
 })
 
 export const build_picture_block = ({ image, picture_type = 3 }) =>
@@ -41,7 +44,12 @@ export const build_cue_block = (tracks) => ({
 export const build_flac = ({
   frame_count = 10, first_index = 0, sample_count = (first_index + frame_count) * BLOCK_SIZE, blocks = [], is_variable
 }) => {
-  const stream_info = [encode_uint(BLOCK_SIZE, 2), encode_uint(BLOCK_SIZE, 2), Buffer.alloc(6), encode_uints(0x01f400f0, sample_count, 0, 0, 0, 0)]
+  const stream_info = [
+    encode_uint(BLOCK_SIZE, 2),
+    encode_uint(BLOCK_SIZE, 2),
+    Buffer.alloc(6),
+    encode_uints(0x01f400f0, sample_count, 0, 0, 0, 0)
+  ]
   const encoded_blocks = [{ type: 0, payload: stream_info }, ...blocks]
     .map(({ type, payload }, index) => [type | (index === blocks.length ? 0x80 : 0), encode_uint(join_bytes(payload).length, 3), payload])
   const frames = Array.from({ length: frame_count }, (_value, index) => build_audio_frame({ index: first_index + index, is_variable }))

@@ -53,11 +53,13 @@ const build_movie_box = (...boxes) => build_box('moov', build_box('mvhd', MEDIA_
  * Each of `edits` is `[duration, media time]`.
  */
 export const build_mp4 = ({
-  sample_count = 60, sample_bytes = 10, entry_type = 'mp4a', chapters = [], encode_title = (title) => Buffer.from(title), edits, user_boxes = []
+  sample_count = 60, sample_bytes = 10, entry_type = 'mp4a', chapters = [],
+  encode_title = (title) => Buffer.from(title), edits, user_boxes = []
 }) => {
   const audio_offset = FILE_TYPE_BOX.length + 16
   const audio = repeat_zeros(sample_count * sample_bytes)
-  const text_samples = chapters.map(({ title }) => join_bytes(encode_uint(encode_title(title).length, 2), encode_title(title), build_box('encd')))
+  const text_samples = chapters.map(({ title }) =>
+    join_bytes(encode_uint(encode_title(title).length, 2), encode_title(title), build_box('encd')))
   const text = join_bytes(text_samples)
   const audio_track = build_track({
     id: 1,

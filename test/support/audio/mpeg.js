@@ -16,7 +16,8 @@ const build_mp3_frame = ({ bitrate_kbps, index = 0, content = [] }) => {
 }
 
 export const build_mp3_frames = ({ frame_count, get_bitrate_kbps = () => 128, is_padded = true }) => Buffer.concat(
-  Array.from({ length: frame_count }, (_value, index) => build_mp3_frame({ bitrate_kbps: get_bitrate_kbps(index), index: is_padded ? index : 0 }))
+  Array.from({ length: frame_count }, (_value, index) =>
+    build_mp3_frame({ bitrate_kbps: get_bitrate_kbps(index), index: is_padded ? index : 0 }))
 )
 
 /** `gapless` is `[encoder delay, padding]` in samples. */

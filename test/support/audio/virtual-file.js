@@ -40,7 +40,8 @@ export const open_virtual_file = (...nested_parts) => {
     usage.read_bytes += length
     return read_parts({ parts, offset, length })
   }
-  return { usage, read_metadata: () => create_metadata_reader({ file_system: { read_range } }).read_metadata({ path: 'audio', size_bytes }) }
+  const metadata_reader = create_metadata_reader({ file_system: { read_range } })
+  return { usage, read_metadata: () => metadata_reader.read_metadata({ path: 'audio', size_bytes }) }
 }
 
 /** Resolves with the metadata of the file made of `parts`, the reads that it took, and then the `cover` bytes or null. */

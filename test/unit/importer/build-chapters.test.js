@@ -14,7 +14,8 @@ test('a single track without chapters has none', () => assert.deepEqual(list_cha
 
 test('tracks are named by title tag, or by file name where the tags are absent or all equal', () => {
   assert.deepEqual(list_chapters(build_track('a.mp3', { title: 'One' }), build_track('b.mp3')), [['One', 0], ['b', 10_000]])
-  assert.deepEqual(list_chapters(build_track('a.mp3', { title: 'Same' }), build_track('b.mp3', { title: 'Same' })), [['a', 0], ['b', 10_000]])
+  const equal_title_tracks = ['a.mp3', 'b.mp3'].map((path) => build_track(path, { title: 'Same' }))
+  assert.deepEqual(list_chapters(...equal_title_tracks), [['a', 0], ['b', 10_000]])
 })
 
 test('embedded chapters are sorted and start at 0, without empty ones and those past the end', () => {
@@ -23,7 +24,11 @@ test('embedded chapters are sorted and start at 0, without empty ones and those 
 })
 
 test('embedded chapters are offset across tracks, and each other track is one chapter', () => {
-  const tracks = [build_track('a.m4b', { chapters: [['A', 0], ['Past', 12_000]] }), build_track('b.m4b'), build_track('c.m4b', { chapters: [['C', 0]] })]
+  const tracks = [
+    build_track('a.m4b', { chapters: [['A', 0], ['Past', 12_000]] }),
+    build_track('b.m4b'),
+    build_track('c.m4b', { chapters: [['C', 0]] })
+  ]
   assert.deepEqual(build_chapters({ tracks }), [
     { title: 'A', startMs: 0, endMs: 10_000, source: 'embedded' },
     { title: 'b', startMs: 10_000, endMs: 20_000, source: 'track' },
@@ -42,7 +47,11 @@ test('only an OverDrive marker that repeats the previous name continues its chap
 
 test('chapters always cover the whole book without gaps', () => {
   const chapters = fc.array(fc.tuple(fc.constantFrom('', 'A', 'A (continued)'), fc.integer({ min: -5, max: 60 })))
-  const track = fc.record({ duration_ms: fc.integer({ min: 1, max: 50 }), chapter_kind: fc.constantFrom('standard', 'overdrive'), chapters })
+  const track = fc.record({
+    duration_ms: fc.integer({ min: 1, max: 50 }),
+    chapter_kind: fc.constantFrom('standard', 'overdrive'),
+    chapters
+  })
   assert_property(fc.property(fc.array(track, { minLength: 2 }), (track_fields) => {
     let end_ms = 0
     for (const { title, startMs, endMs } of build_chapters({ tracks: track_fields.map((fields) => build_track('a.mp3', fields)) })) {

@@ -30,26 +30,38 @@ test('splitting a directory names each single track by its file, and merging the
   assert.deepEqual(merge_drafts({ clock, drafts: parts }), draft)
 })
 
-test('a merge keeps typed text', () => {
+test('a merge keeps edited text', () => {
   const [first_draft, second_draft] = ['a.mp3', 'b.mp3'].map((path) => create_draft({ clock, tracks: [build_track(path)] }))
-  const { title, author } = merge_drafts({ clock, drafts: [{ ...first_draft, author: 'Typed author' }, { ...second_draft, title: 'Typed title' }] })
-  assert.deepEqual([title, author], ['Typed title', 'Typed author'])
+  const drafts = [{ ...first_draft, author: 'Edited author' }, { ...second_draft, title: 'Edited title' }]
+  const { title, author } = merge_drafts({ clock, drafts })
+  assert.deepEqual([title, author], ['Edited title', 'Edited author'])
 })
 
-test('a book at a limit is accepted, and a merge past it is refused', () => {
+test('a book at a limit is accepted, and a merge that exceeds it is rejected', () => {
   const chapters = Array.from({ length: 10_000 }, (_, index) => ['Chapter', index])
   const other_draft = create_draft({ clock, tracks: [build_track('b.mp3')] })
-  for (const [tracks, message] of [[Array(5000).fill(build_track('a.mp3')), /5,000 tracks/], [[build_track('a.m4b', { chapters })], /10,000 chapters/]]) {
+  const cases = [
+    [Array(5000).fill(build_track('a.mp3')), /5,000 tracks/],
+    [[build_track('a.m4b', { chapters })], /10,000 chapters/]
+  ]
+  for (const [tracks, message] of cases) {
     const drafts = [create_draft({ clock, tracks }), other_draft]
     assert.throws(() => merge_drafts({ clock, drafts }), { code: 'limit_exceeded', message })
   }
 })
 
-test('attached tracks take the stored order, whether renamed or tagged again', () => {
-  const tracks = [1, 2, 3, 4, 5, 6].map((number) => ({ ...build_track(`${number % 3}.mp3`, { duration_ms: number * 5000 }), size_bytes: number * 1000 }))
-  const changes = [(track) => track, (track) => ({ ...track, name: 'renamed.mp3' }), (track) => ({ ...track, size_bytes: track.size_bytes + 7 })]
-  assert_property(fc.property(fc.shuffledSubarray(tracks, { minLength: tracks.length }), fc.constantFrom(...changes), (stored_order, change_track) => {
-    const stored_tracks = stored_order.map((track, order) => ({ order, fileName: track.name, sizeBytes: track.size_bytes, durationMs: track.duration_ms }))
+test('attached tracks take the stored order, whether renamed or retagged', () => {
+  const tracks = [1, 2, 3, 4, 5, 6]
+    .map((number) => ({ ...build_track(`${number % 3}.mp3`, { duration_ms: number * 5000 }), size_bytes: number * 1000 }))
+  const changes = [
+    (track) => track,
+    (track) => ({ ...track, name: 'renamed.mp3' }),
+    (track) => ({ ...track, size_bytes: track.size_bytes + 7 })
+  ]
+  const permutations = fc.shuffledSubarray(tracks, { minLength: tracks.length })
+  assert_property(fc.property(permutations, fc.constantFrom(...changes), (stored_order, change_track) => {
+    const stored_tracks = stored_order
+      .map((track, order) => ({ order, fileName: track.name, sizeBytes: track.size_bytes, durationMs: track.duration_ms }))
     assert.deepEqual(match_stored_tracks({ tracks: tracks.map(change_track), stored_tracks }), stored_order.map(change_track))
   }))
 })

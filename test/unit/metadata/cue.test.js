@@ -46,8 +46,9 @@ test('a sheet for several files has no chapters', () => {
   assert.deepEqual(parse_content(`${CUE_TEXT}FILE "other.mp3" MP3\nTRACK 04 AUDIO\nINDEX 01 00:00:00`), [])
 })
 
-test('refuses more than 10,000 tracks', () => {
-  assert.throws(() => parse_content('TRACK 01 AUDIO\nINDEX 01 00:00:00\n'.repeat(10_001)), { code: 'limit_exceeded', message: /10,000 chapters/ })
+test('rejects more than 10,000 tracks', () => {
+  const content = 'TRACK 01 AUDIO\nINDEX 01 00:00:00\n'.repeat(10_001)
+  assert.throws(() => parse_content(content), { code: 'limit_exceeded', message: /10,000 chapters/ })
 })
 
 test('any mix of lines gives chapters in time order', () => assert_property(fc.property(

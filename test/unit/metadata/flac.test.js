@@ -54,7 +54,7 @@ test('reads chapters from comments, a CUESHEET comment or a CUESHEET block', asy
   assert.deepEqual(chapters.map(({ start_ms }) => start_ms), [0, 2200])
 })
 
-test('refuses more than 10,000 chapter comments', () =>
+test('rejects more than 10,000 chapter comments', () =>
   assert_import_error(read_comments(create_chapters(10_001).map((_chapter, index) => `CHAPTER${index}=${index}`)), 'limit_exceeded'))
 
 test('reads the front cover from a block or a comment', async () => {

@@ -31,7 +31,10 @@ const compress_content = (content) => [encode_uint(content.length), deflateSync(
 const TAG_VARIANTS = {
   'ID3v2.2': {
     version: 2,
-    frames: [build_frame({ version: 2, id: 'PIC', content: [0, 'JPG', 3, 0, IMAGE] }), build_frame({ version: 2, id: 'TT2', content: TITLE_CONTENT })]
+    frames: [
+      build_frame({ version: 2, id: 'PIC', content: [0, 'JPG', 3, 0, IMAGE] }),
+      build_frame({ version: 2, id: 'TT2', content: TITLE_CONTENT })
+    ]
   },
   'ID3v2.3 with an extended header': { version: 3, flags: 0x40, frames: [encode_uint(10), Buffer.alloc(10), build_frames({ version: 3 })] },
   'ID3v2.3 with only the flag of an extended header': { version: 3, flags: 0x40, frames: build_frames({ version: 3 }) },
@@ -113,7 +116,7 @@ test('sorts CHAP frames, finds a title after an image and drops a malformed fram
   assert.deepEqual((await read_tag({ frames })).chapters, [{ title: '', start_ms: 20 }, { title: 'Last', start_ms: 900 }])
 })
 
-test('refuses more than 10,000 CHAP frames', () =>
+test('rejects more than 10,000 CHAP frames', () =>
   assert_import_error(read_tag({ frames: create_chapters(10_001).map(build_chapter_frame) }), 'limit_exceeded'))
 
 test('reads OverDrive markers', async () => {

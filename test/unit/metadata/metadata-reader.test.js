@@ -7,7 +7,9 @@ import { create_metadata_reader } from '#app/metadata/metadata-reader.js'
 import { ServiceError } from '#app/services.js'
 import { create_seeded_random } from '#dev/seeded-random.js'
 import { build_id3v2, build_text_frame } from '#test/support/audio/id3.js'
-import { assert_import_error, assert_within, load_audio_fixture, read_virtual_file, repeat_zeros } from '#test/support/audio/virtual-file.js'
+import {
+  assert_import_error, assert_within, load_audio_fixture, read_virtual_file, repeat_zeros
+} from '#test/support/audio/virtual-file.js'
 import { TEST_SEED } from '#test/support/property.js'
 
 const FIXTURE_FORMATS = { 'tagged.m4b': 'mp4', 'tagged.mp3': 'mp3', 'tagged.flac': 'flac', 'tagged.aac': 'aac' }

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { build_fake_jpeg, encode_uint, encode_uints, encode_utf16be } from '#test/support/audio/bytes.js'
-import { build_box, build_fragment, build_fragmented_mp4, build_item, build_meta_box, build_mp4, build_nero_box } from '#test/support/audio/mp4.js'
+import {
+  build_box, build_fragment, build_fragmented_mp4, build_item, build_meta_box, build_mp4, build_nero_box
+} from '#test/support/audio/mp4.js'
 import { assert_import_error, create_chapters, load_audio_fixture, read_virtual_file } from '#test/support/audio/virtual-file.js'
 
 const read_mp4 = (options) => read_virtual_file(build_mp4(options))
@@ -37,7 +39,7 @@ test('decodes UTF-16 chapter titles', async () => {
   assert.deepEqual((await read_mp4({ chapters, encode_title: (title) => encode_utf16be(`\ufeff${title}`) })).chapters, chapters)
 })
 
-test('accepts 10,000 chapters and refuses more', async () => {
+test('accepts 10,000 chapters and rejects more', async () => {
   assert.equal((await read_mp4({ chapters: create_chapters(10_000, 1) })).chapters.length, 10_000)
   await assert_import_error(read_mp4({ chapters: create_chapters(10_001, 1) }), 'limit_exceeded')
   await assert_import_error(read_mp4({ user_boxes: [build_nero_box(create_chapters(10_001, 1))] }), 'limit_exceeded')

@@ -46,7 +46,8 @@ test('counts the frames of a short file without a header', async () => {
 })
 
 test('skips other data before, between and after the frames', async () => {
-  const [duration_ms] = await read_duration(build_fake_jpeg(100_000), CONSTANT_FRAMES, build_fake_jpeg(5000), CONSTANT_FRAMES, build_fake_jpeg(70_000))
+  const parts = [build_fake_jpeg(100_000), CONSTANT_FRAMES, build_fake_jpeg(5000), CONSTANT_FRAMES, build_fake_jpeg(70_000)]
+  const [duration_ms] = await read_duration(parts)
   assert.equal(duration_ms, 2 * DURATION_MS)
 })
 

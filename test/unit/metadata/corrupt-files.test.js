@@ -10,19 +10,28 @@ import { build_fake_jpeg, join_bytes } from '#test/support/audio/bytes.js'
 import { build_comment_block, build_cue_block, build_flac } from '#test/support/audio/flac.js'
 import { build_ape_tag, build_chapter_frame, build_id3v2, build_picture_frame, build_text_frame } from '#test/support/audio/id3.js'
 import { build_mp3_frames } from '#test/support/audio/mpeg.js'
-import { assert_import_error, create_chapters, load_audio_fixture, open_virtual_file, read_virtual_file } from '#test/support/audio/virtual-file.js'
+import {
+  assert_import_error, create_chapters, load_audio_fixture, open_virtual_file, read_virtual_file
+} from '#test/support/audio/virtual-file.js'
 import { assert_property } from '#test/support/property.js'
 
 const FILES = {
-  ...Object.fromEntries(['tagged.m4b', 'fragmented.m4a', 'tagged.mp3', 'tagged.aac', 'tagged.flac'].map((name) => [name, load_audio_fixture(name)])),
+  ...Object.fromEntries(['tagged.m4b', 'fragmented.m4a', 'tagged.mp3', 'tagged.aac', 'tagged.flac']
+    .map((name) => [name, load_audio_fixture(name)])),
   'an MP3 with ID3v2.4 and APEv2': join_bytes(
     build_id3v2({
-      frames: [build_text_frame('TXXX', 'a\0b'), build_picture_frame({ image: build_fake_jpeg(200) }), create_chapters(3).map(build_chapter_frame)]
+      frames: [
+        build_text_frame('TXXX', 'a\0b'),
+        build_picture_frame({ image: build_fake_jpeg(200) }),
+        create_chapters(3).map(build_chapter_frame)
+      ]
     }),
     build_mp3_frames({ frame_count: 6, get_bitrate_kbps: () => 32 }),
     build_ape_tag({ Title: 'Title', 'Cover Art (Front)': join_bytes('\0', build_fake_jpeg(40)) })
   ),
-  'a FLAC with a CUESHEET block': build_flac({ blocks: [build_comment_block({ comments: ['TITLE=a'] }), build_cue_block([[0, 0, 5], [9000]])] })
+  'a FLAC with a CUESHEET block': build_flac({
+    blocks: [build_comment_block({ comments: ['TITLE=a'] }), build_cue_block([[0, 0, 5], [9000]])]
+  })
 }
 // Every file is smaller than one cached block, and the cover takes a read of its own.
 const MAX_READ_COUNT = 2
@@ -56,7 +65,7 @@ const assert_valid_metadata = async ({ duration_ms, tags, chapters, read_cover }
 }
 
 for (const [name, bytes] of Object.entries(FILES)) {
-  test(`any damage to ${name} gives valid metadata or an ImportError`, () => assert_property(fc.asyncProperty(
+  test(`any mutation of ${name} gives valid metadata or an ImportError`, () => assert_property(fc.asyncProperty(
     fc.array(create_mutation_arbitrary(bytes), { maxLength: 8 }),
     fc.oneof(fc.constant(bytes.length), fc.constant(bytes.length), fc.nat(bytes.length)),
     async (mutations, size_bytes) => {
