@@ -24,7 +24,7 @@ const list_axe_violations = async (page, options) => {
   }, options)
 }
 
-const assert_screens_accessible = async ({ axe_options, ...device_options }) => {
+const list_screen_problems = async ({ axe_options, ...device_options }) => {
   const page = await open_device({ viewport: 'small_phone', reducedMotion: 'reduce', ...device_options })
   const problems = []
   const on_screen = async (name) => {
@@ -32,16 +32,19 @@ const assert_screens_accessible = async ({ axe_options, ...device_options }) => 
     problems.push(...[...layout_problems, ...await list_axe_violations(page, axe_options)].map((problem) => `${name}: ${problem}`))
   }
   await tour_screens({ page, on_screen })
-  assert.deepEqual(problems, [])
+  return problems
 }
 
 const wait_for_focus = (locator) => locator.and(locator.page().locator(':focus')).waitFor()
 
-test('every screen passes axe and fits 320 points', () => assert_screens_accessible({ colorScheme: 'light' }))
-
-test('every screen keeps its contrast in the dark theme and fits 320 points at 200% text', () => (
-  assert_screens_accessible({ colorScheme: 'dark', query: { font_scale: 2 }, axe_options: { runOnly: ['color-contrast'] } })
-))
+test('every screen passes axe and fits 320 points, in light and in dark at 200% text', async () => {
+  const [light, dark] = await Promise.all([
+    list_screen_problems({ colorScheme: 'light' }),
+    // Roles and names do not depend on the theme.
+    list_screen_problems({ colorScheme: 'dark', query: { font_scale: 2 }, axe_options: { runOnly: ['color-contrast'] } })
+  ])
+  assert.deepEqual({ light, dark }, { light: [], dark: [] })
+})
 
 test('focus moves to the heading of a screen or dialog, and returns to the control that opened it', async () => {
   const page = await open_device()

@@ -170,5 +170,5 @@ export const tour_screens = async ({ page, on_screen }) => {
   const tour = { page, visit_screen, visit_dialog }
   await tour_empty_library(tour)
   await seed_showcase_library(page)
-  for (const tour_area of [tour_shelf, tour_book, tour_player, tour_tabs, tour_settings, tour_import]) await tour_area(tour)
+  for (const tour_area of [tour_shelf, tour_book, tour_tabs, tour_player, tour_settings, tour_import]) await tour_area(tour)
 }

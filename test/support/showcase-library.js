@@ -14,7 +14,7 @@ import { build_silent_mp3 } from './silent-mp3.js'
 
 const MINUTE_MS = 60_000
 const DAY_MS = 24 * 60 * MINUTE_MS
-const HISTORY_DAY_COUNT = 300
+const HISTORY_DAY_COUNT = 365
 
 export const FEATURED_TITLE = 'The Hound of the Baskervilles'
 export const LONG_TITLE = 'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: Who Lived Eight and Twenty Years, ' +
@@ -79,7 +79,7 @@ const store_featured_book = (storage) => {
 
 const store_listed_book = ({ storage, index, variant, duration_min, stars, review = null, fraction = stars ? 1 : 0, ...fields }) => {
   const id = `book-${index}`
-  const timestamp = get_past_timestamp(6 + 2 * index * index)
+  const timestamp = get_past_timestamp(8 + index * index)
   const book = store_book({
     storage,
     ...fields,
@@ -97,11 +97,15 @@ const store_listed_book = ({ storage, index, variant, duration_min, stars, revie
   return { book, variant }
 }
 
-const store_sessions = ({ storage, books }) => {
+const store_history = ({ storage, books }) => {
   const random = create_seeded_random(1)
+  const finished_books = books.filter(({ status }) => status === 'finished')
+  for (let day_count = 120; day_count < HISTORY_DAY_COUNT; day_count += random.draw_integer(3, 22)) {
+    store_completion({ storage, book: random.draw_item(finished_books), finishedAt: get_past_timestamp(day_count) })
+  }
   const sessions = Array.from({ length: HISTORY_DAY_COUNT }, (_, day_index) => {
     const end = Date.now() - day_index * DAY_MS
-    const listened_ms = random.draw_integer(10, 40 + Math.floor(day_index / 7) * 53 % 80) * MINUTE_MS
+    const listened_ms = (random.draw_integer(60, 80) - Math.floor((day_index + 3) / 7) * 37 % 58) * MINUTE_MS
     return build_session({ start: end - listened_ms, end, bookId: random.draw_item(books).id })
   })
   append_sessions({ storage, sessions: sessions.reverse() })
@@ -109,7 +113,7 @@ const store_sessions = ({ storage, books }) => {
 
 const write_records = (storage) => {
   const entries = [store_featured_book(storage), ...BOOKS.map((fields, index) => store_listed_book({ storage, index, ...fields }))]
-  store_sessions({ storage, books: storage.books.list_records().filter(({ status }) => status !== 'notStarted') })
+  store_history({ storage, books: storage.books.list_records().filter(({ status }) => status !== 'notStarted') })
   return { entries, track: storage.tracks.get('featured')[CURRENT_CHAPTER_INDEX] }
 }
 
