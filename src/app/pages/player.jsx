@@ -25,6 +25,8 @@ const TABLET_MIN_WIDTH_PT = 700
 const COMPACT_MAX_HEIGHT_PT = 700
 // Where prompts or large text leave less room than this, the cover is omitted.
 const MIN_COVER_SIZE_PT = 56
+// The row of transport buttons.
+const CONTROLS_MIN_WIDTH_PT = 288
 
 /** The largest square cover that fits the remaining space. */
 const FittedCover = ({ book }) => {
@@ -92,10 +94,11 @@ const useStyles = create_styles_hook((tokens) => ({
   row: { flexDirection: 'row', justifyContent: 'center', gap: 40, paddingHorizontal: SPACE.xl, paddingBottom: 52 },
   compact_content: { rowGap: 12, columnGap: SPACE.lg, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   artwork: { flexGrow: 1, justifyContent: 'center', gap: 12 },
-  artwork_column: { flexGrow: 1.1, flexShrink: 1, flexBasis: 0, maxWidth: 600 },
+  // The bases are in the ratio of the growth. A `minWidth` would skew it, because Yoga counts that as a basis.
+  artwork_column: { flexGrow: 1.1, flexShrink: 1, flexBasis: 1.1 * CONTROLS_MIN_WIDTH_PT, maxWidth: 600 },
   cover_area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   cover: { position: 'absolute' },
   controls: { justifyContent: 'center', gap: SPACE.lg },
-  controls_column: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 288, maxWidth: 440 },
+  controls_column: { flexGrow: 1, flexBasis: CONTROLS_MIN_WIDTH_PT, maxWidth: 440 },
   compact_controls: { gap: SPACE.sm }
 }))
