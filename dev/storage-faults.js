@@ -27,9 +27,12 @@ export const add_storage_faults = ({ key_value_store, file_system }) => {
   }
 
   const file_writes = FILE_WRITE_NAMES.map((name) => [name, async (params) => {
-    if (is_full()) throw new ServiceError({ code: 'no_space', message: `No space for path ${params.path}` })
+    const code = name === 'download_file' ? 'download_failed' : 'no_space'
+    if (is_full()) throw new ServiceError({ code, message: `No space for path ${params.path}` })
     return file_system[name](params)
   }])
+
+  const get_free_bytes = async () => is_full() ? 0 : file_system.get_free_bytes()
 
   const remove_path = async ({ path }) => {
     if (is_full() && !is_permanent && path.startsWith(`${BOOKS_DIRECTORY}/`) && await file_system.has_path({ path })) mode = 'normal'
@@ -38,7 +41,7 @@ export const add_storage_faults = ({ key_value_store, file_system }) => {
 
   return {
     key_value_store: { open_instance },
-    file_system: { ...file_system, ...Object.fromEntries(file_writes), remove_path },
+    file_system: { ...file_system, ...Object.fromEntries(file_writes), remove_path, get_free_bytes },
     /** Failures begin after `options.write_count` more record writes. Deleting audio ends them, unless `options.is_permanent`. */
     set_storage_mode: (next_mode, options) => {
       mode = next_mode

@@ -6,8 +6,12 @@ import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { create_api_error, REQUEST_TIMEOUT_MS } from '#app/api/create-api-client.js'
 import { UserError } from '#app/common/user-error.js'
 import { set_book_cover } from '#app/library/set-cover.js'
+import { ServiceError } from '#app/services.js'
 import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 import { covers_response_schema, MAX_COVER_QUERY_LENGTH } from '#shared/catalog-api.js'
+
+// About the size of a cover with its thumbnail.
+const MIN_FREE_BYTES = 500_000
 
 const DOWNLOAD_ERROR_MESSAGES = {
   aborted: 'That cover took too long to download. Try again.',
@@ -35,6 +39,8 @@ export const download_cover = async (params) => {
     await file_system.download_file({ url, path, max_bytes: MAX_COVER_BYTES, signal: abort_controller.signal })
   } catch (cause) {
     await file_system.remove_path({ path })
+    // A download reports a failed write like a network failure.
+    if (await file_system.get_free_bytes() < MIN_FREE_BYTES) throw new ServiceError({ code: 'no_space', message: `No space for ${path}`, cause })
     const message = DOWNLOAD_ERROR_MESSAGES[cause.code]
     throw message ? new UserError({ code: cause.code, message, cause }) : cause
   } finally {

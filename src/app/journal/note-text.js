@@ -9,8 +9,12 @@ import { get_journal_book } from './journal-books.js'
 export const format_note_location = ({ chapters, note }) =>
   [find_chapter({ chapters, position_ms: note.positionMs })?.title, format_position(note.positionMs)].filter(Boolean).join(' · ')
 
+const ENCLOSED_TEXT_PATTERN = /^["“„«「][^"“”„«»「」]*["”“»」]$/
+
+const enclose_quote = (text) => ENCLOSED_TEXT_PATTERN.test(text) ? text : `“${text}”`
+
 /** Returns null for a bookmark without a note. */
-export const format_note_text = ({ kind, note }) => kind === 'quote' ? `“${note.text}”` : note.note
+export const format_note_text = ({ kind, note }) => kind === 'quote' ? enclose_quote(note.text) : note.note
 
 export const share_note = ({ storage, share_sheet, kind, note }) => {
   const { title, author } = get_journal_book({ storage, book_id: note.bookId })

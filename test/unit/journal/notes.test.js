@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { format_note_text } from '#app/journal/note-text.js'
 import { delete_note, save_note } from '#app/journal/notes.js'
 import { create_fake_clock } from '#test/fakes/clock.js'
 import { open_memory_storage, store_book } from '#test/support/records.js'
@@ -27,4 +28,9 @@ test('a quote has 1 to 2,000 characters, and its book must exist', async () => {
   assert.throws(() => save_note({ ...params, book_id: 'removed', text: 'a' }), { code: 'book_not_found' })
   save_note({ ...params, text: '𠮷'.repeat(2000) })
   assert.equal(params.storage.quotes.get(params.book_id).length, 1)
+})
+
+test('a quote that was typed in quotation marks gets no second pair', () => {
+  const texts = ['Yes', '"Yes"', '“Yes”', '„Ja“', '“Yes,” she said. “No.”'].map((text) => format_note_text({ kind: 'quote', note: { text } }))
+  assert.deepEqual(texts, ['“Yes”', '"Yes"', '“Yes”', '„Ja“', '““Yes,” she said. “No.””'])
 })
