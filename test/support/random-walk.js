@@ -1,15 +1,16 @@
 // One random step of a listener: a tap, a long press, typing, a choice, the back button or a change of surroundings.
 
-import { TRUNCATED_FLAC_FIXTURE_PATH, M4B_FIXTURE_PATH, ZIP_FIXTURE_PATH } from './import-book.js'
+import { sum_by } from '#app/common/collections.js'
+
+import { M4B_FIXTURE_PATH, TRUNCATED_FLAC_FIXTURE_PATH, ZIP_FIXTURE_PATH } from './import-book.js'
 import { build_image } from './import-inputs.js'
 import { VERSION_1_EXPORT_PATH } from './journal.js'
 import { WALDEN_INPUTS } from './storage-fixture.js'
 
 const LONG_PRESS_MS = 600
 const TYPED_TEXTS = ['', ' ', 'Emma', '0:30', '2:59', '1.5', '1999', '-1', '=1+1', '"猫" <b>\\ 🎧', 'word '.repeat(500)]
-// These end a flow, so an even choice would seldom get through one.
-const EXIT_NAME_PATTERN = /^(Cancel|Back|Close|Dismiss|Discard)/
-const EXIT_WEIGHT = 0.3
+// An even choice would seldom get through a flow of several steps.
+const WEIGHTS_BY_NAME = [[/^(Cancel|Back|Close|Dismiss|Discard)/, 0.3], [/^(Import|Choose files|Add to shelf|Save|More actions)/, 4], [/^/, 1]]
 
 const describe_file = (name, buffer) => ({ name, buffer, mimeType: 'application/octet-stream' })
 
@@ -22,7 +23,9 @@ const PICKER_FILES = {
 const DEVICE_EVENTS = [['press_back'], ['press_back'], ['set_offline', true], ['set_offline', false], ['set_offline', false], ['set_foreground', true]]
 
 /** Runs in the page. Links and the server address lead off the test's own server, and a directory picker takes no buffers. */
-const list_controls = () => {
+const list_controls = async ({ awaits_import }) => {
+  const is_import_busy = () => !['idle', 'choosing', 'review'].includes(window.flyleaf.context.importer.get_state().phase)
+  if (awaits_import) while (is_import_busy()) await new Promise(requestAnimationFrame)
   const roles = ['button', 'tab', 'menuitem', 'radio', 'checkbox', 'switch', 'slider']
   const get_name = (element) => element.ariaLabel ?? element.textContent
   window.walk_controls = [...document.querySelectorAll(['input', 'textarea', 'select', ...roles.map((role) => `[role=${role}]`)].join())]
@@ -52,8 +55,9 @@ export const create_walker = (random) => {
   /** Prefers the controls that it has used least. */
   const draw_control = (controls) => {
     const get_key = ({ name }) => name.replace(/\d+/g, '')
-    const get_weight = (control) => (EXIT_NAME_PATTERN.test(control.name) ? EXIT_WEIGHT : 1) / Math.sqrt(use_counts.get(get_key(control)) ?? 0.2)
-    let remaining_weight = random.draw_fraction() * controls.reduce((sum, control) => sum + get_weight(control), 0)
+    const get_weight = (control) =>
+      WEIGHTS_BY_NAME.find(([pattern]) => pattern.test(control.name))[1] / Math.sqrt(use_counts.get(get_key(control)) ?? 0.2)
+    let remaining_weight = random.draw_fraction() * sum_by(controls, get_weight)
     const control = controls.find((candidate) => (remaining_weight -= get_weight(candidate)) <= 0)
     use_counts.set(get_key(control), (use_counts.get(get_key(control)) ?? 0) + 1)
     return control
@@ -61,7 +65,8 @@ export const create_walker = (random) => {
 
   /** Resolves with a description of the step. */
   const run_step = async (page) => {
-    const controls = await page.evaluate(list_controls)
+    // A busy import offers only "Cancel".
+    const controls = await page.evaluate(list_controls, { awaits_import: random.draw_boolean(0.8) })
     if (controls.length === 0 || random.draw_boolean(0.06)) {
       const event = random.draw_item(DEVICE_EVENTS)
       await page.evaluate(([name, value]) => window.flyleaf.controls[name](value), event)
