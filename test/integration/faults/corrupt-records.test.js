@@ -6,6 +6,7 @@ import { mock, test } from 'node:test'
 import { sort_by } from '#app/common/collections.js'
 import { export_journal } from '#app/journal/exports.js'
 import { remove_books } from '#app/library/remove-books.js'
+import { get_end_position } from '#app/sync/sync-key.js'
 import { import_paths } from '#dev/node/import-paths.js'
 import { write_inputs } from '#test/support/import-inputs.js'
 import { capture_export, export_json_text, restore_json_text } from '#test/support/journal.js'
@@ -13,6 +14,9 @@ import { create_node_device } from '#test/support/node-device.js'
 import { LIBRARY_PATHS, list_fixture_keys, TABLE_NAMES, truncate_record, WALDEN_INPUTS } from '#test/support/storage-fixture.js'
 
 mock.timers.enable({ apis: ['setTimeout'] })
+
+// Of "Walden" and the finished "Candide".
+const OTHER_POSITIONS_MS = [20_000, get_end_position(60_000)]
 
 const list_pushed_positions = ({ network }) => network.requests
   .flatMap(({ method, body }) => method === 'PUT' ? Object.values(body) : [])
@@ -42,7 +46,7 @@ const check_corruption = async ({ test_context, key, corrupt_text, expected_text
   assert.deepEqual(parse_library(await export_json_text(app)), parse_library(expected_text))
   await app.sync.sync_now()
   assert.equal(app.sync.get_state().status, table_name === 'settings' ? 'off' : 'synced')
-  assert.deepEqual(list_pushed_positions(device).filter((position_ms) => ![70_000, 60_000, 20_000].includes(position_ms)), [])
+  assert.deepEqual(list_pushed_positions(device).filter((position_ms) => ![70_000, ...OTHER_POSITIONS_MS].includes(position_ms)), [])
 
   const { commits } = await import_paths({ ...app, paths: input_paths })
   assert.deepEqual(commits.map(({ book }) => book.id), ['walden'])
@@ -87,7 +91,7 @@ test('a corrupt position resumes from position history, which sync does not push
   const device = await create_node_device(test_context, Object.fromEntries(keys.map((key) => [key, ''])))
   const { playback } = await device.launch_app()
   assert.equal(playback.get_state().position_ms, 64_000)
-  assert.deepEqual(list_pushed_positions(device).sort(), [20_000, 60_000])
+  assert.deepEqual(list_pushed_positions(device).sort(), OTHER_POSITIONS_MS)
 })
 
 test('a corrupt track list is named as the cause when its book will not play', async (test_context) => {
