@@ -9,6 +9,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { usePlaybackCommands } from '#app/hooks/use-playback.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { find_chapter } from '#app/playback/timeline.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { BAR_MAX_FONT_SCALE, SPACE } from '#app/styles/metrics.js'
 
 import { SheetList, SheetRow } from './sheet-list.jsx'
@@ -28,7 +29,7 @@ const REASON_LABELS = {
 
 const HistoryLine = ({ left_text, right_text, left_variant, right_variant, color }) => (
   <View style={styles.line}>
-    <Text variant={left_variant} color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.fill}>{left_text}</Text>
+    <Text variant={left_variant} color={color} numberOfLines={1} style={styles.fill}>{left_text}</Text>
     <Text variant={right_variant} color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{right_text}</Text>
   </View>
 )
@@ -38,6 +39,17 @@ const HistoryRow = ({ entry, chapters, on_press }) => {
   const reason_text = REASON_LABELS[entry.reason] ?? 'Before a jump'
   const date_text = format_date_time(entry.createdAt)
   const chapter = find_chapter({ chapters, position_ms: entry.positionMs })
+  if (useWindowClass().is_stacked) {
+    return (
+      <SheetRow label={`${reason_text}, ${position_text}, ${date_text}`} on_press={on_press}>
+        <View style={styles.fill}>
+          <Text variant='secondary' numberOfLines={1}>{reason_text}</Text>
+          <Text variant='strong'>{position_text}</Text>
+          <Text variant='caption' color='text_muted' numberOfLines={1}>{date_text}</Text>
+        </View>
+      </SheetRow>
+    )
+  }
   return (
     <SheetRow label={[reason_text, position_text, chapter?.title, date_text].filter(Boolean).join(', ')} on_press={on_press}>
       <View style={styles.fill}>
