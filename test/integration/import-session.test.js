@@ -138,3 +138,19 @@ test('a track path is ASCII with the detected extension, and a protected part fa
   assert.deepEqual(tracks.map(({ isDurationEstimated }) => isDurationEstimated), [false, false, true])
   assert.deepEqual([other_books, errors], [[], [['2.m4b', 'drm_protected']]])
 })
+
+test('small files are copied concurrently and keep their order, and a large file is copied alone', async (test_context) => {
+  const active_counts = []
+  let active_count = 0
+  const library = await open_library(test_context, ({ file_system }) => {
+    const copy_source = (params) => {
+      active_counts.push(active_count += 1)
+      return file_system.copy_source(params).finally(() => { active_count -= 1 })
+    }
+    return { file_system: { copy_source } }
+  })
+  const names = Array.from({ length: 12 }, (_value, index) => `${index}.mp3`)
+  const files = { ...Object.fromEntries(names.map((name) => [`A/${name}`, AUDIO])), 'A/10.mp3': build_audio({ duration_ms: 5_000_000 }) }
+  assert.deepEqual((await import_inputs(test_context, files, library)).outline, [['A', ...names]])
+  assert.deepEqual(active_counts, [1, 2, 3, 4, 5, 6, 7, 8, 1, 2, 1, 1])
+})

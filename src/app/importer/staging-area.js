@@ -1,4 +1,4 @@
-// The temporary directory of one import. Files are staged one transfer at a time, under generated names.
+// The temporary directory of one import. Files are staged one batch at a time, under generated names.
 
 import create_limiter from 'p-limit'
 import { v4 as create_uuid } from 'uuid'
@@ -11,19 +11,30 @@ import { TEMPORARY_DIRECTORY } from '#app/storage/paths.js'
 import { split_entry_name } from './file-names.js'
 import { create_space_error, has_space } from './limits.js'
 
+// Copying a small file is mostly latency, so a few are copied concurrently.
+const MAX_CONCURRENT_COPY_COUNT = 8
+const MAX_CONCURRENT_COPY_BYTES = 4_000_000
+
 /** `signal.throwIfAborted`, which React Native lacks. */
 export const check_signal = (signal) => {
   if (signal.aborted) throw new ServiceError({ code: 'aborted', message: 'signal is aborted' })
 }
 
-/** Splits `files` into transfers: one per copied file, and one per run of entries of the same archive. */
-const list_transfers = (files) => {
-  const transfers = []
+const is_small_source = ({ archive, path, size_bytes }) =>
+  archive === undefined && path === undefined && (size_bytes ?? Infinity) <= MAX_CONCURRENT_COPY_BYTES
+
+const can_join_batch = ({ file, batch }) => file.archive === undefined
+  ? is_small_source(file) && is_small_source(batch[0]) && batch.length < MAX_CONCURRENT_COPY_COUNT
+  : file.archive === batch[0].archive
+
+/** Splits `files` into batches: a run of entries of one archive, a run of small sources, or any other file alone. */
+const list_batches = (files) => {
+  const batches = []
   for (const file of files) {
-    if (file.archive !== undefined && file.archive === transfers.at(-1)?.[0].archive) transfers.at(-1).push(file)
-    else transfers.push([file])
+    if (batches.length > 0 && can_join_batch({ file, batch: batches.at(-1) })) batches.at(-1).push(file)
+    else batches.push([file])
   }
-  return transfers
+  return batches
 }
 
 /** Converts the `fraction` of an extraction into the entry that it has reached, and the fraction of that entry. */
@@ -110,13 +121,18 @@ export const create_staging_area = ({ file_system, archive_extractor, signal, on
     }
   }
 
+  // Of concurrent copies, only the first reports progress, which therefore never moves backward.
+  const stage_batch = async ({ files, on_progress }) => {
+    if (files[0].path !== undefined) return files
+    if (files[0].archive !== undefined) return run_transfer({ files, on_progress })
+    const start_copy = (file, index) => run_transfer({ files: [file], on_progress: index === 0 ? on_progress : () => {} })
+    return (await Promise.all(files.map(start_copy))).flat()
+  }
+
   /** Resolves with `files`, each with its staged `path` and real `size_bytes`, or with an `error`. It never rejects. */
   const stage_files = async ({ files, on_progress = () => {} }) => {
     const results = []
-    for (const transfer_files of list_transfers(files)) {
-      const is_staged = transfer_files[0].path !== undefined
-      results.push(is_staged ? transfer_files : await run_exclusively(run_transfer, { files: transfer_files, on_progress }))
-    }
+    for (const batch of list_batches(files)) results.push(await run_exclusively(stage_batch, { files: batch, on_progress }))
     return results.flat()
   }
 
