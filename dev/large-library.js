@@ -1,20 +1,18 @@
 // Generates a seeded library with a listening history, for benchmarks, tests and the dev panel.
 // It writes records only, so no book has audio.
 
+import { format_timestamp, MINUTE_MS } from '#app/common/clock.js'
 import { append_sessions } from '#app/journal/session-log.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
 
 import { create_text_generator } from './large-library-text.js'
 import { create_seeded_random } from './seeded-random.js'
 
-const MINUTE_MS = 60_000
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS
 // Listening can start four times a day, and does so in about three of them.
 const SESSION_INTERVAL_MS = 6 * 60 * MINUTE_MS
 const REMOVED_BOOK_FRACTION = 0.05
 const STATUS_CYCLE = ['inProgress', 'finished', 'notStarted', 'finished', 'notStarted', 'finished', 'notStarted', 'finished']
-
-const format_timestamp = (time_ms) => new Date(time_ms).toISOString()
 
 const generate_book = ({ random, text, previous_book, created_at }) => {
   const is_sequel = Boolean(previous_book?.series) && random.draw_boolean(0.65)

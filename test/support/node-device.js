@@ -51,7 +51,7 @@ export const create_node_device = async (test_context, texts_by_key) => {
       url_handler: { subscribe_incoming_files: () => {} },
       on_error: (error) => errors.push(error)
     }
-    await start_context({ context, store: { dispatch: () => {}, getState: () => ({}) } })
+    await start_context({ context, store: { dispatch: () => {} } })
     await context.sync.sync_now()
     await yield_event_loop()
     return { ...context, set_foreground: foreground_emitter.emit }

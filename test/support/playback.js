@@ -1,5 +1,6 @@
 // A playback controller on in-memory storage and the fake engine.
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { create_emitter } from '#app/common/emitter.js'
 import { create_playback } from '#app/playback/create-playback.js'
 import { complete_track_resize } from '#app/playback/resize-track.js'
@@ -11,8 +12,6 @@ import { create_fake_clock } from '#test/fakes/clock.js'
 import { create_memory_key_value_store } from '#test/fakes/key-value-store.js'
 
 import { store_book } from './records.js'
-
-export const MINUTE_MS = 60_000
 
 /** Drops every write after `write_budget.count` more of them, as a full disk or a killed process does. */
 const limit_writes = ({ key_value_store, write_budget }) => ({

@@ -15,12 +15,11 @@ export const list_groups = (items, get_key) => [...group_by(items, get_key).valu
 
 export const count_distinct = (items, get_key) => new Set(items.map((item) => get_key(item))).size
 
-/** Returns a copy of `items` in ascending order of `get_key`, a number or a string compared by code unit. The sort is stable. */
-export const sort_by = (items, get_key) => [...items].sort((left, right) => {
-  const left_key = get_key(left)
-  const right_key = get_key(right)
-  return left_key < right_key ? -1 : Number(left_key > right_key)
-})
+/** Compares numbers by value and strings by code unit. */
+export const compare_keys = (left, right) => left < right ? -1 : Number(left > right)
+
+/** Returns a copy of `items` in ascending order of `get_key`. The sort is stable. */
+export const sort_by = (items, get_key) => [...items].sort((left, right) => compare_keys(get_key(left), get_key(right)))
 
 export const sum_by = (items, get_value) => items.reduce((sum, item) => sum + get_value(item), 0)
 

@@ -2,8 +2,6 @@
 
 import { fold_text } from '#shared/fold-text.js'
 
-export { fold_text }
-
 /** Returns a predicate over `fold_text` output that is true when it contains every word of `query`. */
 export const create_text_matcher = (query) => {
   const words = fold_text(query).split(/[\s\p{P}]+/u).filter(Boolean)

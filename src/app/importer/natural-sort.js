@@ -2,7 +2,7 @@
 // It uses no `Intl`, so every device and locale gives a book the same track order.
 
 import { sort_by } from '#app/common/collections.js'
-import { fold_text } from '#app/common/text-search.js'
+import { fold_text } from '#shared/fold-text.js'
 
 // Sorts before every character of a segment's key, so that a name precedes its own extensions.
 const SEGMENT_SEPARATOR = '\u0001'

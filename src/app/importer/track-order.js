@@ -2,7 +2,7 @@
 
 import { count_distinct, list_groups } from '#app/common/collections.js'
 import { format_integer } from '#app/common/format.js'
-import { create_number_schema } from '#app/library/book-details.js'
+import { create_number_schema } from '#app/common/text-input.js'
 
 export const get_directory_path = ({ directory }) => directory.join('/')
 

@@ -3,7 +3,8 @@
 import { isSameDay } from 'date-fns/isSameDay'
 
 import { group_by, sort_by } from '#app/common/collections.js'
-import { create_text_matcher, fold_text } from '#app/common/text-search.js'
+import { create_text_matcher } from '#app/common/text-search.js'
+import { fold_text } from '#shared/fold-text.js'
 
 import { get_journal_book } from './journal-books.js'
 

@@ -4,12 +4,12 @@ import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
 
 import { get_timestamp } from '#app/common/clock.js'
-import { sort_by } from '#app/common/collections.js'
 import { timestamp_schema } from '#app/storage/schemas/fields.js'
 import { bookmark_schema, completion_schema, quote_schema, rating_schema, session_schema } from '#app/storage/schemas/journal.js'
 import { book_schema, chapter_schema, removed_book_schema, track_schema } from '#app/storage/schemas/library.js'
 import { position_schema } from '#app/storage/schemas/playback.js'
 
+import { list_books_by_creation } from './journal-books.js'
 import { list_sessions } from './session-log.js'
 
 export const EXPORT_FORMAT = 'flyleaf-library'
@@ -44,7 +44,7 @@ export const export_schema = z.object({
 
 /** Returns the document, in an order that does not depend on the order of storage keys. */
 export const build_library_export = ({ storage, clock }) => {
-  const books = sort_by(storage.books.list_records(), (book) => book.createdAt + book.id)
+  const books = list_books_by_creation({ storage })
   const list_book_records = (table) => books.flatMap((book) => table.get(book.id) ?? [])
   const list_all_records = (table) => table.list_ids().sort().flatMap((id) => table.get(id) ?? [])
   const records = {

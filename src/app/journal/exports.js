@@ -2,9 +2,9 @@
 
 import { format } from 'date-fns/format'
 
-import { fold_text } from '#app/common/text-search.js'
 import { UserError } from '#app/common/user-error.js'
 import { describe_corrupt_keys } from '#app/storage/describe-corruption.js'
+import { fold_text } from '#shared/fold-text.js'
 
 import { format_goodreads_csv, format_ratings_csv } from './export-csv.js'
 import { build_library_export } from './export-json.js'

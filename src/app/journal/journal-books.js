@@ -1,5 +1,10 @@
 // Books as the journal sees them: those on the shelf, and removed ones that history still names.
 
+import { sort_by } from '#app/common/collections.js'
+
+/** Returns the books on the shelf, in an order that does not depend on the order of storage keys. */
+export const list_books_by_creation = ({ storage }) => sort_by(storage.books.list_records(), (book) => book.createdAt + book.id)
+
 /** Returns the Book record of `book_id`. For a removed book it returns `{ id, title, author, coverPath, is_removed }`. */
 export const get_journal_book = ({ storage, book_id }) => {
   const book = storage.books.get(book_id)

@@ -3,6 +3,8 @@
 import { group_by, sort_by } from '#app/common/collections.js'
 import { list_sync_keys } from '#app/sync/sync-key.js'
 
+import { list_books_by_creation } from './journal-books.js'
+
 /**
  * Returns a function from a book id in the export to its id on this device: the same id, unless only a sync key matches.
  * A stored book is paired at most once and in a fixed order, so two copies of a book stay two and a second run pairs alike.
@@ -11,7 +13,7 @@ export const match_books = ({ storage, library_export }) => {
   const exported_books = [...library_export.books, ...library_export.removedBooks]
   const paired_ids = new Set(exported_books.map((book) => book.id))
   const stored_books = [
-    ...sort_by(storage.books.list_records(), (book) => book.createdAt + book.id),
+    ...list_books_by_creation({ storage }),
     ...sort_by(storage.removed_books.list_records(), (book) => book.id)
   ]
   const candidates = stored_books.flatMap((book) => list_sync_keys(book).map((sync_key) => ({ sync_key, id: book.id })))

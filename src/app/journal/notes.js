@@ -4,8 +4,8 @@ import { v4 as create_uuid } from 'uuid'
 
 import { get_timestamp } from '#app/common/clock.js'
 import { format_integer } from '#app/common/format.js'
+import { count_characters } from '#app/common/text-input.js'
 import { UserError } from '#app/common/user-error.js'
-import { count_characters } from '#app/library/book-details.js'
 import { require_book } from '#app/library/require-book.js'
 
 const MAX_NOTE_CHARACTER_COUNT = 2000

@@ -4,6 +4,7 @@
 import { addWeeks } from 'date-fns/addWeeks'
 import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 
+import { clamp_number } from '#app/common/clamp-number.js'
 import { sum_by } from '#app/common/collections.js'
 
 import { list_recent_sessions, sum_listening_by_book } from './session-log.js'
@@ -15,7 +16,7 @@ const get_listened_ms_before = ({ session, time_ms }) => {
   const start_ms = Date.parse(session.startedAt)
   // A clock that was set back during a session leaves a span shorter than its listening time.
   const span_ms = Math.max(Date.parse(session.endedAt) - start_ms, session.listenedMs, 1)
-  return Math.round(session.listenedMs * Math.min(1, Math.max(0, (time_ms - start_ms) / span_ms)))
+  return Math.round(session.listenedMs * clamp_number((time_ms - start_ms) / span_ms, 0, 1))
 }
 
 /** Returns `{ start_ms, listened_ms }` for the 12 weeks, from Monday, that end with the week of `time_ms`. */

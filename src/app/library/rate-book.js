@@ -4,8 +4,8 @@ import { v4 as create_uuid } from 'uuid'
 import { z } from 'zod'
 
 import { get_timestamp } from '#app/common/clock.js'
+import { create_optional_text_schema } from '#app/common/text-input.js'
 
-import { create_optional_text_schema } from './book-details.js'
 import { require_book } from './require-book.js'
 
 export const STAR_STEP = 0.5

@@ -1,7 +1,9 @@
 // Sorting, filtering and searching the shelf. Text is reduced once per record to keys
 // that compare with `<`, because `Intl.Collator` is too slow on Hermes for thousands of books.
 
-import { create_text_matcher, fold_text } from '#app/common/text-search.js'
+import { compare_keys } from '#app/common/collections.js'
+import { create_text_matcher } from '#app/common/text-search.js'
+import { fold_text } from '#shared/fold-text.js'
 
 import { get_progress_fraction } from './progress-display.js'
 
@@ -46,8 +48,6 @@ const SORT_ORDERS = {
 export const precompute_keys = ({ storage, books }) => {
   for (const get_key of [get_search_text, get_author_key, get_progress_key]) books.forEach((book) => get_key(book, storage))
 }
-
-const compare_keys = (left, right) => left < right ? -1 : left === right ? 0 : 1
 
 /** Returns `books` in the order that `sort` names. Equal keys are ordered by title and id, so the order is the same after a restart. */
 export const sort_books = ({ storage, books, sort }) => {

@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { format_author, format_integer } from '#app/common/format.js'
+import { count_characters } from '#app/common/text-input.js'
 import { RouteBook } from '#app/components/book/route-book.jsx'
 import { StarInput } from '#app/components/book/star-input.jsx'
 import { BookCover } from '#app/components/common/cover.jsx'
@@ -13,7 +14,6 @@ import { FormPage } from '#app/components/layout/form-page.jsx'
 import { useCommand } from '#app/hooks/use-command.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { useZodForm } from '#app/hooks/use-zod-form.js'
-import { count_characters } from '#app/library/book-details.js'
 import { MAX_REVIEW_LENGTH, rate_book, rating_input_schema } from '#app/library/rate-book.js'
 
 const RateBook = ({ book }) => {

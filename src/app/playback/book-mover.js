@@ -3,7 +3,7 @@
 
 import { build_position, finish_book, revoke_finish, store_end_position, store_position } from './book-progress.js'
 import { record_position_history } from './position-history.js'
-import { clamp_position, FINISH_MARGIN_MS, is_end_position } from './timeline.js'
+import { clamp_position, get_last_unfinished_position, is_end_position } from './timeline.js'
 
 export const create_book_mover = ({
   storage, clock, device_id, get_state, try_write, try_position_write, get_latest_position, transport, on_jump
@@ -30,7 +30,7 @@ export const create_book_mover = ({
   const resolve_target = ({ book_id, position_ms }) => {
     const book = storage.books.get(book_id)
     if (!is_end_position({ book, position_ms })) return clamp_position({ book, position_ms })
-    return storage.tracks.get(book_id).at(-1)?.isDurationEstimated ? Math.max(0, book.durationMs - FINISH_MARGIN_MS - 1) : book.durationMs
+    return storage.tracks.get(book_id).at(-1)?.isDurationEstimated ? get_last_unfinished_position(book) : book.durationMs
   }
 
   /** `write_move({ position, origin_ms })` replaces the usual write. If it throws, nothing moves. */

@@ -3,11 +3,11 @@
 
 import { v4 as create_uuid } from 'uuid'
 
-import { get_timestamp } from '#app/common/clock.js'
+import { get_timestamp, MINUTE_MS } from '#app/common/clock.js'
 import { append_completion, delete_completion } from '#app/journal/completions.js'
 
 // Replaying the ending of a finished book is the same listen, so it adds no second Completion.
-const MAX_ENDING_MS = 5 * 60_000
+const MAX_ENDING_MS = 5 * MINUTE_MS
 const MAX_ENDING_FRACTION = 0.1
 
 const get_ending_start = ({ durationMs }) => Math.round(durationMs - Math.min(MAX_ENDING_MS, durationMs * MAX_ENDING_FRACTION))

@@ -2,6 +2,7 @@
 // commands. They change state and storage synchronously, and the engine follows.
 
 import { create_emitter } from '#app/common/emitter.js'
+import { create_observable_state } from '#app/common/observable-state.js'
 
 import { create_book_mover } from './book-mover.js'
 import { create_play_commands } from './play-commands.js'
@@ -16,24 +17,9 @@ export const INITIAL_PLAYBACK_STATE = {
   book_id: null, position_ms: 0, is_playing: false, is_loading: false, speed: 1, sleep_timer: null, error_message: null, has_played_out: false
 }
 
-const create_state = () => {
-  const emitter = create_emitter()
-  let state = INITIAL_PLAYBACK_STATE
-  return {
-    get_state: () => state,
-    // A listener can change the state, so each one receives the state at the time of its call.
-    subscribe: (listener) => emitter.subscribe(() => listener(state)),
-    set_state: (fields) => {
-      if (Object.keys(fields).every((key) => fields[key] === state[key])) return
-      state = { ...state, ...fields }
-      emitter.emit()
-    }
-  }
-}
-
 export const create_playback = ({ storage, clock, device_id, audio_player, app_lifecycle, on_error }) => {
   const jump_emitter = create_emitter()
-  const state = create_state()
+  const state = create_observable_state(INITIAL_PLAYBACK_STATE)
   const dependencies = { storage, clock, device_id, audio_player, ...state, ...create_write_guard({ storage, clock, app_lifecycle, on_error }) }
 
   const transport = create_transport(dependencies)

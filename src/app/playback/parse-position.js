@@ -1,7 +1,7 @@
 // Parses the position that the listener types into "Go to time".
 
 import { format_position } from '#app/common/format.js'
-import { normalize_digits } from '#app/library/book-details.js'
+import { normalize_digits } from '#app/common/text-input.js'
 
 const POSITION_PATTERNS = [
   /^(?:(\d+) ?: ?)?(\d+) ?: ?([0-5]?\d)$/,

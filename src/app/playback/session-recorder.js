@@ -2,14 +2,13 @@
 
 import { v4 as create_uuid } from 'uuid'
 
+import { format_timestamp } from '#app/common/clock.js'
 import { append_sessions } from '#app/journal/session-log.js'
 
 // Progress events are at most 2 s apart, so a force-quit loses less than 5 s.
 const CHECKPOINT_INTERVAL_MS = 2500
 // A longer difference between the wall clock and the audio is a silent interruption or a clock change.
 const MAX_GAP_MS = 10_000
-
-const format_timestamp = (time_ms) => new Date(time_ms).toISOString()
 
 /** Runs at start-up: closes the session that a force-quit left open. */
 export const recover_open_session = ({ storage }) => {

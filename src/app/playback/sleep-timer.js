@@ -1,11 +1,12 @@
 // The sleep timer. It counts listening time from progress events, because JavaScript timers stop in the
 // Android background. `state.sleep_timer` is null or `{ remaining_ms, is_end_of_chapter }`.
 
+import { MINUTE_MS } from '#app/common/clock.js'
+
 import { END_OF_CHAPTER } from './limits.js'
 import { find_offer, record_position_history, remove_offer, store_offer } from './position-history.js'
 import { find_chapter_index } from './timeline.js'
 
-const MINUTE_MS = 60_000
 const FADE_DURATION_MS = 10_000
 const EXTENSION_MS = 5 * MINUTE_MS
 const RESTART_WINDOW_MS = 5 * MINUTE_MS

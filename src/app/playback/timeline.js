@@ -1,7 +1,9 @@
 // One timeline across a book's tracks: conversion between positions, track offsets and chapters.
 
-/** A book is finished this close to its end. */
-export const FINISH_MARGIN_MS = 1000
+import { clamp_number } from '#app/common/clamp-number.js'
+
+// A book is finished this close to its end.
+const FINISH_MARGIN_MS = 1000
 
 // Further into a chapter than this, "Previous chapter" returns to the start of the same chapter.
 const CHAPTER_RESTART_THRESHOLD_MS = 3000
@@ -53,6 +55,8 @@ export const find_chapter_step = ({ chapters, position_ms, direction }) => {
   return chapters[is_restart ? index : index - 1].startMs
 }
 
-export const clamp_position = ({ book, position_ms }) => Math.min(book.durationMs, Math.max(0, Math.round(position_ms)))
+export const clamp_position = ({ book, position_ms }) => clamp_number(Math.round(position_ms), 0, book.durationMs)
 
 export const is_end_position = ({ book, position_ms }) => position_ms > 0 && position_ms >= book.durationMs - FINISH_MARGIN_MS
+
+export const get_last_unfinished_position = (book) => Math.max(0, book.durationMs - FINISH_MARGIN_MS - 1)

@@ -1,9 +1,10 @@
 // Writes whose failure must not stop playback. What could not be saved is held in memory, and written once space is back.
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { UserError } from '#app/common/user-error.js'
 
 // Checkpoints fail every second while storage is full.
-const REPORT_INTERVAL_MS = 10 * 60_000
+const REPORT_INTERVAL_MS = 10 * MINUTE_MS
 const WRITE_FAILURE_MESSAGE = 'Flyleaf cannot save your position. Free up some storage space.'
 
 const get_position_key = (book_id) => `positions/${book_id}`

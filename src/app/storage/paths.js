@@ -1,9 +1,9 @@
 // The layout of the documents directory.
 
 export const BOOKS_DIRECTORY = 'books'
-export const COVERS_DIRECTORY = 'covers'
 export const TEMPORARY_DIRECTORY = 'tmp'
 export const CREDENTIALS_DIRECTORY = 'credentials'
+const COVERS_DIRECTORY = 'covers'
 
 export const get_audio_directory = (book_id) => `${BOOKS_DIRECTORY}/${book_id}`
 

@@ -1,11 +1,12 @@
 // What a corrupt record reads as: its intact parts, completed from other tables. Nothing here writes.
 
+import { format_timestamp } from '#app/common/clock.js'
 import { sort_by, sum_by } from '#app/common/collections.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
 
 import { salvage_entries, salvage_fields } from './salvage.js'
 
-const UNKNOWN_TIMESTAMP = new Date(0).toISOString()
+const UNKNOWN_TIMESTAMP = format_timestamp(0)
 // History entries with these reasons can be positions that lost a merge, where the listener never was.
 const MERGE_REASONS = ['sync', 'restore']
 

@@ -1,6 +1,6 @@
 // Converts between a book's position and an entry's. They differ near the end, because copies of one book differ in duration.
 
-import { FINISH_MARGIN_MS } from '#app/playback/timeline.js'
+import { get_last_unfinished_position } from '#app/playback/timeline.js'
 
 import { is_same_entry } from './entry-store.js'
 import { compute_sync_key, get_end_position } from './sync-key.js'
@@ -20,5 +20,5 @@ export const get_local_position = ({ storage, entry_store, book_id, entry }) => 
   const book = storage.books.get(book_id)
   if (!storage.tracks.get(book_id).some((track) => track.isDurationEstimated)) return Math.min(entry.positionMs, book.durationMs)
   if (is_end_entry({ entry_store, book, entry })) return book.durationMs
-  return Math.min(entry.positionMs, Math.max(0, book.durationMs - FINISH_MARGIN_MS - 1))
+  return Math.min(entry.positionMs, get_last_unfinished_position(book))
 }

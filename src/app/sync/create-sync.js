@@ -4,7 +4,7 @@ import create_limit from 'p-limit'
 
 import { create_api_error } from '#app/api/create-api-client.js'
 import { get_timestamp } from '#app/common/clock.js'
-import { create_emitter } from '#app/common/emitter.js'
+import { create_observable_state } from '#app/common/observable-state.js'
 import { get_user_message, UserError } from '#app/common/user-error.js'
 import { ServiceError } from '#app/services.js'
 
@@ -18,15 +18,13 @@ import { subscribe_triggers } from './triggers.js'
 export const INITIAL_SYNC_STATE = { status: 'off', failure: null }
 
 export const create_sync = ({ storage, clock, playback, api_client, file_system, app_lifecycle, network_monitor, on_error }) => {
-  const emitter = create_emitter()
   const run_exclusively = create_limit(1)
   const replica = create_replica({ storage, clock, playback, on_error })
-  let state = INITIAL_SYNC_STATE
+  const { get_state, set_state, subscribe } = create_observable_state(INITIAL_SYNC_STATE)
   let connection = null
 
-  const set_state = (status, error) => {
-    state = { status, failure: error ? { code: error.code, message: get_user_message(error) } : null }
-    emitter.emit(state)
+  const set_status = (status, error) => {
+    set_state({ status, failure: error ? { code: error.code, message: get_user_message(error) } : null })
   }
 
   const handle_first_failure = ({ error, is_full }) => {
@@ -36,21 +34,21 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
   }
 
   const run_exchange = async ({ is_full }) => {
-    if (connection === null || (!is_full && !replica.has_changes() && state.status === 'synced')) return true
+    if (connection === null || (!is_full && !replica.has_changes() && get_state().status === 'synced')) return true
     const active_connection = connection
     const { send_request } = connection
     // An automatic retry keeps showing the failure.
-    if (state.status === 'synced') set_state('syncing')
+    if (get_state().status === 'synced') set_status('syncing')
     try {
       await replica.exchange_entries({ send_request, is_full: is_full || !replica.has_changes() })
       if (is_full) await refresh_device_count({ storage, send_request })
       storage.sync_registration.patch({ syncedAt: get_timestamp(clock) })
-      if (connection === active_connection) set_state('synced')
+      if (connection === active_connection) set_status('synced')
       return true
     } catch (error) {
       if (connection !== active_connection) return true
-      if (state.status !== 'waiting') handle_first_failure({ error, is_full })
-      set_state('waiting', error)
+      if (get_state().status !== 'waiting') handle_first_failure({ error, is_full })
+      set_status('waiting', error)
       return false
     }
   }
@@ -59,7 +57,7 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
 
   /** Resolves when the exchange has ended; its outcome is in the state. */
   const sync_now = () => {
-    if (connection !== null) set_state('syncing')
+    if (connection !== null) set_status('syncing')
     return scheduler.request_exchange({ is_full: true })
   }
 
@@ -68,11 +66,11 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
   const apply_settings = () => {
     const is_enabled = storage.settings.get().syncEnabled
     const server_url = is_enabled ? api_client.get_server_url() : null
-    if (is_enabled === (state.status !== 'off') && server_url === (connection?.server_url ?? null)) return
+    if (is_enabled === (get_state().status !== 'off') && server_url === (connection?.server_url ?? null)) return
     connection?.close_connection()
     connection = server_url && open_connection(server_url)
-    if (!is_enabled) set_state('off')
-    else if (connection === null) set_state('waiting', create_api_error('no_server_address'))
+    if (!is_enabled) set_status('off')
+    else if (connection === null) set_status('waiting', create_api_error('no_server_address'))
     sync_now()
   }
 
@@ -88,7 +86,7 @@ export const create_sync = ({ storage, clock, playback, api_client, file_system,
   return {
     ...create_link_commands({ storage, clock, run_exclusively, run_connected, open_connection, sync_now }),
     sync_now,
-    get_state: () => state,
-    subscribe: emitter.subscribe
+    get_state,
+    subscribe
   }
 }

@@ -1,6 +1,7 @@
 // Stamping converts a stored position, dated by the device's clock, into an entry in the server's time.
 // A move is detected by comparing the position with its stamp, so a checkpoint needs no write for sync.
 
+import { format_timestamp } from '#app/common/clock.js'
 import { MAX_TIME_MS } from '#shared/sync-api.js'
 
 /** False for a position that a sync or a restore stored. */
@@ -33,5 +34,5 @@ export const compute_entry = ({ position, newest_entry, server_time_ms, device_t
   const time_ms = is_listener_move(position)
     ? Math.max(server_time_ms - Math.max(0, device_time_ms - stored_time_ms), earliest_time_ms)
     : Math.max(0, Math.min(stored_time_ms, server_time_ms))
-  return { positionMs: position.positionMs, updatedAt: new Date(Math.min(time_ms, MAX_TIME_MS)).toISOString() }
+  return { positionMs: position.positionMs, updatedAt: format_timestamp(Math.min(time_ms, MAX_TIME_MS)) }
 }

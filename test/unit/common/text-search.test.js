@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { create_text_matcher, fold_text } from '#app/common/text-search.js'
+import { create_text_matcher } from '#app/common/text-search.js'
+import { fold_text } from '#shared/fold-text.js'
 
 const CASES = [
   ['bronte JANE', 'Jane Eyre Charlotte Brontë', true],

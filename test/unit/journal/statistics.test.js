@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { append_sessions } from '#app/journal/session-log.js'
 import {
   count_books_in_progress, count_books_not_started, count_completions_by_month, get_average_rating, list_book_listening, list_weekly_listening
@@ -11,7 +12,6 @@ import { build_session } from '#test/support/journal.js'
 import { assert_property } from '#test/support/property.js'
 import { open_memory_storage, store_book } from '#test/support/records.js'
 
-const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000
 
 const list_weekly_minutes = async ({ time_zone, now, sessions }) => {

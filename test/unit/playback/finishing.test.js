@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { MINUTE_MS, start_player } from '#test/support/playback.js'
+import { MINUTE_MS } from '#app/common/clock.js'
+import { start_player } from '#test/support/playback.js'
 
 const DURATION_MS = 30 * MINUTE_MS
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { sum_by } from '#app/common/collections.js'
-import { MINUTE_MS, start_player } from '#test/support/playback.js'
+import { start_player } from '#test/support/playback.js'
 
 const sum_listening_time = ({ list_sessions }) => sum_by(list_sessions(), (session) => session.listenedMs)
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { MINUTE_MS, start_player } from '#test/support/playback.js'
+import { MINUTE_MS } from '#app/common/clock.js'
+import { start_player } from '#test/support/playback.js'
 
 const emit_progress = ({ audio_player, engine }, fields) => audio_player.emit_event({ type: 'progress', queue_id: engine.queue_id, ...fields })
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { END_OF_CHAPTER } from '#app/playback/limits.js'
-import { MINUTE_MS, start_player } from '#test/support/playback.js'
+import { start_player } from '#test/support/playback.js'
 
 const start_timer = async ({ choice, position_ms = 30_000 }) => {
   const player = await start_player()

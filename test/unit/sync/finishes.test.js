@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { resize_track } from '#app/playback/resize-track.js'
-import { MINUTE_MS } from '#test/support/playback.js'
 import { BOOK_ID, start_cluster } from '#test/support/sync-cluster.js'
 
 for (const error_ms of [-40_000, -3000, 40_000]) {

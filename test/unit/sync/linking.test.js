@@ -4,8 +4,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { set_server_address } from '#app/api/server-url.js'
+import { MINUTE_MS } from '#app/common/clock.js'
 import { normalize_pairing_code } from '#shared/sync-api.js'
-import { MINUTE_MS } from '#test/support/playback.js'
 import { SERVER_URL, start_cluster } from '#test/support/sync-cluster.js'
 
 const get_link_state = (device) => {

@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MINUTE_MS } from '#app/common/clock.js'
 import { compute_entry } from '#app/sync/stamps.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'
-import { MINUTE_MS } from '#test/support/playback.js'
 import { BOOK_ID, start_cluster } from '#test/support/sync-cluster.js'
 
 const YEAR_MS = 365 * 24 * 60 * MINUTE_MS

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { MINUTE_MS } from '#test/support/playback.js'
+import { MINUTE_MS } from '#app/common/clock.js'
 import { BOOK_ID, start_cluster } from '#test/support/sync-cluster.js'
 
 const take_pushed_entries = (device) =>

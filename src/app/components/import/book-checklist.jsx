@@ -6,7 +6,7 @@ import { Divider } from 'react-native-paper'
 
 import { sum_by } from '#app/common/collections.js'
 import { format_bytes, format_count, format_integer } from '#app/common/format.js'
-import { create_text_matcher, fold_text } from '#app/common/text-search.js'
+import { create_text_matcher } from '#app/common/text-search.js'
 import { Button } from '#app/components/common/button.jsx'
 import { ErrorText } from '#app/components/common/notice.jsx'
 import { SearchField } from '#app/components/common/text-field.jsx'
@@ -16,6 +16,7 @@ import { Page, usePageLayout } from '#app/components/layout/page.jsx'
 import { useImporter } from '#app/hooks/use-importer.js'
 import { create_space_error, has_space } from '#app/importer/limits.js'
 import { SPACE } from '#app/styles/metrics.js'
+import { fold_text } from '#shared/fold-text.js'
 
 import { ImportFooter } from './import-footer.jsx'
 

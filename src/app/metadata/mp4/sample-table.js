@@ -22,7 +22,7 @@ const read_last_entry_field = async ({ reader, box, entry_bytes, offset, length 
 
 const get_chunk_offset_table = ({ stco, co64 }) => co64 ? { box: co64, entry_bytes: 8 } : { box: stco, entry_bytes: 4 }
 
-export const read_sample_count = ({ reader, table }) =>
+const read_sample_count = ({ reader, table }) =>
   read_field({ reader, box: table.stsz ?? table.stz2, offset: STSZ_OFFSETS.sample_count })
 
 const read_sample_sizes = async ({ reader, table: { stsz }, first_index, sample_count }) => {
