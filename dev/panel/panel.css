@@ -9,6 +9,6 @@
 .panel legend { padding: 0 6px; color: #625d57; font-size: 12px; letter-spacing: 0.8px; text-transform: uppercase; }
 .panel label { display: flex; align-items: center; justify-content: space-between; gap: 8px; min-height: 28px; }
 .panel input { width: 18px; height: 18px; accent-color: #8f4700; }
-.panel :is(button, select) { min-height: 32px; padding: 0 8px; border: 1px solid #8a8175; border-radius: 0; background: none; color: inherit; font: inherit; cursor: pointer; }
+.panel :is(button, select) { min-width: 0; min-height: 32px; padding: 0 8px; border: 1px solid #8a8175; border-radius: 0; background: none; color: inherit; font: inherit; cursor: pointer; }
 .panel button:hover { background: #8a817533; }
 .panel button:disabled { opacity: 0.5; cursor: default; }

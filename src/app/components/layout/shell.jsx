@@ -1,6 +1,6 @@
 // The app's frame: the mounted screens, the mini-player, the tabs and the toast.
 
-import { memo, useEffect, useLayoutEffect, useMemo, useState } from 'react'
+import { memo, useLayoutEffect, useMemo, useState } from 'react'
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native'
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -45,8 +45,8 @@ export const Shell = ({ screen_routes }) => {
   const has_floating_toast = is_full_screen || has_overlay
   const view_key = [active_screen?.key, ...overlay_ids].join()
 
-  // A hidden screen's input would otherwise keep the keyboard open.
-  useEffect(() => () => Keyboard.dismiss(), [active_screen?.key])
+  // A hidden screen's input would otherwise keep the keyboard open. A passive effect could blur an input of the new screen.
+  useLayoutEffect(() => () => Keyboard.dismiss(), [active_screen?.key])
   useLayoutEffect(block_second_tap, [block_second_tap, view_key])
   useToastLifetime(view_key)
 
