@@ -66,7 +66,7 @@ export default [
   { files: ['src/app/**/*.{js,jsx}'], ignores: ['src/app/styles/**'], rules: { 'no-restricted-syntax': ['error', ...PHONE_SYNTAX_BANS, COLOR_BAN] } },
   restrict_imports(['src/app/**/*.{js,jsx}'], APP_BANS),
   restrict_imports(['src/app/components/**/*.{js,jsx}'], [...APP_BANS, ban_directories('pages')]),
-  restrict_imports(['src/app/{hooks,styles}/**/*.js'], [...APP_BANS, ban_directories('pages|components')]),
+  restrict_imports(['src/app/{hooks,styles}/**/*.{js,jsx}'], [...APP_BANS, ban_directories('pages|components')]),
   restrict_imports(['src/app/store/**/*.js'], [...APP_BANS, ban_directories('pages|components|hooks')]),
   restrict_imports([`src/app/{${DOMAIN_DIRECTORIES}}/**/*.js`], [...APP_BANS, UI_BAN, ban_directories('pages|components|hooks|store|styles')]),
   restrict_imports(['index.js', 'src/native/**/*.js'], [ban_directories('server|dev|test|bench|cli|pages|components|hooks|store'), NODE_BAN]),

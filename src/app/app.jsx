@@ -37,7 +37,13 @@ const SCREEN_ROUTES = [
   { path: ROUTES.cover_search, element: <CoverSearchPage />, is_full_screen: true },
   { path: ROUTES.rate_book, element: <RateBookPage />, is_full_screen: true },
   // The scrubber starts at the left edge, where a drag must not go back.
-  { path: ROUTES.player, element: <PlayerTheme><PlayerPage /></PlayerTheme>, is_full_screen: true, has_back_swipe: false, theme: player_theme }
+  {
+    path: ROUTES.player,
+    element: <PlayerTheme><PlayerPage /></PlayerTheme>,
+    is_full_screen: true,
+    has_back_swipe: false,
+    theme: player_theme
+  }
 ]
 
 const ROUTER_FUTURE_FLAGS = { v7_startTransition: false, v7_relativeSplatPath: true }

@@ -33,7 +33,9 @@ export const create_app = ({ services, config }) => {
     const [start_result, set_start_result] = useState(null)
 
     useEffect(() => {
-      if (start_result === null) start_app().then(() => set_start_result({ is_ok: true }), (error) => set_start_result({ is_ok: false, error }))
+      if (start_result === null) {
+        start_app().then(() => set_start_result({ is_ok: true }), (error) => set_start_result({ is_ok: false, error }))
+      }
     }, [start_result])
 
     const render_start_state = () => (

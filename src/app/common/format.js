@@ -36,6 +36,8 @@ export const format_integer = (value) => String(value).replace(/\B(?=(\d{3})+$)/
 
 export const format_count = (count, singular, plural = `${singular}s`) => `${format_integer(count)} ${count === 1 ? singular : plural}`
 
+export const format_percent = (fraction) => `${Math.floor(fraction * 100)}%`
+
 export const format_speed = (speed) => `${speed.toFixed(1)}×`
 
 export const format_author = (author) => author || 'Unknown author'

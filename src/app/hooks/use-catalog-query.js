@@ -27,5 +27,12 @@ export const useCatalogQuery = ({ endpoint_name, params }) => {
     return network_monitor.subscribe_connectivity((is_online) => handle_connectivity(is_online))
   }, [is_active, network_monitor, params, send_request])
 
-  return { data: result.currentData, error, is_loading, last_params: result.originalArgs, send_request, retry_request: () => send_request(result.originalArgs) }
+  return {
+    data: result.currentData,
+    error,
+    is_loading,
+    last_params: result.originalArgs,
+    send_request,
+    retry_request: () => send_request(result.originalArgs)
+  }
 }

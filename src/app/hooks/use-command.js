@@ -1,8 +1,7 @@
-import { useCallback } from 'react'
+import { useCallback, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { run_command } from '#app/store/run-command.js'
-import { show_toast } from '#app/store/toast.js'
 
 /** Returns `run_command(command, params)` bound to the store. */
 export const useCommand = () => {
@@ -10,8 +9,17 @@ export const useCommand = () => {
   return useCallback((command, params) => dispatch(run_command(command, params)), [dispatch])
 }
 
-/** Returns `show_toast({ message, action })` bound to the store. */
-export const useToast = () => {
-  const dispatch = useDispatch()
-  return useCallback((toast) => { dispatch(show_toast(toast)) }, [dispatch])
+/** Returns `run_command`, and `is_busy`, which is true until that command has settled. */
+export const useBusyCommand = () => {
+  const dispatch_command = useCommand()
+  const [is_busy, set_is_busy] = useState(false)
+
+  const run_tracked_command = async (command, params) => {
+    set_is_busy(true)
+    const result = await dispatch_command(command, params)
+    set_is_busy(false)
+    return result
+  }
+
+  return { is_busy, run_command: run_tracked_command }
 }

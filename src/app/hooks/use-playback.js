@@ -3,7 +3,7 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react'
 import { useStore } from 'react-redux'
 
-import { format_duration } from '#app/common/format.js'
+import { format_duration, format_position } from '#app/common/format.js'
 import { find_chapter_index } from '#app/playback/timeline.js'
 
 import { useAppContext } from './use-app-context.js'
@@ -43,3 +43,6 @@ export const useLoadedBook = () => useRecord('books', usePlayback((state) => sta
 export const useTimeLeft = (book) => usePlayback(({ position_ms, speed }) => (
   book.status === 'finished' ? 'Finished' : `${format_duration((book.durationMs - position_ms) / speed)} left`
 ))
+
+/** Returns the text that describes the running sleep timer, or null. */
+export const useSleepStatus = () => usePlayback(({ sleep_timer }) => sleep_timer && `Sleep in ${format_position(sleep_timer.remaining_ms)}`)

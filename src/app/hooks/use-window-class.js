@@ -18,7 +18,10 @@ export const useWindowClass = () => {
   return { is_narrow: text_width < NARROW_WIDTH_PT, is_stacked: text_width < STACKED_WIDTH_PT, is_short: height < SHORT_HEIGHT_PT }
 }
 
-/** The height of a list row with a two-line title, and a third line when stacked. A list of such rows opens at any index without measuring. */
+/**
+ * The height of a list row with a two-line title, and a third line when stacked.
+ * A list of such rows opens at any index without measuring.
+ */
 export const useFixedRowHeight = () => {
   const line_count = useWindowClass().is_stacked ? 3 : 2
   return Math.ceil(line_count * TEXT_VARIANTS.body.lineHeight * useWindowDimensions().fontScale) + 12

@@ -8,7 +8,8 @@ import { useBookList } from '#app/components/book/book-lists.jsx'
 import { RouteBook } from '#app/components/book/route-book.jsx'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { Page } from '#app/components/layout/page.jsx'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useFixedRowHeight } from '#app/hooks/use-window-class.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -41,7 +42,9 @@ const BookList = ({ book }) => {
         initialScrollIndex={Math.max(0, current_index - LEADING_ROW_COUNT)}
         initialNumToRender={Math.ceil(height / fixed_height)}
         windowSize={5}
-        ListEmptyComponent={<Placeholder title={`No ${label.toLowerCase()}`} message='Add bookmarks and quotes from the player while you listen.' />}
+        ListEmptyComponent={
+          <Placeholder title={`No ${label.toLowerCase()}`} message='Add bookmarks and quotes from the player while you listen.' />
+        }
         contentContainerStyle={[styles.fill, margin_style]}
       />
     </Page>

@@ -2,10 +2,9 @@
 
 import ImageOffIcon from 'lucide-react-native/icons/image-off'
 import SearchIcon from 'lucide-react-native/icons/search'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useNavigate } from 'react-router-native'
 
 import { RouteBook } from '#app/components/book/route-book.jsx'
 import { IconButton } from '#app/components/common/button.jsx'
@@ -14,16 +13,18 @@ import { SearchField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { CoverGrid } from '#app/components/discover/cover-grid.jsx'
 import { FailurePlaceholder } from '#app/components/discover/request-failure.jsx'
-import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { Page } from '#app/components/layout/page.jsx'
 import { MiniPlayer } from '#app/components/player/mini-player.jsx'
 import { ServerAddressDialog } from '#app/components/settings/sync-dialogs.jsx'
 import { download_cover } from '#app/discover/covers.js'
 import { useCatalogQuery } from '#app/hooks/use-catalog-query.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
+import { useLeaveScreen } from '#app/hooks/use-leave-screen.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useLoadedBook } from '#app/hooks/use-playback.js'
-import { useScreenActive } from '#app/hooks/use-screen-active.js'
 import { useTokens } from '#app/hooks/use-styles.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { SPACE } from '#app/styles/metrics.js'
 import { player_theme } from '#app/styles/themes.js'
 
@@ -54,7 +55,6 @@ const SearchFailure = ({ error, on_retry }) => {
 }
 
 const SearchResults = ({ book, params }) => {
-  const navigate = useNavigate()
   const run_command = useCommand()
   const show_toast = useToast()
   const { content_width } = usePageLayout({ is_wide: true })
@@ -62,9 +62,8 @@ const SearchResults = ({ book, params }) => {
   const [downloading_url, set_downloading_url] = useState(null)
   const [is_saved, set_is_saved] = useState(false)
 
-  // A download can end after the listener has moved on, and must then close no other screen.
-  const should_leave = useScreenActive() && is_saved
-  useEffect(() => { if (should_leave) navigate(-1) }, [should_leave, navigate])
+  // A download can end after the listener has opened another screen.
+  useLeaveScreen(is_saved)
 
   const choose_cover = async (url) => {
     set_downloading_url(url)
@@ -76,10 +75,14 @@ const SearchResults = ({ book, params }) => {
 
   if (error) return <SearchFailure error={error} on_retry={retry_request} />
   if (results === undefined) return <LoadingPlaceholder label='Searching for covers…' />
-  if (results.length === 0) return <Placeholder icon={ImageOffIcon} title='No covers found' message='Check the spelling, or try the title alone.' />
+  if (results.length === 0) {
+    return <Placeholder icon={ImageOffIcon} title='No covers found' message='Check the spelling, or try the title alone.' />
+  }
   return (
     <>
-      <Text role='status' variant='secondary' color='text_muted'>{downloading_url === null ? 'Tap a cover to use it.' : 'Downloading…'}</Text>
+      <Text role='status' variant='secondary' color='text_muted'>
+        {downloading_url === null ? 'Tap a cover to use it.' : 'Downloading…'}
+      </Text>
       <CoverGrid results={results} book={book} width={content_width} downloading_url={downloading_url} on_choose={choose_cover} />
     </>
   )
@@ -97,7 +100,14 @@ const CoverSearch = ({ book }) => {
   return (
     <Page title='Find cover' has_back_button is_wide>
       <View style={styles.search_row}>
-        <SearchField label='Title and author' value={text} on_change={set_text} onSubmitEditing={submit_search} leading={null} style={styles.fill} />
+        <SearchField
+          label='Title and author'
+          value={text}
+          on_change={set_text}
+          onSubmitEditing={submit_search}
+          leading={null}
+          style={styles.fill}
+        />
         <IconButton icon={SearchIcon} size={20} label='Search' variant='primary' on_press={submit_search} />
       </View>
       {params === null

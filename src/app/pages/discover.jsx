@@ -12,10 +12,11 @@ import { Text } from '#app/components/common/text.jsx'
 import { HeaderButton } from '#app/components/discover/header-button.jsx'
 import { FailureNotice, FailurePlaceholder } from '#app/components/discover/request-failure.jsx'
 import { SuggestionList } from '#app/components/discover/suggestion-list.jsx'
-import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { Page } from '#app/components/layout/page.jsx'
 import { get_cache_id, get_current_page, select_mood } from '#app/discover/suggestions.js'
 import { useCatalogQuery } from '#app/hooks/use-catalog-query.js'
 import { useCommand } from '#app/hooks/use-command.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { ROUTES } from '#app/routes.js'
 import { MOODS } from '#shared/catalog-api.js'
@@ -58,7 +59,9 @@ export const DiscoverPage = () => {
       )
     }
     if (is_loading || last_params.mood !== mood) return <LoadingPlaceholder label='Finding suggestions…' />
-    if (!error) return <Placeholder icon={CompassIcon} title='No suggestions yet' message='There is nothing for this mood. Choose another one.' />
+    if (!error) {
+      return <Placeholder icon={CompassIcon} title='No suggestions yet' message='There is nothing for this mood. Choose another one.' />
+    }
     const offline_message = `You are offline, and no ${mood} suggestions are saved yet. Your own books still play.`
     return <FailurePlaceholder {...failure_props} title='No suggestions to show' offline_message={offline_message} />
   }

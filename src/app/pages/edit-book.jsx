@@ -45,7 +45,9 @@ const EditBook = ({ book }) => {
   return (
     <FormPage title='Edit book' form={form} on_save={submit_form}>
       <CoverEditor book={book} />
-      {['title', 'author', 'narrator', 'series'].map((name) => <TextField key={name} {...get_input_props(name)} autoCapitalize='words' autoCorrect={false} />)}
+      {['title', 'author', 'narrator', 'series'].map((name) => (
+        <TextField key={name} {...get_input_props(name)} autoCapitalize='words' autoCorrect={false} />
+      ))}
       <View style={styles.row}>
         <TextField {...get_input_props('seriesIndex')} inputMode='decimal' style={number_field_style} />
         <TextField {...get_input_props('year')} inputMode='numeric' style={number_field_style} />

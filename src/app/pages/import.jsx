@@ -8,20 +8,17 @@ import { format_count } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
 import { DiscardDialog } from '#app/components/common/dialog.jsx'
 import { BookChecklist } from '#app/components/import/book-checklist.jsx'
+import { ImportGuide } from '#app/components/import/import-guide.jsx'
 import { ImportReview } from '#app/components/import/import-review.jsx'
-import { ImportGuide, SourceButtons } from '#app/components/import/import-start.jsx'
+import { SourceButtons } from '#app/components/import/source-buttons.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { useBackPress } from '#app/hooks/use-back-press.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
 import { useImporter, useImportField } from '#app/hooks/use-importer.js'
+import { useToast } from '#app/hooks/use-toast.js'
+import { reveal_books } from '#app/library/reveal-books.js'
 import { ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
-
-/** Clears a Shelf filter that would hide any of `commits`. */
-const reveal_books = ({ storage, commits }) => {
-  const { filter } = storage.shelf_view.get()
-  if (filter !== 'all' && commits.some(({ book }) => book.status !== filter)) storage.shelf_view.patch({ filter: 'all' })
-}
 
 export const ImportPage = () => {
   const importer = useImporter()

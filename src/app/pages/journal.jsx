@@ -10,9 +10,10 @@ import { Segments } from '#app/components/common/segments.jsx'
 import { HistorySegment } from '#app/components/journal/history-segment.jsx'
 import { NotesSegment } from '#app/components/journal/notes-segment.jsx'
 import { StatisticsSegment } from '#app/components/journal/statistics-segment.jsx'
-import { useExportActions } from '#app/components/journal/use-export-actions.js'
 import { Layer } from '#app/components/layout/layer.jsx'
-import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { Page } from '#app/components/layout/page.jsx'
+import { useExportActions } from '#app/hooks/use-export-actions.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { ScreenActiveContext, useScreenActive } from '#app/hooks/use-screen-active.js'
 
 const SEGMENTS = [

@@ -38,7 +38,12 @@ const RateBook = ({ book }) => {
 
   return (
     <FormPage title='Rate and review' form={form} on_save={save_rating}>
-      <ListRow leading={<BookCover book={book} size={64} />} title={book.title} title_line_count={2} description={format_author(book.author)} />
+      <ListRow
+        leading={<BookCover book={book} size={64} />}
+        title={book.title}
+        title_line_count={2}
+        description={format_author(book.author)}
+      />
       <StarInput value={stars_field.value} on_change={stars_field.on_change} />
       {Boolean(stars_field.error) && <ErrorText message={stars_field.error} />}
       <TextField
@@ -49,7 +54,9 @@ const RateBook = ({ book }) => {
         placeholder='What stayed with you?'
         hint={`${format_integer(count_characters(form.values.review))} of ${format_integer(MAX_REVIEW_LENGTH)} characters`}
       />
-      {latest_rating && <Text variant='secondary' color='text_muted'>Saving adds a new entry. Your earlier rating stays in your history.</Text>}
+      {latest_rating && (
+        <Text variant='secondary' color='text_muted'>Saving adds a new entry. Your earlier rating stays in your history.</Text>
+      )}
     </FormPage>
   )
 }

@@ -35,7 +35,9 @@ export const ShelfPage = () => {
     navigate(ROUTES.import)
   }
   const open_book = useCallback((book) => navigate(get_book_path(ROUTES.book_detail, book.id)), [navigate])
-  const open_menu = useCallback((book) => open_dialog(ShelfBookMenu, { book, on_select: () => select_books([book]) }), [open_dialog, select_books])
+  const open_menu = useCallback((book) => {
+    open_dialog(ShelfBookMenu, { book, on_select: () => select_books([book]) })
+  }, [open_dialog, select_books])
 
   if (sorted_books.length === 0) {
     return (
@@ -46,7 +48,15 @@ export const ShelfPage = () => {
     )
   }
 
-  const toolbar = <ShelfToolbar view={view} open_dialog={open_dialog} on_view_change={update_view} on_select={() => select_books([])} on_import={open_import} />
+  const toolbar = (
+    <ShelfToolbar
+      view={view}
+      open_dialog={open_dialog}
+      on_view_change={update_view}
+      on_select={() => select_books([])}
+      on_import={open_import}
+    />
+  )
 
   const selection_bar = is_selecting && (
     <SelectionBar
@@ -61,12 +71,23 @@ export const ShelfPage = () => {
   const controls = (
     <>
       <CorruptRecordsNotice />
-      <ShelfControls query={query} filter={view.filter} on_query_change={set_query} on_filter_change={(filter) => update_view({ filter })} />
+      <ShelfControls
+        query={query}
+        filter={view.filter}
+        on_query_change={set_query}
+        on_filter_change={(filter) => update_view({ filter })}
+      />
     </>
   )
 
   return (
-    <Page title='Shelf' is_wide is_scrollable={false} actions={is_selecting ? <Button label='Done' on_press={end_selection} /> : toolbar} footer={selection_bar}>
+    <Page
+      title='Shelf'
+      is_wide
+      is_scrollable={false}
+      actions={is_selecting ? <Button label='Done' on_press={end_selection} /> : toolbar}
+      footer={selection_bar}
+    >
       <ShelfList
         books={visible_books}
         layout={view.layout}

@@ -15,13 +15,14 @@ import { BookCover } from '#app/components/common/cover.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { Page } from '#app/components/layout/page.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useDialog } from '#app/hooks/use-dialog.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useRecords } from '#app/hooks/use-storage.js'
+import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { STATUS_LABELS } from '#app/library/progress-display.js'
 import { summarize_storage } from '#app/library/storage-usage.js'
-import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { get_book_path, ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -30,7 +31,9 @@ const StorageSummary = ({ book_count, total_bytes }) => {
   const pending_removals = useRecords('pending_removals')
   const [free_bytes, set_free_bytes] = useState(null)
 
-  useEffect(() => { file_system.get_free_bytes().then(set_free_bytes, () => set_free_bytes(null)) }, [file_system, total_bytes, pending_removals])
+  useEffect(() => {
+    file_system.get_free_bytes().then(set_free_bytes, () => set_free_bytes(null))
+  }, [file_system, total_bytes, pending_removals])
 
   return (
     <View style={styles.summary}>
@@ -60,7 +63,12 @@ export const StoragePage = () => {
         on_press={() => navigate(get_book_path(ROUTES.book_detail, book.id))}
         style={styles.book}
       />
-      <IconButton icon={TrashIcon} size={20} label={`Free up space: ${book.title}`} on_press={() => open_dialog(DeleteAudioDialog, { book })} />
+      <IconButton
+        icon={TrashIcon}
+        size={20}
+        label={`Free up space: ${book.title}`}
+        on_press={() => open_dialog(DeleteAudioDialog, { book })}
+      />
     </View>
   )
 

@@ -7,7 +7,13 @@ import { FONTS } from './metrics.js'
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: undefined, letterSpacing: 0 } })
 
 const create_theme = ({ base_theme, ...role_colors }) => {
-  const tokens = { ...role_colors, pressed: `${role_colors.text}22`, glow: `${role_colors.accent}66`, scrim: '#000000a0', shadow: '#00000055' }
+  const tokens = {
+    ...role_colors,
+    pressed: `${role_colors.text}22`,
+    glow: `${role_colors.accent}66`,
+    scrim: '#000000a0',
+    shadow: '#00000055'
+  }
   return {
     ...base_theme,
     tokens,

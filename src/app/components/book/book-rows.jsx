@@ -18,7 +18,11 @@ export const PlayableChapterRow = ({ chapter, ...props }) => {
 }
 
 export const TrackRow = ({ track }) => (
-  <ListRow title={track.fileName} description={`${track.format.toUpperCase()} · ${format_bytes(track.sizeBytes)}`} value={format_position(track.durationMs)} />
+  <ListRow
+    title={track.fileName}
+    description={`${track.format.toUpperCase()} · ${format_bytes(track.sizeBytes)}`}
+    value={format_position(track.durationMs)}
+  />
 )
 
 export const RatingRow = ({ rating }) => (

@@ -6,7 +6,7 @@ import { format_author, format_duration } from '#app/common/format.js'
 import { BookCover } from '#app/components/common/cover.jsx'
 import { ScopeHeading } from '#app/components/common/focus-scope.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { usePageLayout } from '#app/components/layout/page.jsx'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -23,7 +23,9 @@ export const BookSummary = ({ book }) => {
   const { content_width } = usePageLayout()
   const cover_size = Math.round(Math.min(MAX_COVER_SIZE_PT, content_width * 0.34, height * 0.3))
   const is_title_long = book.title.length * fontScale > (content_width - cover_size) * TITLE_CHARACTERS_PER_PT
-  const title = <ScopeHeading aria-level={1} variant={is_title_long ? 'strong' : 'heading'} selectable style={styles.title}>{book.title}</ScopeHeading>
+  const title = (
+    <ScopeHeading aria-level={1} variant={is_title_long ? 'strong' : 'heading'} selectable style={styles.title}>{book.title}</ScopeHeading>
+  )
   const rating = useRecord('ratings', book.id).at(-1)
   const detail_lines = [
     book.narrator && `Read by ${book.narrator}`,
@@ -38,7 +40,9 @@ export const BookSummary = ({ book }) => {
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH_PT * fontScale }]}>
         {!is_title_long && title}
         <Text selectable style={styles.author}>{format_author(book.author)}</Text>
-        <View>{detail_lines.map((line, index) => Boolean(line) && <Text key={index} variant='secondary' color='text_muted'>{line}</Text>)}</View>
+        <View>
+          {detail_lines.map((line, index) => Boolean(line) && <Text key={index} variant='secondary' color='text_muted'>{line}</Text>)}
+        </View>
         {rating && <Stars value={rating.stars} size={18} />}
       </View>
     </View>

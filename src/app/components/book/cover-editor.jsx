@@ -9,7 +9,8 @@ import { useNavigate } from 'react-router-native'
 import { Button } from '#app/components/common/button.jsx'
 import { BookCover } from '#app/components/common/cover.jsx'
 import { ConfirmDialog } from '#app/components/common/dialog.jsx'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useBusyCommand, useCommand } from '#app/hooks/use-command.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { clear_book_cover, pick_book_cover } from '#app/library/set-cover.js'
 import { get_book_path, ROUTES } from '#app/routes.js'
 import { SPACE } from '#app/styles/metrics.js'
@@ -20,13 +21,11 @@ export const CoverEditor = ({ book }) => {
   const navigate = useNavigate()
   const run_command = useCommand()
   const show_toast = useToast()
-  const [is_picking, set_is_picking] = useState(false)
+  const { is_busy: is_picking, run_command: run_picker } = useBusyCommand()
   const [is_confirming, set_is_confirming] = useState(false)
 
   const pick_cover = async () => {
-    set_is_picking(true)
-    const { value: is_changed } = await run_command(pick_book_cover, { book_id: book.id })
-    set_is_picking(false)
+    const { value: is_changed } = await run_picker(pick_book_cover, { book_id: book.id })
     if (is_changed) show_toast({ message: 'Cover saved' })
   }
 

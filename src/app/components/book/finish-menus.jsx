@@ -8,8 +8,9 @@ import UndoIcon from 'lucide-react-native/icons/undo-2'
 import { format_count, format_date } from '#app/common/format.js'
 import { ActionMenu } from '#app/components/common/action-menu.jsx'
 import { DateDialog } from '#app/components/common/date-dialog.jsx'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
 import { usePlaybackCommands } from '#app/hooks/use-playback.js'
+import { useToast } from '#app/hooks/use-toast.js'
 
 const mark_books_finished = ({ playback, books, finished_at }) => {
   for (const book of books) playback.mark_finished({ book_id: book.id, finished_at })
@@ -46,15 +47,26 @@ export const MarkFinishedMenu = ({ books, open_dialog, on_done, on_dismiss }) =>
       on_press: () => return_to_finish({ book_id: books[0].id }).then(on_done)
     }
   ]
-  return <ActionMenu title={`When did you finish ${books.length === 1 ? 'it' : `these ${format_count(books.length, 'book')}`}?`} items={items} on_dismiss={on_dismiss} />
+  const subject = books.length === 1 ? 'it' : `these ${format_count(books.length, 'book')}`
+  return <ActionMenu title={`When did you finish ${subject}?`} items={items} on_dismiss={on_dismiss} />
 }
 
 export const MarkUnfinishedMenu = ({ book, on_dismiss }) => {
   const commands = usePlaybackCommands()
   const mark_unfinished = (keep_completion) => commands.mark_unfinished({ book_id: book.id, keep_completion })
   const items = [
-    { label: 'Listen again', description: 'Start over. This finish stays in your history.', icon: RepeatIcon, on_press: () => mark_unfinished(true) },
-    { label: "I didn't finish it", description: 'Go back to where you were. This finish leaves your history.', icon: UndoIcon, on_press: () => mark_unfinished(false) }
+    {
+      label: 'Listen again',
+      description: 'Start over. This finish stays in your history.',
+      icon: RepeatIcon,
+      on_press: () => mark_unfinished(true)
+    },
+    {
+      label: "I didn't finish it",
+      description: 'Go back to where you were. This finish leaves your history.',
+      icon: UndoIcon,
+      on_press: () => mark_unfinished(false)
+    }
   ]
   return <ActionMenu title='Mark unfinished' items={items} on_dismiss={on_dismiss} />
 }

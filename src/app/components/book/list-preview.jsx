@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper'
 import { generatePath, useNavigate } from 'react-router-native'
 
 import { format_integer } from '#app/common/format.js'
+import { get_slice_start } from '#app/common/ranges.js'
 import { Icon } from '#app/components/common/icon.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
@@ -20,7 +21,7 @@ export const ListPreview = ({ book, list_name }) => {
   const [start_index, set_start_index] = useState(0)
 
   // The rows shift only when the current one leaves them, so tapping a row never moves it.
-  const target_index = Math.max(0, Math.min(current_index - 1, items.length - preview_count))
+  const target_index = get_slice_start({ index: current_index, slice_length: preview_count, item_count: items.length })
   const is_current_visible = current_index >= start_index && current_index < start_index + preview_count
   if (!is_current_visible && start_index !== target_index) set_start_index(target_index)
 

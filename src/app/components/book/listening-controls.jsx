@@ -7,7 +7,7 @@ import VolumeOffIcon from 'lucide-react-native/icons/volume-off'
 import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
-import { format_date, format_position, format_speed } from '#app/common/format.js'
+import { format_date, format_percent, format_position, format_speed } from '#app/common/format.js'
 import { Button, ButtonRow } from '#app/components/common/button.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { ProgressBar } from '#app/components/common/progress-bar.jsx'
@@ -30,13 +30,14 @@ const PlayButtons = ({ book, position_ms }) => {
   const is_playing = usePlayback((state) => state.book_id === book.id && state.is_playing)
   const can_resume = position_ms > 0 && book.status !== 'finished'
 
-  const start_playback = async (run_command) => {
-    if ((await run_command({ book_id: book.id })).is_ok) navigate(ROUTES.player)
+  const start_playback = async (playback_command) => {
+    if ((await playback_command({ book_id: book.id })).is_ok) navigate(ROUTES.player)
   }
 
+  const play_label = can_resume ? `Resume at ${format_position(position_ms)}` : 'Play'
   const primary_props = is_playing
     ? { label: 'Pause', icon: PauseIcon, on_press: commands.pause_playback }
-    : { label: can_resume ? `Resume at ${format_position(position_ms)}` : 'Play', icon: PlayIcon, on_press: () => start_playback(commands.play_book) }
+    : { label: play_label, icon: PlayIcon, on_press: () => start_playback(commands.play_book) }
 
   return (
     <ButtonRow>
@@ -54,7 +55,7 @@ export const ListeningControls = ({ book }) => {
       <View style={styles.progress}>
         <ProgressBar label='Progress' fraction={fraction} />
         <View style={styles.progress_labels}>
-          <Text variant='secondary' color='text_muted'>{`${Math.floor(fraction * 100)}%`}</Text>
+          <Text variant='secondary' color='text_muted'>{format_percent(fraction)}</Text>
           <Text variant='secondary' color='text_muted'>{describe_status({ book, position_ms, speed })}</Text>
         </View>
       </View>

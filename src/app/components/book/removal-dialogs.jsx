@@ -10,7 +10,8 @@ import { ConfirmDialog } from '#app/components/common/dialog.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useBusyCommand, useCommand } from '#app/hooks/use-command.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { export_journal } from '#app/journal/exports.js'
 import { delete_book_audio, remove_books } from '#app/library/remove-books.js'
 import { summarize_storage } from '#app/library/storage-usage.js'
@@ -19,12 +20,10 @@ const LISTED_TITLE_COUNT = 3
 
 /** Names `books`, and on confirmation runs `command` with `params` while it shows that it is busy. */
 const DeletionDialog = ({ books, command, params, success_message, on_done, on_dismiss, children, ...props }) => {
-  const run_command = useCommand()
+  const { is_busy, run_command } = useBusyCommand()
   const show_toast = useToast()
-  const [is_busy, set_is_busy] = useState(false)
 
   const confirm_deletion = async () => {
-    set_is_busy(true)
     const { is_ok } = await run_command(command, params)
     on_dismiss()
     if (!is_ok) return

@@ -3,6 +3,7 @@
 import StarIcon from 'lucide-react-native/icons/star'
 import { StyleSheet, View } from 'react-native'
 
+import { clamp_fraction } from '#app/common/ranges.js'
 import { Icon } from '#app/components/common/icon.jsx'
 
 export const STAR_NUMBERS = [1, 2, 3, 4, 5]
@@ -11,7 +12,7 @@ export const format_stars = (value) => `${value} ${value === 1 ? 'star' : 'stars
 
 /** Star `number` of a rating of `value`: empty, half filled or filled. */
 export const Star = ({ number, value, size }) => {
-  const fill_fraction = Math.min(1, Math.max(0, value - number + 1))
+  const fill_fraction = clamp_fraction(value - number + 1)
   return (
     <View style={styles.star}>
       <Icon icon={StarIcon} size={size} color={fill_fraction > 0 ? 'accent' : 'control_border'} is_filled={fill_fraction === 1} />

@@ -1,13 +1,12 @@
 import CheckIcon from 'lucide-react-native/icons/check'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { Divider } from 'react-native-paper'
 
 import { SPACE } from '#app/styles/metrics.js'
 
 import { Icon } from './icon.jsx'
 import { ListRow } from './list-row.jsx'
 import { Overlay } from './overlay.jsx'
-import { SheetHeader } from './sheet.jsx'
+import { SheetHeader } from './sheet-header.jsx'
 
 /**
  * A menu within thumb reach, open while it is mounted. Choosing an item dismisses it.
@@ -15,8 +14,7 @@ import { SheetHeader } from './sheet.jsx'
  */
 export const ActionMenu = ({ title, items, on_dismiss }) => (
   <Overlay label={title} is_bottom_aligned on_dismiss={on_dismiss}>
-    <SheetHeader title={title} on_close={on_dismiss} />
-    <Divider />
+    <SheetHeader title={title} on_dismiss={on_dismiss} />
     <ScrollView>
       <View role='menu' aria-label={title} style={styles.menu}>
         {items.filter(Boolean).map(({ label, on_press, is_destructive, is_checked, ...row_props }) => (

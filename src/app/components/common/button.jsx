@@ -11,13 +11,21 @@ import { Touchable } from './touchable.jsx'
 const CONTENT_COLORS = { primary: 'on_accent', outline: 'text', plain: 'text', destructive: 'error' }
 
 /** A text button. `variant` is `primary` (one per screen), `outline`, `plain` or `destructive`. */
-export const Button = ({ label, accessible_label = label, icon, is_icon_filled, variant = 'outline', is_busy = false, is_disabled = false, style, ...props }) => {
+export const Button = ({
+  label, accessible_label = label, icon, is_icon_filled, variant = 'outline', is_busy = false, is_disabled = false, style, ...props
+}) => {
   const styles = useStyles()
   const tokens = useTokens()
   const { is_stacked } = useWindowClass()
   const color = CONTENT_COLORS[variant]
   return (
-    <Touchable {...props} label={accessible_label} aria-busy={is_busy} is_disabled={is_disabled || is_busy} style={[styles.button, styles[variant], style]}>
+    <Touchable
+      {...props}
+      label={accessible_label}
+      aria-busy={is_busy}
+      is_disabled={is_disabled || is_busy}
+      style={[styles.button, styles[variant], style]}
+    >
       {is_busy && <ActivityIndicator aria-hidden size='small' color={tokens[color]} />}
       {!is_busy && !is_stacked && icon && <Icon icon={icon} size={16} color={color} is_filled={is_icon_filled} />}
       <Text variant={variant === 'primary' ? 'strong' : 'body'} color={color} style={styles.label}>{label}</Text>
@@ -39,7 +47,17 @@ export const IconButton = ({ icon, size, variant = 'plain', color = CONTENT_COLO
 export const ButtonRow = ({ style, children }) => <View style={[useStyles().row, style]}>{children}</View>
 
 const useStyles = create_styles_hook((tokens) => ({
-  button: { minHeight: TOUCH_TARGET_PT, minWidth: TOUCH_TARGET_PT, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  button: {
+    minHeight: TOUCH_TARGET_PT,
+    minWidth: TOUCH_TARGET_PT,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm
+  },
   icon_button: { width: TOUCH_TARGET_PT, height: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },

@@ -19,7 +19,14 @@ export const ChoiceChips = ({ label, options, value, on_change, min_width = 88 }
         const is_selected = option.value === value
         const text_props = is_selected ? { variant: 'secondary_strong', color: 'on_accent' } : { variant: 'secondary' }
         return (
-          <Touchable key={option.label} role='radio' label={option.label} aria-checked={is_selected} on_press={() => on_change(option.value)} style={[styles.chip, size_style, is_selected && styles.selected]}>
+          <Touchable
+            key={option.label}
+            role='radio'
+            label={option.label}
+            aria-checked={is_selected}
+            on_press={() => on_change(option.value)}
+            style={[styles.chip, size_style, is_selected && styles.selected]}
+          >
             <Text {...text_props} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>{option.label}</Text>
           </Touchable>
         )
@@ -30,7 +37,15 @@ export const ChoiceChips = ({ label, options, value, on_change, min_width = 88 }
 
 const useStyles = create_styles_hook((tokens) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  chip: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_PT, justifyContent: 'center', padding: SPACE.xs, borderWidth: 1, borderColor: tokens.control_border },
+  chip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET_PT,
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderWidth: 1,
+    borderColor: tokens.control_border
+  },
   selected: { borderColor: tokens.accent, backgroundColor: tokens.accent },
   label: { textAlign: 'center' }
 }))

@@ -3,6 +3,7 @@
 import { useState } from 'react'
 import { Image, View } from 'react-native'
 
+import { clamp_number } from '#app/common/ranges.js'
 import { useFileUrl } from '#app/hooks/use-file-url.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { get_thumbnail_path } from '#app/storage/paths.js'
@@ -20,7 +21,7 @@ const get_initial = (title) => title.replace(/^(the|an?) (?=\S)/i, '').match(/[\
 /** Returns the font size, as a fraction of the cover's, at which the longest word fits a line and a short title fills about three. */
 const get_title_scale = (title) => {
   const line_length = Math.max(title.length / 2.5, ...title.split(/\s/).map((word) => word.length))
-  return Math.min(0.14, Math.max(0.09, 0.66 / (line_length * GLYPH_WIDTH_EM)))
+  return clamp_number(0.66 / (line_length * GLYPH_WIDTH_EM), { min: 0.09, max: 0.14 })
 }
 
 const TypographicCover = ({ title, author, size }) => {
@@ -37,7 +38,9 @@ const TypographicCover = ({ title, author, size }) => {
   const title_scale = get_title_scale(title)
   return (
     <View style={[styles.art, styles.typographic, background_style]}>
-      <Text variant='strong' allowFontScaling={false} numberOfLines={Math.floor(0.43 / title_scale)} style={get_text_style(title_scale)}>{title}</Text>
+      <Text variant='strong' allowFontScaling={false} numberOfLines={Math.floor(0.43 / title_scale)} style={get_text_style(title_scale)}>
+        {title}
+      </Text>
       <View style={{ gap: size * 0.03 }}>
         <View style={[styles.rule, { backgroundColor: COVER_TEXT_COLOR }]} />
         <Text allowFontScaling={false} numberOfLines={2} style={get_text_style(0.062)}>{author}</Text>
@@ -57,9 +60,17 @@ export const CoverFrame = ({ url, title, author, size, retry_key }) => {
   const is_typographic = url === null || attempt === failed_attempt
   return (
     <View aria-hidden style={[styles.frame, size < COMPACT_SIZE_PT && styles.compact_frame, { width: size, height: size }]}>
-      {is_typographic
-        ? <TypographicCover title={title} author={author} size={size} />
-        : url !== undefined && <Image source={{ uri: url }} resizeMode='contain' fadeDuration={0} accessibilityIgnoresInvertColors onError={() => set_failed_attempt(attempt)} style={styles.art} />}
+      {is_typographic && <TypographicCover title={title} author={author} size={size} />}
+      {!is_typographic && url !== undefined && (
+        <Image
+          source={{ uri: url }}
+          resizeMode='contain'
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          onError={() => set_failed_attempt(attempt)}
+          style={styles.art}
+        />
+      )}
     </View>
   )
 }

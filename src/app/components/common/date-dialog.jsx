@@ -17,19 +17,17 @@ import { View } from 'react-native'
 
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { BAR_MAX_FONT_SCALE, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 import { IconButton } from './button.jsx'
 import { ConfirmDialog } from './dialog.jsx'
-import { Text } from './text.jsx'
+import { BarText } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
 const WEEKDAY_LABELS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su']
 // Always six rows, so that the step buttons stay under the finger from month to month.
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5]
 const MIN_DATE = new Date(1900, 0, 1)
-
-const CalendarText = (props) => <Text maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} {...props} />
 
 const MonthGrid = ({ date, max_date, on_change }) => {
   const styles = useStyles()
@@ -50,7 +48,7 @@ const MonthGrid = ({ date, max_date, on_change }) => {
         on_press={() => on_change(cell_date)}
         style={[styles.cell, is_selected && styles.selected]}
       >
-        <CalendarText variant={is_selected ? 'strong' : 'body'} color={is_selected ? 'on_accent' : 'text'}>{day}</CalendarText>
+        <BarText variant={is_selected ? 'strong' : 'body'} color={is_selected ? 'on_accent' : 'text'}>{day}</BarText>
       </Touchable>
     )
   }
@@ -58,7 +56,7 @@ const MonthGrid = ({ date, max_date, on_change }) => {
   return (
     <View role='radiogroup' aria-label='Day'>
       <View aria-hidden style={styles.row}>
-        {WEEKDAY_LABELS.map((label) => <CalendarText key={label} variant='label' color='text_muted' style={styles.label}>{label}</CalendarText>)}
+        {WEEKDAY_LABELS.map((label) => <BarText key={label} variant='label' color='text_muted' style={styles.label}>{label}</BarText>)}
       </View>
       {WEEK_INDEXES.map((week_index) => (
         <View key={week_index} style={styles.row}>{WEEKDAY_LABELS.map((_, day_index) => render_cell(week_index * 7 + day_index))}</View>
@@ -86,7 +84,7 @@ export const DateDialog = ({ title, value, on_save, on_dismiss }) => {
         <View style={styles.row}>
           <IconButton icon={ChevronsLeftIcon} label='Previous year' {...get_step_props(-12)} />
           <IconButton icon={ChevronLeftIcon} label='Previous month' {...get_step_props(-1)} />
-          <CalendarText aria-live='polite' variant='strong' style={styles.label}>{format(date, 'MMM yyyy')}</CalendarText>
+          <BarText aria-live='polite' variant='strong' style={styles.label}>{format(date, 'MMM yyyy')}</BarText>
           <IconButton icon={ChevronRightIcon} label='Next month' {...get_step_props(1)} />
           <IconButton icon={ChevronsRightIcon} label='Next year' {...get_step_props(12)} />
         </View>

@@ -1,5 +1,6 @@
 // Dialogs. Each is open while it is mounted.
 
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
@@ -31,7 +32,9 @@ export const Dialog = ({ title, message, actions, on_dismiss, children }) => {
   )
 }
 
-export const ConfirmDialog = ({ confirm_label, cancel_label = 'Cancel', is_destructive = false, is_busy, on_confirm, on_dismiss, ...props }) => (
+export const ConfirmDialog = ({
+  confirm_label, cancel_label = 'Cancel', is_destructive = false, is_busy, on_confirm, on_dismiss, ...props
+}) => (
   <Dialog
     {...props}
     on_dismiss={on_dismiss}
@@ -46,8 +49,22 @@ export const ConfirmDialog = ({ confirm_label, cancel_label = 'Cancel', is_destr
 
 /** Asks before unsaved input is lost. */
 export const DiscardDialog = (props) => (
-  <ConfirmDialog title='Discard your changes?' message='What you entered has not been saved.' confirm_label='Discard' cancel_label='Keep editing' is_destructive {...props} />
+  <ConfirmDialog
+    title='Discard your changes?'
+    message='What you entered has not been saved.'
+    confirm_label='Discard'
+    cancel_label='Keep editing'
+    is_destructive
+    {...props}
+  />
 )
+
+/** A `ConfirmDialog` with fields. With `has_unsaved_changes`, dismissing it asks first. */
+export const FormDialog = ({ has_unsaved_changes, on_dismiss, ...props }) => {
+  const [is_confirming, set_is_confirming] = useState(false)
+  if (is_confirming) return <DiscardDialog on_confirm={on_dismiss} on_dismiss={() => set_is_confirming(false)} />
+  return <ConfirmDialog {...props} on_dismiss={has_unsaved_changes ? () => set_is_confirming(true) : on_dismiss} />
+}
 
 const styles = StyleSheet.create({
   dialog: { flexShrink: 1 },

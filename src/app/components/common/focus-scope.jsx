@@ -16,7 +16,7 @@ export const FocusScope = ({ is_active, children }) => {
     if (!is_active) return
     const target = pressed_ref.current?.isConnected ? pressed_ref.current : heading_ref.current
     if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus')
-    // A tab that led away from this scope is no place to return to.
+    // The focus never returns to a tab that navigated away from this scope.
     return press_emitter.subscribe(({ element, role }) => { pressed_ref.current = role === 'tab' ? null : element })
   }, [is_active])
 

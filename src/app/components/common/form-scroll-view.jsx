@@ -38,7 +38,14 @@ export const FormScrollView = ({ ref, onLayout, onScroll, children, ...props }) 
   }
 
   return (
-    <ScrollView scrollEventThrottle={100} {...props} ref={scroll_ref} keyboardShouldPersistTaps='handled' onLayout={handle_layout} onScroll={handle_scroll}>
+    <ScrollView
+      scrollEventThrottle={100}
+      {...props}
+      ref={scroll_ref}
+      keyboardShouldPersistTaps='handled'
+      onLayout={handle_layout}
+      onScroll={handle_scroll}
+    >
       <ViewportContext value={viewport}>{children}</ViewportContext>
     </ScrollView>
   )

@@ -42,7 +42,9 @@ export const ListRow = ({ title, title_line_count, description, value, icon, col
       {leading}
       {icon && !is_stacked && <Icon icon={icon} size={20} color={color} />}
       <View style={styles.text}>
-        <View ref={title_ref} {...control_props}><Text color={color} numberOfLines={title_line_count} style={styles.title}>{title}</Text></View>
+        <View ref={title_ref} {...control_props}>
+          <Text color={color} numberOfLines={title_line_count} style={styles.title}>{title}</Text>
+        </View>
         {render_detail(description)}
         {is_stacked && render_detail(value)}
       </View>

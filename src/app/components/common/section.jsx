@@ -12,7 +12,9 @@ export const Section = ({ label, count, style, content_style, children }) => {
     <View style={style}>
       <View style={styles.header}>
         <View style={styles.left_corner}><View style={[styles.stroke, styles.left_stroke]} /></View>
-        <Text role='heading' aria-level={2} variant='label' color='text_muted' style={styles.label}>{count === undefined ? label : `${label} · ${count}`}</Text>
+        <Text role='heading' aria-level={2} variant='label' color='text_muted' style={styles.label}>
+          {count === undefined ? label : `${label} · ${count}`}
+        </Text>
         <View style={styles.right_corner}><View style={[styles.stroke, styles.right_stroke]} /></View>
       </View>
       <View style={[styles.content, content_style]}>{children}</View>

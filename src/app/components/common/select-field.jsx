@@ -38,11 +38,19 @@ export const SelectField = ({ label, description, options, value, on_change }) =
   )
 
   const control = HAS_INLINE_WHEEL
-    ? <Touchable label={label} aria-valuetext={value_label} aria-expanded={is_active} on_press={() => set_is_active(!is_active)}>{box}</Touchable>
+    ? (
+      <Touchable label={label} aria-valuetext={value_label} aria-expanded={is_active} on_press={() => set_is_active(!is_active)}>
+        {box}
+      </Touchable>
+      )
     : (
       <View>
         {box}
-        {render_picker({ style: [StyleSheet.absoluteFill, styles.overlay], onFocus: () => set_is_active(true), onBlur: () => set_is_active(false) })}
+        {render_picker({
+          style: [StyleSheet.absoluteFill, styles.overlay],
+          onFocus: () => set_is_active(true),
+          onBlur: () => set_is_active(false)
+        })}
       </View>
       )
 

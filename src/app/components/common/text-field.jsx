@@ -23,7 +23,10 @@ export const TextField = ({ label, is_label_hidden = false, error, hint, on_chan
   const { field_ref, max_field_height } = useRevealedField({ is_focused, error })
   // A multiline input that fits above the keyboard, with its label, keeps its own caret in view.
   const max_height = max_field_height && Math.max(TOUCH_TARGET_PT, max_field_height - SPACE.xl)
-  const multiline_style = [styles.multiline, { minHeight: Math.min(MULTILINE_MIN_HEIGHT_PT, max_height ?? Infinity), maxHeight: max_height }]
+  const multiline_style = [
+    styles.multiline,
+    { minHeight: Math.min(MULTILINE_MIN_HEIGHT_PT, max_height ?? Infinity), maxHeight: max_height }
+  ]
 
   const handle_blur = () => {
     set_is_focused(false)
@@ -78,7 +81,18 @@ const useStyles = create_styles_hook((tokens) => ({
   frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderColor: tokens.control_border },
   focused: { borderColor: tokens.accent, outlineWidth: 1, outlineStyle: 'solid', outlineColor: tokens.accent },
   invalid: { borderColor: tokens.error, outlineColor: tokens.error },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_PT, paddingHorizontal: 12, paddingVertical: SPACE.sm, color: tokens.text, fontFamily: FONTS.regular, fontSize: TEXT_VARIANTS.body.fontSize, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_PT,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.sm,
+    color: tokens.text,
+    fontFamily: FONTS.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid'
+  },
   multiline: { lineHeight: TEXT_VARIANTS.body.lineHeight, textAlignVertical: 'top' },
   search_icon: { paddingLeft: 12 }
 }))

@@ -19,3 +19,6 @@ export const Text = ({ variant = 'body', color = 'text', style, ...props }) => (
     style={[TEXT_VARIANTS[variant], { color: useTokens()[color] }, style]}
   />
 )
+
+/** One `Text` whose scale is capped as in `BarTextScale`. */
+export const BarText = (props) => <Text maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} {...props} />

@@ -1,5 +1,5 @@
 import { useRef } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { create_emitter } from '#app/common/emitter.js'
@@ -15,7 +15,9 @@ export const press_emitter = create_emitter()
  * The base of every control: press feedback, a role and an accessible `label`. Its callbacks receive no arguments.
  * `accessible_ref` is the descendant that represents it to assistive technology, if there is one.
  */
-export const Touchable = ({ label, role = 'button', on_press, on_long_press, is_disabled = false, accessible_ref, style, children, ...props }) => {
+export const Touchable = ({
+  label, role = 'button', on_press, on_long_press, is_disabled = false, accessible_ref, style, children, ...props
+}) => {
   const { pressed } = useTokens()
   const ref = useRef(null)
 
@@ -42,18 +44,6 @@ export const Touchable = ({ label, role = 'button', on_press, on_long_press, is_
   )
 }
 
-/**
- * Draws `artwork` over the control in `children`, which leaves room for it.
- * Lettering in the artwork then stays out of the control's visible label, which its accessible name must contain.
- */
-export const ArtworkOverlay = ({ artwork, artwork_style, style, children }) => (
-  <View style={style}>
-    {children}
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.artwork, artwork_style]}>{artwork}</View>
-  </View>
-)
-
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.4 },
-  artwork: { pointerEvents: 'none' }
+  disabled: { opacity: 0.4 }
 })

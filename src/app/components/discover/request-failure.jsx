@@ -10,9 +10,10 @@ import { Placeholder } from '#app/components/common/placeholder.jsx'
 
 const get_error_icon = ({ code }) => ({ offline: WifiOffIcon, no_server_address: ServerIcon })[code] ?? CloudAlertIcon
 
-const ResolveButton = ({ error, variant, on_retry, on_open_settings, settings_label = 'Open Settings' }) => error.code === 'no_server_address'
-  ? <Button label={settings_label} variant={variant} on_press={on_open_settings} />
-  : <Button label='Try again' variant={variant} on_press={on_retry} />
+const ResolveButton = ({ error, variant, on_retry, on_open_settings, settings_label = 'Open Settings' }) => {
+  if (error.code === 'no_server_address') return <Button label={settings_label} variant={variant} on_press={on_open_settings} />
+  return <Button label='Try again' variant={variant} on_press={on_retry} />
+}
 
 /** Replaces the results. */
 export const FailurePlaceholder = ({ error, title, offline_message, ...handlers }) => {

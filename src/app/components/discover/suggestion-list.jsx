@@ -4,14 +4,16 @@ import ArrowUpRightIcon from 'lucide-react-native/icons/arrow-up-right'
 import { useWindowDimensions, View } from 'react-native'
 
 import { format_author } from '#app/common/format.js'
+import { ArtworkOverlay } from '#app/components/common/artwork-overlay.jsx'
 import { CoverFrame } from '#app/components/common/cover.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { ArtworkOverlay, Touchable } from '#app/components/common/touchable.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
 import { open_link } from '#app/discover/suggestions.js'
 import { useCommand } from '#app/hooks/use-command.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { useWindowClass } from '#app/hooks/use-window-class.js'
+import { compute_columns } from '#app/styles/columns.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 const COVER_SIZE_PT = 88
@@ -45,8 +47,8 @@ const SuggestionRow = ({ item: { title, author, coverUrl, link }, fetched_at, wi
 
 export const SuggestionList = ({ cached_page: { items, fetchedAt }, width }) => {
   const { fontScale: font_scale } = useWindowDimensions()
-  const column_count = Math.max(1, Math.floor((width + COLUMN_GAP_PT) / (MIN_COLUMN_WIDTH_PT * font_scale + COLUMN_GAP_PT)))
-  const row_width = Math.floor((width + COLUMN_GAP_PT) / column_count - COLUMN_GAP_PT)
+  const { column_width } = compute_columns({ width, min_column_width: MIN_COLUMN_WIDTH_PT * font_scale, gap: COLUMN_GAP_PT })
+  const row_width = Math.floor(column_width)
   return (
     <View style={useStyles().list}>
       {items.map((item, index) => <SuggestionRow key={`${index} ${item.link}`} item={item} fetched_at={fetchedAt} width={row_width} />)}
@@ -57,6 +59,14 @@ export const SuggestionList = ({ cached_page: { items, fetchedAt }, width }) => 
 const useStyles = create_styles_hook((tokens) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP_PT },
   cover: { justifyContent: 'center' },
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACE.sm, borderBottomWidth: 1, borderColor: tokens.border },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: tokens.border
+  },
   text: { flex: 1 }
 }))

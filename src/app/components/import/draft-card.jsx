@@ -15,9 +15,9 @@ import { Notice } from '#app/components/common/notice.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { TextField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { usePageLayout } from '#app/components/layout/page.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useImporter } from '#app/hooks/use-importer.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useTableValue } from '#app/hooks/use-storage.js'
 import { get_field_errors, has_detected_details } from '#app/importer/drafts.js'
 import { find_removed_match, find_shelf_match } from '#app/importer/shelf-match.js'
@@ -33,7 +33,7 @@ const COVER_MAX_SIZE_PT = 140
 // Below this width the three actions share a row only without their icons.
 const ACTION_ICONS_MIN_WIDTH_PT = 340
 
-const format_facts = ({ tracks, chapter_count, duration_ms, size_bytes }) => [
+const format_totals = ({ tracks, chapter_count, duration_ms, size_bytes }) => [
   format_count(tracks.length, 'track'),
   chapter_count > 0 && chapter_count !== tracks.length && format_count(chapter_count, 'chapter'),
   format_duration(duration_ms),
@@ -75,7 +75,9 @@ const DetailSummary = ({ book }) => (
 
 const get_notice = ({ storage, draft, shelf_book }) => {
   if (shelf_book === null && draft.is_repeated) return 'This book is in this import twice.'
-  if (shelf_book === null) return find_removed_match({ storage, draft }) && 'You had this book before. It keeps its history in your Journal.'
+  if (shelf_book === null) {
+    return find_removed_match({ storage, draft }) && 'You had this book before. It keeps its history in your Journal.'
+  }
   if (shelf_book.hasAudio) return draft.is_included ? 'This will add a second copy.' : 'Left out, so that you do not have it twice.'
   return draft.is_included
     ? 'Its audio will be added back. Your position, notes and details stay as they are.'
@@ -99,11 +101,14 @@ export const DraftCard = memo(function DraftCard ({ draft, can_merge }) {
 
   return (
     <View role='group' aria-label={title}>
-      <Section label={shelf_book === null ? (is_included ? 'Ready to add' : 'Left out') : 'Already on your shelf'} content_style={styles.content}>
+      <Section
+        label={shelf_book === null ? (is_included ? 'Ready to add' : 'Left out') : 'Already on your shelf'}
+        content_style={styles.content}
+      >
         {has_fields
           ? <DetailFields draft={draft} cover_book={cover_book} />
           : <DetailSummary book={is_attachment ? { ...shelf_book, coverPath: shelf_book.coverPath ?? draft.cover_path } : cover_book} />}
-        <Text variant='secondary' color='text_muted'>{format_facts(draft)}</Text>
+        <Text variant='secondary' color='text_muted'>{format_totals(draft)}</Text>
         {notice !== null && <Notice message={notice} />}
         {is_included && !is_attachment && tracks.length > 1 && (
           <TrackList draft_id={id} tracks={tracks} has_several_directories={draft.has_several_directories} />

@@ -7,11 +7,10 @@ import { StyleSheet, View } from 'react-native'
 import { format_count, format_integer } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
+import { ListDialog } from '#app/components/common/list-dialog.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { SPACE } from '#app/styles/metrics.js'
-
-import { ListDialog } from './list-dialog.jsx'
 
 const VISIBLE_ROW_COUNT = 4
 const TITLE = 'Could not import'
@@ -21,7 +20,9 @@ const ErrorRow = ({ row: { file_name, directory, message, other_file_count }, ro
     <Icon icon={TriangleAlertIcon} size={20} color='error' />
     <View style={styles.text}>
       <Text numberOfLines={3}>{other_file_count === 0 ? file_name : `${file_name} and ${format_integer(other_file_count)} more`}</Text>
-      {directory.length > 0 && <Text variant='secondary' color='text_muted' numberOfLines={2}>{`In ${directory.slice(-3).join(' › ')}`}</Text>}
+      {directory.length > 0 && (
+        <Text variant='secondary' color='text_muted' numberOfLines={2}>{`In ${directory.slice(-3).join(' › ')}`}</Text>
+      )}
       <Text variant='secondary' color='error'>{message}</Text>
     </View>
   </View>

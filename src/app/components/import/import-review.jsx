@@ -10,19 +10,20 @@ import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { Page, usePageLayout } from '#app/components/layout/page.jsx'
+import { Page } from '#app/components/layout/page.jsx'
 import { useImportField } from '#app/hooks/use-importer.js'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { get_field_errors } from '#app/importer/drafts.js'
 import { SPACE } from '#app/styles/metrics.js'
 
 import { DraftCard } from './draft-card.jsx'
 import { ErrorList } from './error-list.jsx'
 import { ImportFooter } from './import-footer.jsx'
-import { SourceButtons } from './import-start.jsx'
 import { ProgressPanel } from './progress-panel.jsx'
+import { SourceButtons } from './source-buttons.jsx'
 
-const is_invalid = (draft) => draft.is_included && Object.values(get_field_errors(draft)).some(Boolean)
+const is_draft_invalid = (draft) => draft.is_included && Object.values(get_field_errors(draft)).some(Boolean)
 
 const format_summary = ({ drafts, included_drafts }) => [
   format_count(included_drafts.length, 'book'),
@@ -52,7 +53,9 @@ export const ImportReview = ({ phase, on_confirm, ...page_props }) => {
   }, [is_reviewing, hidden_ids])
 
   const confirm_drafts = () => {
-    if (drafts.some(is_invalid)) return set_hidden_ids(new Set(drafts.filter((draft) => !is_invalid(draft)).map(({ id }) => id)))
+    if (drafts.some(is_draft_invalid)) {
+      return set_hidden_ids(new Set(drafts.filter((draft) => !is_draft_invalid(draft)).map(({ id }) => id)))
+    }
     set_hidden_ids(null)
     on_confirm()
   }

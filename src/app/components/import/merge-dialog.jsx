@@ -4,11 +4,10 @@ import { useState } from 'react'
 
 import { format_author, format_count, format_duration } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
+import { ListDialog } from '#app/components/common/list-dialog.jsx'
 import { CheckboxRow } from '#app/components/common/toggles.jsx'
 import { useCommand } from '#app/hooks/use-command.js'
 import { useImportField } from '#app/hooks/use-importer.js'
-
-import { ListDialog } from './list-dialog.jsx'
 
 export const MergeDialog = ({ draft, on_dismiss }) => {
   const run_command = useCommand()

@@ -4,9 +4,11 @@ import CheckIcon from 'lucide-react-native/icons/check'
 import { useMemo, useState } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
-import { format_bytes, format_integer } from '#app/common/format.js'
+import { format_bytes, format_integer, format_percent } from '#app/common/format.js'
+import { get_slice_start } from '#app/common/ranges.js'
 import { Button } from '#app/components/common/button.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
+import { ListDialog } from '#app/components/common/list-dialog.jsx'
 import { PlayerTheme } from '#app/components/common/player-theme.jsx'
 import { ProgressBar } from '#app/components/common/progress-bar.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -14,11 +16,7 @@ import { useImportField } from '#app/hooks/use-importer.js'
 import { create_styles_hook, useTokens } from '#app/hooks/use-styles.js'
 import { SPACE } from '#app/styles/metrics.js'
 
-import { ListDialog } from './list-dialog.jsx'
-
 const VISIBLE_ROW_COUNT = 5
-
-const format_percent = (fraction) => `${Math.floor(fraction * 100)}%`
 
 const Spinner = () => <ActivityIndicator aria-hidden size='small' color={useTokens().accent} />
 
@@ -31,7 +29,9 @@ const ProgressRow = ({ progress: { items, item_index, fraction }, index }) => {
   const status = is_current ? 'in progress' : index < item_index ? 'done' : 'waiting'
   return (
     <View accessible role='group' aria-label={`${name}, ${status}`} style={styles.row}>
-      <View style={styles.status}>{is_current ? <Spinner /> : index < item_index && <Icon icon={CheckIcon} size={16} color='success' />}</View>
+      <View style={styles.status}>
+        {is_current ? <Spinner /> : index < item_index && <Icon icon={CheckIcon} size={16} color='success' />}
+      </View>
       <Text variant='secondary' color={color} numberOfLines={1} ellipsizeMode='middle' style={styles.fill}>{name}</Text>
       <Text variant='secondary' color={color}>{is_current && fraction > 0 ? format_percent(fraction) : size_text}</Text>
     </View>
@@ -50,7 +50,7 @@ const TransferProgress = ({ verb, progress }) => {
     return byte_offsets
   }, [items])
   const total_fraction = (offsets[item_index] * (1 - fraction) + offsets[item_index + 1] * fraction) / offsets.at(-1)
-  const first_index = Math.max(0, Math.min(item_index - 1, items.length - VISIBLE_ROW_COUNT))
+  const first_index = get_slice_start({ index: item_index, slice_length: VISIBLE_ROW_COUNT, item_count: items.length })
 
   return (
     <>

@@ -5,11 +5,11 @@ import { useState } from 'react'
 import { format_count } from '#app/common/format.js'
 import { ActionMenu } from '#app/components/common/action-menu.jsx'
 import { Button } from '#app/components/common/button.jsx'
+import { ListDialog } from '#app/components/common/list-dialog.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
 import { useCommand } from '#app/hooks/use-command.js'
 import { list_split_options } from '#app/importer/drafts.js'
 
-import { ListDialog } from './list-dialog.jsx'
 import { describe_track } from './track-list.jsx'
 
 const OPTION_LABELS = {
@@ -31,7 +31,11 @@ export const SplitButton = ({ draft: { id, tracks, has_several_directories }, ..
   const list_menu_items = () => [
     { label: 'At a track', description: 'Choose where the second book starts', on_press: () => set_step('track') },
     ...list_split_options(tracks).map(({ name, track_groups }) => (
-      { label: OPTION_LABELS[name], description: `Makes ${format_count(track_groups.length, 'book')}`, on_press: () => split_book(track_groups) }
+      {
+        label: OPTION_LABELS[name],
+        description: `Makes ${format_count(track_groups.length, 'book')}`,
+        on_press: () => split_book(track_groups)
+      }
     ))
   ]
 

@@ -10,14 +10,13 @@ import { Divider } from 'react-native-paper'
 import { format_count, format_integer, format_position } from '#app/common/format.js'
 import { Button, ButtonRow, IconButton } from '#app/components/common/button.jsx'
 import { ConfirmDialog } from '#app/components/common/dialog.jsx'
+import { ListDialog } from '#app/components/common/list-dialog.jsx'
 import { TextField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { useImporter } from '#app/hooks/use-importer.js'
 import { create_track_number_schema, move_track, order_by_track_number } from '#app/importer/track-order.js'
 import { TOUCH_TARGET_PT } from '#app/styles/metrics.js'
-
-import { ListDialog } from './list-dialog.jsx'
 
 const INLINE_MAX_TRACK_COUNT = 6
 const PREVIEW_TRACK_COUNT = 3
@@ -31,7 +30,11 @@ const TrackRow = ({ tracks, index, has_several_directories, on_move, on_press })
   const get_move_props = (to_index) => ({ size: 20, is_disabled: tracks[to_index] === undefined, on_press: () => on_move(index, to_index) })
   return (
     <View style={styles.row}>
-      <Touchable accessibilityHint='Moves the track to another position' on_press={() => on_press(index)} style={[styles.row, styles.track]}>
+      <Touchable
+        accessibilityHint='Moves the track to another position'
+        on_press={() => on_press(index)}
+        style={[styles.row, styles.track]}
+      >
         <Text variant='secondary' color='text_muted'>{String(index + 1).padStart(String(tracks.length).length, '0')}</Text>
         <View style={styles.fill}>
           <Text numberOfLines={3}>{track.name}</Text>
@@ -56,7 +59,13 @@ const MoveDialog = ({ tracks, index, on_move, on_dismiss }) => {
   }
 
   return (
-    <ConfirmDialog title='Move track' message={tracks[index].name} confirm_label='Move' on_confirm={submit_position} on_dismiss={on_dismiss}>
+    <ConfirmDialog
+      title='Move track'
+      message={tracks[index].name}
+      confirm_label='Move'
+      on_confirm={submit_position}
+      on_dismiss={on_dismiss}
+    >
       <TextField
         label='New position'
         hint={`1 is first and ${format_integer(tracks.length)} is last`}
@@ -80,8 +89,8 @@ export const TrackList = memo(function TrackList ({ draft_id, tracks, has_severa
   const is_inline = tracks.length <= INLINE_MAX_TRACK_COUNT
 
   const set_tracks = (next_tracks) => importer.edit_book({ draft_id, tracks: next_tracks })
-  const on_move = (from_index, to_index) => set_tracks(move_track({ tracks, from_index, to_index }))
-  const row_props = { tracks, has_several_directories, on_move, on_press: set_moving_index }
+  const move_to_index = (from_index, to_index) => set_tracks(move_track({ tracks, from_index, to_index }))
+  const row_props = { tracks, has_several_directories, on_move: move_to_index, on_press: set_moving_index }
 
   return (
     <View>
@@ -90,7 +99,11 @@ export const TrackList = memo(function TrackList ({ draft_id, tracks, has_severa
       ))}
       <ButtonRow>
         {!is_inline && (
-          <Button label={`Show all ${format_count(tracks.length, 'track')}`} on_press={() => set_is_list_open(true)} style={styles.button} />
+          <Button
+            label={`Show all ${format_count(tracks.length, 'track')}`}
+            on_press={() => set_is_list_open(true)}
+            style={styles.button}
+          />
         )}
         {numbered_tracks !== null && (
           <Button label='Order by track number' icon={ArrowDown01Icon} on_press={() => set_tracks(numbered_tracks)} style={styles.button} />
@@ -106,7 +119,9 @@ export const TrackList = memo(function TrackList ({ draft_id, tracks, has_severa
           on_dismiss={() => set_is_list_open(false)}
         />
       )}
-      {moving_index !== null && <MoveDialog tracks={tracks} index={moving_index} on_move={on_move} on_dismiss={() => set_moving_index(null)} />}
+      {moving_index !== null && (
+        <MoveDialog tracks={tracks} index={moving_index} on_move={move_to_index} on_dismiss={() => set_moving_index(null)} />
+      )}
     </View>
   )
 })

@@ -4,9 +4,10 @@ import { View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { format_author } from '#app/common/format.js'
+import { ArtworkOverlay } from '#app/components/common/artwork-overlay.jsx'
 import { BookCover } from '#app/components/common/cover.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { ArtworkOverlay, Touchable } from '#app/components/common/touchable.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
@@ -28,7 +29,10 @@ export const BookLink = ({ book_id, style }) => {
   const author = format_author(book.author)
 
   const Container = book.is_removed ? View : Touchable
-  const control_props = !book.is_removed && { label: `${book.title}, ${author}`, on_press: () => navigate(get_book_path(ROUTES.book_detail, book_id)) }
+  const control_props = !book.is_removed && {
+    label: `${book.title}, ${author}`,
+    on_press: () => navigate(get_book_path(ROUTES.book_detail, book_id))
+  }
   return (
     <ArtworkOverlay artwork={<BookCover book={book} size={COVER_SIZE_PT} />} style={style}>
       <Container {...control_props} style={styles.details}>

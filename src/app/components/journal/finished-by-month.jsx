@@ -27,8 +27,12 @@ const MonthRow = ({ date, count, max_count }) => {
   return (
     <View accessible role='group' aria-label={`${format(date, 'MMMM yyyy')}: ${format_count(count, 'book')}`} style={styles.month}>
       <Text variant='secondary' color='text_muted'>{format(date, 'MMM')}</Text>
-      <View style={styles.blocks}>{Array.from({ length: block_count }, (_, index) => <View key={index} style={[styles.block, { width }]} />)}</View>
-      <Text variant='secondary' color={count === 0 ? 'text_muted' : 'text'}>{format_integer(count).padStart(format_integer(max_count).length)}</Text>
+      <View style={styles.blocks}>
+        {Array.from({ length: block_count }, (_, index) => <View key={index} style={[styles.block, { width }]} />)}
+      </View>
+      <Text variant='secondary' color={count === 0 ? 'text_muted' : 'text'}>
+        {format_integer(count).padStart(format_integer(max_count).length)}
+      </Text>
     </View>
   )
 }

@@ -13,7 +13,8 @@ import { IconButton } from '#app/components/common/button.jsx'
 import { DateDialog } from '#app/components/common/date-dialog.jsx'
 import { ExpandableText } from '#app/components/common/expandable-text.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { set_completion_date } from '#app/journal/completions.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -25,7 +26,11 @@ const FinishDateButton = ({ completion }) => {
   const [is_editing, set_is_editing] = useState(false)
 
   const save_date = async (finished_at) => {
-    const { is_ok } = await run_command(set_completion_date, { book_id: completion.originalBookId, completion_id: completion.id, finished_at })
+    const { is_ok } = await run_command(set_completion_date, {
+      book_id: completion.originalBookId,
+      completion_id: completion.id,
+      finished_at
+    })
     if (!is_ok) return
     set_is_editing(false)
     // The entry can move out of view.
@@ -34,18 +39,30 @@ const FinishDateButton = ({ completion }) => {
 
   return (
     <>
-      <IconButton icon={CalendarIcon} size={18} color='text_muted' label={`Edit finish date of ${completion.bookTitle}`} on_press={() => set_is_editing(true)} />
-      {is_editing && <DateDialog title='Finish date' value={completion.finishedAt} on_save={save_date} on_dismiss={() => set_is_editing(false)} />}
+      <IconButton
+        icon={CalendarIcon}
+        size={18}
+        color='text_muted'
+        label={`Edit finish date of ${completion.bookTitle}`}
+        on_press={() => set_is_editing(true)}
+      />
+      {is_editing && (
+        <DateDialog title='Finish date' value={completion.finishedAt} on_save={save_date} on_dismiss={() => set_is_editing(false)} />
+      )}
     </>
   )
 }
 
-export const HistoryRow = memo(function HistoryRow ({ entry: { book_id, timestamp, completion, listen_number, rating, text }, previous_entry }) {
+export const HistoryRow = memo(function HistoryRow ({
+  entry: { book_id, timestamp, completion, listen_number, rating, text }, previous_entry
+}) {
   const is_first_of_month = previous_entry === undefined || !isSameMonth(timestamp, previous_entry.timestamp)
   const event_label = completion === undefined ? 'Rated' : listen_number > 1 ? 'Finished again' : 'Finished'
   return (
     <View>
-      {is_first_of_month && <Text role='heading' aria-level={2} variant='display' style={styles.month}>{format(timestamp, 'MMMM yyyy')}</Text>}
+      {is_first_of_month && (
+        <Text role='heading' aria-level={2} variant='display' style={styles.month}>{format(timestamp, 'MMMM yyyy')}</Text>
+      )}
       <Divider />
       <View style={styles.header}>
         <BookLink book_id={book_id} style={styles.link} />

@@ -11,7 +11,8 @@ import { ErrorText } from '#app/components/common/notice.jsx'
 import { ProgressBar } from '#app/components/common/progress-bar.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { plan_restore, restore_library } from '#app/journal/restore.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -35,7 +36,7 @@ const CountRow = ({ label, value }) => (
   </View>
 )
 
-export const RestoreDialog = ({ library_export, on_close }) => {
+export const RestoreDialog = ({ library_export, on_dismiss }) => {
   const context = useAppContext()
   const run_command = useCommand()
   const show_toast = useToast()
@@ -52,7 +53,7 @@ export const RestoreDialog = ({ library_export, on_close }) => {
     const { is_ok } = await run_command(restore_library, { library_export, on_progress: set_progress })
     if (is_ok) {
       show_toast({ message: 'Your library is restored' })
-      return on_close()
+      return on_dismiss()
     }
     set_counts(count_changes())
     set_has_failed(true)
@@ -60,12 +61,23 @@ export const RestoreDialog = ({ library_export, on_close }) => {
   }
 
   if (progress !== null) {
-    return <Dialog title='Restoring…' message='Keep Flyleaf open.' on_dismiss={() => {}}><ProgressBar label='Restore progress' fraction={progress} /></Dialog>
+    return (
+      <Dialog title='Restoring…' message='Keep Flyleaf open.' on_dismiss={() => {}}>
+        <ProgressBar label='Restore progress' fraction={progress} />
+      </Dialog>
+    )
   }
 
   if (count_names.length === 0) {
-    const actions = <Button label='Done' on_press={on_close} />
-    return <Dialog title='Nothing to restore' message='Everything in this export is already in your library.' actions={actions} on_dismiss={on_close} />
+    const actions = <Button label='Done' on_press={on_dismiss} />
+    return (
+      <Dialog
+        title='Nothing to restore'
+        message='Everything in this export is already in your library.'
+        actions={actions}
+        on_dismiss={on_dismiss}
+      />
+    )
   }
 
   return (
@@ -74,19 +86,25 @@ export const RestoreDialog = ({ library_export, on_close }) => {
       message={`Exported ${format_date_time(library_export.exportedAt)}. It adds the following, and overwrites nothing newer.`}
       confirm_label={has_failed ? 'Try again' : 'Restore'}
       on_confirm={run_restore}
-      on_dismiss={on_close}
+      on_dismiss={on_dismiss}
     >
       {has_failed && <ErrorText message='The restore stopped part of the way through. Nothing was lost, and trying again adds the rest.' />}
       <View>
         {count_names.map((name) => (
-          <CountRow key={name} label={COUNT_LABELS[name]} value={(name === 'listened_ms' ? format_duration : format_integer)(counts[name])} />
+          <CountRow
+            key={name}
+            label={COUNT_LABELS[name]}
+            value={(name === 'listened_ms' ? format_duration : format_integer)(counts[name])}
+          />
         ))}
       </View>
       {has_known_books && counts.bookmarks + counts.quotes > 0 && (
         <Text variant='secondary' color='text_muted'>This includes any bookmarks and quotes that you have deleted since the export.</Text>
       )}
       {counts.new_books + counts.returning_books > 0 && (
-        <Text variant='secondary' color='text_muted'>An export holds no audio. Import a book’s files again to carry on where you left off.</Text>
+        <Text variant='secondary' color='text_muted'>
+          An export holds no audio. Import a book’s files again to carry on where you left off.
+        </Text>
       )}
     </ConfirmDialog>
   )

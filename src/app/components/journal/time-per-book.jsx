@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 
-import { format_duration, format_integer } from '#app/common/format.js'
+import { format_duration, format_integer, format_percent } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Segments } from '#app/components/common/segments.jsx'
@@ -25,7 +25,7 @@ const BookTimeRow = ({ book_id, listened_ms }) => {
   const { storage } = useAppContext()
   const book = useRecord('books', book_id)
   const position_ms = useRecord('positions', book_id)?.positionMs ?? 0
-  const progress_label = book === null ? 'Unfinished' : `${Math.floor(100 * get_progress_fraction({ book, position_ms }))}% through`
+  const progress_label = book === null ? 'Unfinished' : `${format_percent(get_progress_fraction({ book, position_ms }))} through`
   return (
     <View style={styles.row}>
       <BookLink book_id={book_id} />
@@ -42,7 +42,9 @@ export const TimePerBook = ({ book_totals }) => {
   const [filter, set_filter] = useState('all')
   const [row_count, set_row_count] = useState(INITIAL_ROW_COUNT)
   const totals = filter === 'all' ? book_totals : book_totals.filter(({ book_id }) => !is_book_finished({ storage, book_id }))
-  const empty_message = book_totals.length === 0 ? 'Play a book, and the time that you spend with it adds up here.' : 'You have finished every book that you started.'
+  const empty_message = book_totals.length === 0
+    ? 'Play a book, and the time that you spend with it adds up here.'
+    : 'You have finished every book that you started.'
 
   return (
     <Section label='Time per book' count={format_integer(totals.length)}>

@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { format_duration } from '#app/common/format.js'
+import { clamp_number } from '#app/common/ranges.js'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useTokens } from '#app/hooks/use-styles.js'
@@ -58,7 +59,10 @@ export const WeeklyChart = ({ weeks }) => {
     `${index === last_index ? 'This week' : `Week of ${format(start_ms, 'd MMM')}`}: ${format_duration(listened_ms)}`
   ))
 
-  const select_week = ({ nativeEvent }) => set_selected_index(Math.min(last_index, Math.max(0, Math.floor(nativeEvent.locationX / width * weeks.length))))
+  const select_week = ({ nativeEvent }) => {
+    const index = Math.floor(nativeEvent.locationX / width * weeks.length)
+    set_selected_index(clamp_number(index, { min: 0, max: last_index }))
+  }
 
   return (
     <Section label={`Last ${weeks.length} weeks`} content_style={styles.chart}>

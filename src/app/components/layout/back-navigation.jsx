@@ -29,7 +29,9 @@ export const BackNavigation = ({ tab_path, stack_depth, has_back_swipe, children
 
   return (
     <BackHandlersContext value={back_handlers}>
-      {Platform.OS === 'ios' ? <EdgeSwipe is_enabled={has_back_swipe && stack_depth > 0} on_swipe={go_back}>{children}</EdgeSwipe> : children}
+      {Platform.OS === 'ios'
+        ? <EdgeSwipe is_enabled={has_back_swipe && stack_depth > 0} on_swipe={go_back}>{children}</EdgeSwipe>
+        : children}
     </BackHandlersContext>
   )
 }

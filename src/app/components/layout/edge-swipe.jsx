@@ -21,7 +21,11 @@ export const EdgeSwipe = ({ is_enabled, on_swipe, children }) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const [distance] = useState(() => new Animated.Value(0))
-  const translateX = distance.interpolate({ inputRange: [0, MIN_DISTANCE_PT], outputRange: [-TOUCH_TARGET_PT, insets.left], extrapolate: 'clamp' })
+  const translateX = distance.interpolate({
+    inputRange: [0, MIN_DISTANCE_PT],
+    outputRange: [-TOUCH_TARGET_PT, insets.left],
+    extrapolate: 'clamp'
+  })
 
   const gesture = Gesture.Pan()
     .withTestId('edge-swipe')
@@ -40,7 +44,9 @@ export const EdgeSwipe = ({ is_enabled, on_swipe, children }) => {
     <GestureDetector gesture={gesture}>
       <View onAccessibilityEscape={() => on_swipe()} style={styles.fill}>
         {children}
-        <Animated.View style={[styles.arrow, { transform: [{ translateX }] }]}><Icon icon={ArrowLeftIcon} color='on_accent' /></Animated.View>
+        <Animated.View style={[styles.arrow, { transform: [{ translateX }] }]}>
+          <Icon icon={ArrowLeftIcon} color='on_accent' />
+        </Animated.View>
       </View>
     </GestureDetector>
   )

@@ -2,7 +2,7 @@
 
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
 import { useState } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNavigate } from 'react-router-native'
 
@@ -12,18 +12,10 @@ import { ScopeHeading } from '#app/components/common/focus-scope.jsx'
 import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
 import { BarTextScale } from '#app/components/common/text.jsx'
 import { useBackPress } from '#app/hooks/use-back-press.js'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { useWindowClass } from '#app/hooks/use-window-class.js'
-import { CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
-
-/** Returns the `content_width` of a page and the `margin_style` that centers it; a list puts that in its `contentContainerStyle`. */
-export const usePageLayout = ({ is_wide = false } = {}) => {
-  const { width } = useWindowDimensions()
-  const insets = useSafeAreaInsets()
-  const min_margin = SPACE.md + Math.max(insets.left, insets.right)
-  const margin = is_wide ? min_margin : Math.max(min_margin, (width - CONTENT_MAX_WIDTH_PT) / 2)
-  return { content_width: width - 2 * margin, margin_style: { paddingHorizontal: margin } }
-}
+import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 const BackButton = ({ has_unsaved_changes }) => {
   const navigate = useNavigate()
@@ -43,7 +35,9 @@ const BackButton = ({ has_unsaved_changes }) => {
  * With `is_scrollable` false, `children` fill the page without margins and bring their own list (see `usePageLayout`).
  * With `has_unsaved_changes`, going back asks first.
  */
-export const Page = ({ title, actions, footer, has_back_button = false, has_unsaved_changes = false, is_scrollable = true, is_wide = false, scroll_ref, children }) => {
+export const Page = ({
+  title, actions, footer, has_back_button = false, has_unsaved_changes = false, is_scrollable = true, is_wide = false, scroll_ref, children
+}) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { margin_style } = usePageLayout({ is_wide })

@@ -9,6 +9,7 @@ import { matchRoutes, useRoutes } from 'react-router-native'
 import { FocusScope } from '#app/components/common/focus-scope.jsx'
 import { OverlayStackContext } from '#app/components/common/overlay.jsx'
 import { MiniPlayer } from '#app/components/player/mini-player.jsx'
+import { useDoubleTapGuard } from '#app/hooks/use-double-tap-guard.jsx'
 import { useKeyboardVisible } from '#app/hooks/use-keyboard-visible.js'
 import { ScreenActiveContext } from '#app/hooks/use-screen-active.js'
 import { useScreenStack } from '#app/hooks/use-screen-stack.js'
@@ -17,7 +18,6 @@ import { BackNavigation } from './back-navigation.jsx'
 import { Layer } from './layer.jsx'
 import { TabBar } from './tab-bar.jsx'
 import { Toast, useToastLifetime } from './toast.jsx'
-import { useDoubleTapGuard } from './use-double-tap-guard.jsx'
 
 const Screen = memo(function Screen ({ screen_routes, location, is_active }) {
   return (

@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNavigate } from 'react-router-native'
 
 import { Icon } from '#app/components/common/icon.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarText } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { ROUTES } from '#app/routes.js'
 import { useWindowClass } from '#app/hooks/use-window-class.js'
-import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { ROUTES } from '#app/routes.js'
+import { CONTENT_MAX_WIDTH_PT, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 const TABS = [
   { label: 'Shelf', path: ROUTES.shelf, icon: LibraryIcon },
@@ -35,9 +35,16 @@ export const TabBar = ({ tab_path }) => {
           const is_selected = path === tab_path
           const color = is_selected ? 'accent' : 'text_muted'
           return (
-            <Touchable key={path} role='tab' label={label} aria-selected={is_selected} on_press={() => navigate(path, { replace: true })} style={tab_style}>
+            <Touchable
+              key={path}
+              role='tab'
+              label={label}
+              aria-selected={is_selected}
+              on_press={() => navigate(path, { replace: true })}
+              style={tab_style}
+            >
               <Icon icon={icon} color={color} />
-              <Text variant={is_selected ? 'caption_strong' : 'caption'} color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{label}</Text>
+              <BarText variant={is_selected ? 'caption_strong' : 'caption'} color={color} numberOfLines={1}>{label}</BarText>
             </Touchable>
           )
         })}
@@ -49,7 +56,14 @@ export const TabBar = ({ tab_path }) => {
 const useStyles = create_styles_hook((tokens) => ({
   bar: { alignItems: 'center', backgroundColor: tokens.background_inset },
   tabs: { width: '100%', maxWidth: CONTENT_MAX_WIDTH_PT, flexDirection: 'row' },
-  tab: { flexGrow: 1, minHeight: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
+  tab: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.sm
+  },
   equal_tab: { flexBasis: 0 },
   compact_tab: { flexDirection: 'row', gap: SPACE.sm }
 }))

@@ -6,13 +6,14 @@ import { useEffect, useState } from 'react'
 
 import { format_position } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
-import { ConfirmDialog, DiscardDialog } from '#app/components/common/dialog.jsx'
+import { FormDialog } from '#app/components/common/dialog.jsx'
 import { ErrorText } from '#app/components/common/notice.jsx'
 import { TextField } from '#app/components/common/text-field.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
 import { usePlayback, usePlaybackCommands } from '#app/hooks/use-playback.js'
 import { useRecord } from '#app/hooks/use-storage.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { get_note_text, save_note, validate_note_text } from '#app/journal/notes.js'
 import { find_chapter } from '#app/playback/timeline.js'
 
@@ -35,15 +36,15 @@ const ReplayButton = ({ book_id, position_ms }) => {
   )
 }
 
-export const NoteEditor = ({ kind, note, book_id = note.bookId, position_ms = note.positionMs, on_close }) => {
+export const NoteEditor = ({ kind, note, book_id = note.bookId, position_ms = note.positionMs, on_dismiss }) => {
   const { playback } = useAppContext()
   const run_command = useCommand()
   const show_toast = useToast()
   const has_audio = useRecord('books', book_id)?.hasAudio
   const chapter = find_chapter({ chapters: useRecord('chapters', book_id), position_ms })
-  const [text, set_text] = useState(get_note_text({ kind, note }))
+  const stored_text = get_note_text({ kind, note })
+  const [text, set_text] = useState(stored_text)
   const [has_submitted, set_has_submitted] = useState(false)
-  const [is_confirming, set_is_confirming] = useState(false)
   const { field_label, placeholder, saved_message } = TEXTS_BY_KIND[kind]
   const error = validate_note_text({ kind, text })
 
@@ -55,18 +56,17 @@ export const NoteEditor = ({ kind, note, book_id = note.bookId, position_ms = no
     const { is_ok } = await run_command(save_note, { kind, book_id, note_id: note?.id, position_ms, text })
     if (!is_ok) return
     show_toast({ message: saved_message })
-    on_close()
+    on_dismiss()
   }
 
-  if (is_confirming) return <DiscardDialog on_confirm={on_close} on_dismiss={() => set_is_confirming(false)} />
-
   return (
-    <ConfirmDialog
+    <FormDialog
       title={`${note ? 'Edit' : 'New'} ${kind}`}
       message={[format_position(position_ms), chapter?.title].filter(Boolean).join(' · ')}
       confirm_label='Save'
+      has_unsaved_changes={text.trim() !== stored_text.trim()}
       on_confirm={save_text}
-      on_dismiss={() => text.trim() === get_note_text({ kind, note }).trim() ? on_close() : set_is_confirming(true)}
+      on_dismiss={on_dismiss}
     >
       <TextField
         label={field_label}
@@ -78,6 +78,6 @@ export const NoteEditor = ({ kind, note, book_id = note.bookId, position_ms = no
         autoFocus={kind === 'quote' || Boolean(note)}
       />
       {kind === 'quote' && has_audio && position_ms > 0 && <ReplayButton book_id={book_id} position_ms={position_ms} />}
-    </ConfirmDialog>
+    </FormDialog>
   )
 }

@@ -50,9 +50,15 @@ export const NoteRow = ({ kind, note }) => {
           <Text variant='secondary' color='text_muted' style={styles.location_text}>{location}</Text>
         </View>
       </Touchable>
-      <IconButton icon={EllipsisIcon} size={20} color='text_muted' label={`Options for ${kind} at ${location}`} on_press={() => set_overlay('menu')} />
+      <IconButton
+        icon={EllipsisIcon}
+        size={20}
+        color='text_muted'
+        label={`Options for ${kind} at ${location}`}
+        on_press={() => set_overlay('menu')}
+      />
       {overlay === 'menu' && <ActionMenu title={text} items={menu_items} on_dismiss={close_overlay} />}
-      {overlay === 'editor' && <NoteEditor kind={kind} note={note} on_close={close_overlay} />}
+      {overlay === 'editor' && <NoteEditor kind={kind} note={note} on_dismiss={close_overlay} />}
       {overlay === 'confirmation' && (
         <ConfirmDialog
           title={`Delete this ${kind}?`}

@@ -1,6 +1,7 @@
 // The loaded book's chapters: all of them in a sheet, and those around the current one on an upright tablet.
 
 import { format_integer } from '#app/common/format.js'
+import { get_slice_start } from '#app/common/ranges.js'
 import { ChapterRow } from '#app/components/book/chapter-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Sheet } from '#app/components/common/sheet.jsx'
@@ -37,13 +38,13 @@ export const ChapterSheet = ({ on_dismiss }) => {
       render_row={(_, index) => <JumpRow chapters={chapters} chapter_index={chapter_index} index={index} on_jump={close_sheet} />}
     />
   )
-  return <Sheet title='Chapters' on_close={on_dismiss}>{render_list}</Sheet>
+  return <Sheet title='Chapters' on_dismiss={on_dismiss}>{render_list}</Sheet>
 }
 
 export const NearbyChapters = ({ style }) => {
   const styles = useStyles()
   const { chapters, chapter_index, chapter } = useCurrentChapter()
-  const first_index = Math.max(0, Math.min(chapter_index - 1, chapters.length - NEARBY_CHAPTER_COUNT))
+  const first_index = get_slice_start({ index: chapter_index, slice_length: NEARBY_CHAPTER_COUNT, item_count: chapters.length })
   return chapter && (
     <Section label='Chapters' count={format_integer(chapters.length)} style={style} content_style={styles.section_content}>
       {chapters.slice(first_index, first_index + NEARBY_CHAPTER_COUNT).map(({ id }, offset) => (

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import { format_date_time, format_position } from '#app/common/format.js'
 import { Placeholder } from '#app/components/common/placeholder.jsx'
 import { Sheet } from '#app/components/common/sheet.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarText, Text } from '#app/components/common/text.jsx'
 import { usePlaybackCommands } from '#app/hooks/use-playback.js'
 import { useRecord } from '#app/hooks/use-storage.js'
-import { find_chapter } from '#app/playback/timeline.js'
 import { useWindowClass } from '#app/hooks/use-window-class.js'
-import { BAR_MAX_FONT_SCALE, SPACE } from '#app/styles/metrics.js'
+import { find_chapter } from '#app/playback/timeline.js'
+import { SPACE } from '#app/styles/metrics.js'
 
 import { SheetList, SheetRow } from './sheet-list.jsx'
 
@@ -30,7 +30,7 @@ const REASON_LABELS = {
 const HistoryLine = ({ left_text, right_text, left_variant, right_variant, color }) => (
   <View style={styles.line}>
     <Text variant={left_variant} color={color} numberOfLines={1} style={styles.fill}>{left_text}</Text>
-    <Text variant={right_variant} color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{right_text}</Text>
+    <BarText variant={right_variant} color={color}>{right_text}</BarText>
   </View>
 )
 
@@ -70,7 +70,12 @@ export const HistorySheet = ({ book, on_dismiss }) => {
       return_to_position({ book_id: book.id, position_ms: entry.positionMs })
       close_sheet()
     }
-    return <SheetList items={entries} render_row={(entry) => <HistoryRow entry={entry} chapters={chapters} on_press={() => select_entry(entry)} />} />
+    return (
+      <SheetList
+        items={entries}
+        render_row={(entry) => <HistoryRow entry={entry} chapters={chapters} on_press={() => select_entry(entry)} />}
+      />
+    )
   }
 
   const render_placeholder = () => (
@@ -79,7 +84,7 @@ export const HistorySheet = ({ book, on_dismiss }) => {
     </View>
   )
 
-  return <Sheet title='Position history' on_close={on_dismiss}>{entries.length > 0 ? render_list : render_placeholder}</Sheet>
+  return <Sheet title='Position history' on_dismiss={on_dismiss}>{entries.length > 0 ? render_list : render_placeholder}</Sheet>
 }
 
 const styles = StyleSheet.create({

@@ -7,9 +7,10 @@ import QuoteIcon from 'lucide-react-native/icons/quote'
 import { View } from 'react-native'
 
 import { format_speed } from '#app/common/format.js'
+import { ArtworkOverlay } from '#app/components/common/artwork-overlay.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { ArtworkOverlay, Touchable } from '#app/components/common/touchable.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
 import { NoteEditor } from '#app/components/notes/note-editor.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useDialog } from '#app/hooks/use-dialog.js'
@@ -23,8 +24,6 @@ import { SpeedDialog } from './speed-dialog.jsx'
 
 // Up to this scale, the five captions share a row on a small phone.
 const MAX_FONT_SCALE = 1.15
-
-const NoteDialog = ({ on_dismiss, ...props }) => <NoteEditor {...props} on_close={on_dismiss} />
 
 const Tool = ({ label, caption = label, children, ...props }) => {
   const styles = useStyles()
@@ -45,7 +44,7 @@ export const PlayerTools = ({ book }) => {
   const { chapter } = useCurrentChapter()
   const { dialog, open_dialog } = useDialog()
 
-  const add_note = (kind) => open_dialog(NoteDialog, { kind, book_id: book.id, position_ms: playback.capture_position() })
+  const add_note = (kind) => open_dialog(NoteEditor, { kind, book_id: book.id, position_ms: playback.capture_position() })
 
   return (
     <View style={styles.row}>
@@ -53,7 +52,9 @@ export const PlayerTools = ({ book }) => {
         <Text variant='strong' maxFontSizeMultiplier={MAX_FONT_SCALE}>{speed_text}</Text>
       </Tool>
       {chapter && <Tool label='Chapters' on_press={() => open_dialog(ChapterSheet)}><Icon icon={ListOrderedIcon} /></Tool>}
-      <Tool label='Sleep timer' caption='Sleep' on_press={() => open_dialog(SleepDialog)}><Icon icon={MoonIcon} is_filled={has_sleep_timer} /></Tool>
+      <Tool label='Sleep timer' caption='Sleep' on_press={() => open_dialog(SleepDialog)}>
+        <Icon icon={MoonIcon} is_filled={has_sleep_timer} />
+      </Tool>
       <Tool label='Add bookmark' caption='Bookmark' on_press={() => add_note('bookmark')}><Icon icon={BookmarkPlusIcon} /></Tool>
       <Tool label='Add quote' caption='Quote' on_press={() => add_note('quote')}><Icon icon={QuoteIcon} /></Tool>
       {dialog}

@@ -3,30 +3,30 @@ import { View } from 'react-native'
 
 import { IconButton } from '#app/components/common/button.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarText } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { BAR_MAX_FONT_SCALE, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
-
-const PromptText = (props) => <Text maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} {...props} />
+import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
 const PromptAction = ({ label, on_press, style }) => {
   const styles = useStyles()
   return (
     <Touchable label={label} on_press={on_press} style={[styles.action, style]}>
-      <PromptText variant='secondary_strong' style={styles.action_label}>{label}</PromptText>
+      <BarText variant='secondary_strong' style={styles.action_label}>{label}</BarText>
     </Touchable>
   )
 }
 
 /** A compact message on the player's display. `actions` and `inline_action` are `{ label, on_press }`. */
-export const Prompt = ({ icon, message, role = 'status', actions = [], inline_action, dismiss_label = 'Dismiss notice', on_dismiss, style }) => {
+export const Prompt = ({
+  icon, message, role = 'status', actions = [], inline_action, dismiss_label = 'Dismiss notice', on_dismiss, style
+}) => {
   const styles = useStyles()
   return (
     <View style={[styles.prompt, style]}>
       <View style={styles.message_row}>
         <Icon icon={icon} size={18} />
-        <PromptText role={role} aria-live={role === 'timer' ? 'off' : 'polite'} variant='secondary' style={styles.message}>{message}</PromptText>
+        <BarText role={role} aria-live={role === 'timer' ? 'off' : 'polite'} variant='secondary' style={styles.message}>{message}</BarText>
         {inline_action && <PromptAction {...inline_action} />}
         {on_dismiss && <IconButton icon={XIcon} size={18} label={dismiss_label} on_press={on_dismiss} />}
       </View>

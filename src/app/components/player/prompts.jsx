@@ -8,13 +8,12 @@ import { useMemo } from 'react'
 import { useNavigate } from 'react-router-native'
 
 import { format_position } from '#app/common/format.js'
-import { usePlayback, usePlaybackCommands } from '#app/hooks/use-playback.js'
+import { usePlayback, usePlaybackCommands, useSleepStatus } from '#app/hooks/use-playback.js'
 import { useRecord, useRecords } from '#app/hooks/use-storage.js'
 import { find_next_in_series } from '#app/playback/next-in-series.js'
 import { get_book_path, ROUTES } from '#app/routes.js'
 
 import { Prompt } from './prompt.jsx'
-import { useSleepStatus } from './sleep-dialog.jsx'
 
 /** Returns the pending `offer` for `reason`, if any, and the functions that answer it. */
 const useOffer = ({ book, reason }) => {
@@ -46,11 +45,27 @@ export const SleepPrompt = ({ book }) => {
   const { offer, accept_offer, decline_offer } = useOffer({ book, reason: 'sleepTimer' })
   if (status !== null) {
     const action = { label: '+5 min', on_press: extend_sleep_timer }
-    return <Prompt role='timer' icon={MoonIcon} message={status} inline_action={action} dismiss_label='Turn off the timer' on_dismiss={cancel_sleep_timer} />
+    return (
+      <Prompt
+        role='timer'
+        icon={MoonIcon}
+        message={status}
+        inline_action={action}
+        dismiss_label='Turn off the timer'
+        on_dismiss={cancel_sleep_timer}
+      />
+    )
   }
   if (offer === undefined) return null
   const actions = [{ label: 'Back to where the timer started', on_press: accept_offer }]
-  return <Prompt icon={MoonIcon} message={`Sleep timer ran from ${format_position(offer.positionMs)}.`} actions={actions} on_dismiss={decline_offer} />
+  return (
+    <Prompt
+      icon={MoonIcon}
+      message={`Sleep timer ran from ${format_position(offer.positionMs)}.`}
+      actions={actions}
+      on_dismiss={decline_offer}
+    />
+  )
 }
 
 export const FinishPrompt = ({ book, ...props }) => {

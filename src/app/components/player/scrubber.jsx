@@ -4,22 +4,25 @@ import { useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { format_position } from '#app/common/format.js'
+import { clamp_fraction } from '#app/common/ranges.js'
+import { get_adjustable_props } from '#app/components/common/adjustable-props.js'
 import { ProgressBar } from '#app/components/common/progress-bar.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarText } from '#app/components/common/text.jsx'
 import { useCurrentChapter, usePlayback, usePlaybackCommands, useTimeLeft } from '#app/hooks/use-playback.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { BAR_MAX_FONT_SCALE, SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
+import { SPACE, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
-
-/** Returns `drag`, null or `{ range, position_ms }`, and the props of the track. A drag keeps its range if the chapter changes meanwhile. */
+/**
+ * Returns `drag`, null or `{ range, position_ms }`, and the props of the track.
+ * A drag keeps its range if the chapter changes meanwhile.
+ */
 const useScrubGesture = ({ range, on_seek }) => {
   const [drag, set_drag] = useState(null)
   const gesture_ref = useRef({ width: 1 })
 
   const measure_drag = ({ nativeEvent }) => {
     const { left, width, range } = gesture_ref.current
-    const fraction = Math.min(1, Math.max(0, (nativeEvent.pageX - left) / width))
+    const fraction = clamp_fraction((nativeEvent.pageX - left) / width)
     return { range, position_ms: Math.min(range.endMs - 1, Math.round(range.startMs + fraction * (range.endMs - range.startMs))) }
   }
 
@@ -43,8 +46,6 @@ const useScrubGesture = ({ range, on_seek }) => {
   return { drag, track_props }
 }
 
-const TimeLabel = ({ text, ...props }) => <Text variant='secondary' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} {...props}>{text}</Text>
-
 export const Scrubber = ({ book }) => {
   const styles = useStyles()
   const { jump_to_position, skip_back, skip_forward } = usePlaybackCommands()
@@ -60,47 +61,29 @@ export const Scrubber = ({ book }) => {
   const length_sec = Math.floor(length_ms / 1000)
   const elapsed_sec = Math.floor(elapsed_ms / 1000)
 
-  const key_actions = {
-    ArrowLeft: skip_back,
-    ArrowDown: skip_back,
-    ArrowRight: skip_forward,
-    ArrowUp: skip_forward,
-    Home: () => seek_to(range.startMs),
-    End: () => seek_to(range.endMs - 1)
-  }
-
-  const handle_key = (event) => {
-    const run_action = key_actions[event.nativeEvent.key]
-    if (run_action === undefined) return
-    event.preventDefault()
-    run_action()
-  }
+  const adjustable_props = get_adjustable_props({
+    label: 'Position',
+    value: elapsed_sec,
+    max_value: length_sec,
+    value_text: `${format_position(elapsed_ms)} of ${format_position(length_ms)}`,
+    actions: {
+      increment: skip_forward,
+      decrement: skip_back,
+      minimize: () => seek_to(range.startMs),
+      maximize: () => seek_to(range.endMs - 1)
+    }
+  })
 
   return (
     <View style={styles.scrubber}>
-      <View
-        {...track_props}
-        accessible
-        // VoiceOver cannot adjust `role='slider'`.
-        accessibilityRole='adjustable'
-        tabIndex={0}
-        aria-label='Position'
-        aria-valuemin={0}
-        aria-valuemax={length_sec}
-        aria-valuenow={elapsed_sec}
-        aria-valuetext={`${format_position(elapsed_ms)} of ${format_position(length_ms)}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'increment' ? skip_forward() : skip_back()}
-        onKeyDown={handle_key}
-        style={styles.track}
-      >
+      <View {...track_props} {...adjustable_props} style={styles.track}>
         <ProgressBar fraction={elapsed_ms / length_ms} />
         <View style={[styles.thumb, drag && styles.dragged_thumb, { left: `${100 * elapsed_ms / length_ms}%` }]} />
       </View>
       <View style={styles.labels}>
-        <TimeLabel text={format_position(elapsed_ms)} />
-        <TimeLabel text={time_left} color='text_muted' style={styles.time_left} />
-        <TimeLabel text={`-${format_position((length_sec - elapsed_sec) * 1000)}`} />
+        <BarText variant='secondary'>{format_position(elapsed_ms)}</BarText>
+        <BarText variant='secondary' color='text_muted' style={styles.time_left}>{time_left}</BarText>
+        <BarText variant='secondary'>{`-${format_position((length_sec - elapsed_sec) * 1000)}`}</BarText>
       </View>
     </View>
   )
@@ -109,7 +92,14 @@ export const Scrubber = ({ book }) => {
 const useStyles = create_styles_hook((tokens) => ({
   scrubber: { userSelect: 'none' },
   track: { height: TOUCH_TARGET_PT, justifyContent: 'center', cursor: 'pointer', pointerEvents: 'box-only' },
-  thumb: { position: 'absolute', width: 8, height: 20, marginLeft: -4, backgroundColor: tokens.accent, boxShadow: `0 0 8px ${tokens.glow}` },
+  thumb: {
+    position: 'absolute',
+    width: 8,
+    height: 20,
+    marginLeft: -4,
+    backgroundColor: tokens.accent,
+    boxShadow: `0 0 8px ${tokens.glow}`
+  },
   dragged_thumb: { height: 32 },
   labels: { flexDirection: 'row', gap: SPACE.sm, marginTop: -SPACE.sm, pointerEvents: 'none' },
   time_left: { flex: 1, textAlign: 'center' }

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { FlatList } from 'react-native-actions-sheet'
 
+import { get_slice_start } from '#app/common/ranges.js'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { useFixedRowHeight } from '#app/hooks/use-window-class.js'
@@ -18,7 +19,12 @@ export const SheetList = ({ items, centered_index = 0, render_row }) => {
   const row_height = useFixedRowHeight()
   const height = Math.min(items.length * row_height, useWindowDimensions().height * MAX_HEIGHT_FRACTION)
   const whole_row_count = Math.floor(height / row_height)
-  const [initial_index] = useState(Math.max(0, Math.min(centered_index - Math.floor(whole_row_count / 2), items.length - whole_row_count)))
+  const [initial_index] = useState(get_slice_start({
+    index: centered_index,
+    leading_count: Math.floor(whole_row_count / 2),
+    slice_length: whole_row_count,
+    item_count: items.length
+  }))
 
   return (
     <FlatList
@@ -35,5 +41,12 @@ export const SheetList = ({ items, centered_index = 0, render_row }) => {
 }
 
 const useStyles = create_styles_hook((tokens) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SPACE.md, borderBottomWidth: 1, borderColor: tokens.border }
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: tokens.border
+  }
 }))

@@ -1,17 +1,13 @@
 // Starts, extends or cancels the sleep timer. Choosing a length starts it.
 
-import { format_position } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
 import { ChoiceChips } from '#app/components/common/choice-chips.jsx'
 import { Dialog } from '#app/components/common/dialog.jsx'
-import { useCurrentChapter, usePlayback, usePlaybackCommands } from '#app/hooks/use-playback.js'
+import { useCurrentChapter, usePlaybackCommands, useSleepStatus } from '#app/hooks/use-playback.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { END_OF_CHAPTER, SLEEP_DURATIONS_MIN } from '#app/playback/limits.js'
 
 const DURATION_OPTIONS = SLEEP_DURATIONS_MIN.map((value) => ({ value, label: `${value} min` }))
-
-/** Returns the text that describes the running sleep timer, or null. */
-export const useSleepStatus = () => usePlayback(({ sleep_timer }) => sleep_timer && `Sleep in ${format_position(sleep_timer.remaining_ms)}`)
 
 export const SleepDialog = ({ on_dismiss }) => {
   const { start_sleep_timer, extend_sleep_timer, cancel_sleep_timer } = usePlaybackCommands()

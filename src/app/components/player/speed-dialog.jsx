@@ -36,8 +36,20 @@ export const SpeedDialog = ({ on_dismiss }) => {
     <Dialog title='Speed' actions={actions} on_dismiss={on_dismiss}>
       <SpeedField label='Speed for this book' description={useTimeLeft(book)} value={speed} on_change={set_speed} />
       <ButtonRow>
-        <Button label='Slower' icon={MinusIcon} is_disabled={speed <= MIN_SPEED_TENTHS / 10} on_press={() => set_speed(speed - 0.1)} style={styles.step} />
-        <Button label='Faster' icon={PlusIcon} is_disabled={speed >= MAX_SPEED_TENTHS / 10} on_press={() => set_speed(speed + 0.1)} style={styles.step} />
+        <Button
+          label='Slower'
+          icon={MinusIcon}
+          is_disabled={speed <= MIN_SPEED_TENTHS / 10}
+          on_press={() => set_speed(speed - 0.1)}
+          style={styles.step}
+        />
+        <Button
+          label='Faster'
+          icon={PlusIcon}
+          is_disabled={speed >= MAX_SPEED_TENTHS / 10}
+          on_press={() => set_speed(speed + 0.1)}
+          style={styles.step}
+        />
       </ButtonRow>
       <ChoiceChips label='Common speeds' options={PRESET_OPTIONS} min_width={36} value={speed} on_change={set_speed} />
     </Dialog>

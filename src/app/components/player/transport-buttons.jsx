@@ -22,7 +22,12 @@ export const PlayButton = ({ size, style }) => {
   const { toggle_playback } = usePlaybackCommands()
   const size_style = { width: size, height: size, borderRadius: size / 2 }
   return (
-    <Touchable borderless label={is_playing ? 'Pause' : 'Play'} on_press={toggle_playback} style={[styles.centered, styles.play_button, size_style, style]}>
+    <Touchable
+      borderless
+      label={is_playing ? 'Pause' : 'Play'}
+      on_press={toggle_playback}
+      style={[styles.centered, styles.play_button, size_style, style]}
+    >
       <Icon icon={is_playing ? PauseIcon : PlayIcon} size={size * 0.4} color='on_accent' is_filled />
     </Touchable>
   )
@@ -57,7 +62,13 @@ export const TransportButtons = ({ is_compact }) => {
       <PlayButton size={is_compact ? 64 : 78} style={styles.glow} />
       <SkipButton is_forward size={56} />
       {chapter && (
-        <IconButton icon={SkipForwardIcon} size={26} label='Next chapter' is_disabled={is_last_chapter} on_press={() => step_chapter({ direction: 1 })} />
+        <IconButton
+          icon={SkipForwardIcon}
+          size={26}
+          label='Next chapter'
+          is_disabled={is_last_chapter}
+          on_press={() => step_chapter({ direction: 1 })}
+        />
       )}
     </View>
   )

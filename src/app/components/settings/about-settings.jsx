@@ -7,8 +7,16 @@ import { Section } from '#app/components/common/section.jsx'
 
 export const AboutSettings = () => (
   <Section label='About Flyleaf'>
-    <ListRow icon={LockOpenIcon} title='Your own audiobooks' description='Flyleaf plays only DRM-free files. It does not unlock protected audiobooks or give access to subscriptions.' />
+    <ListRow
+      icon={LockOpenIcon}
+      title='Your own audiobooks'
+      description='Flyleaf plays only DRM-free files. It does not unlock protected audiobooks or give access to subscriptions.'
+    />
     <Divider />
-    <ListRow icon={ShieldCheckIcon} title='Private' description='No account, no analytics and no crash reports. Your books and journal stay on this device.' />
+    <ListRow
+      icon={ShieldCheckIcon}
+      title='Private'
+      description='No account, no analytics and no crash reports. Your books and journal stay on this device.'
+    />
   </Section>
 )

@@ -8,7 +8,13 @@ export const AppearanceSettings = () => {
   const { settings, update_settings } = useSettings()
   return (
     <Section label='Appearance'>
-      <ChoiceChips label='Appearance' options={APPEARANCE_OPTIONS} min_width={64} value={settings.appearance} on_change={(appearance) => update_settings({ appearance })} />
+      <ChoiceChips
+        label='Appearance'
+        options={APPEARANCE_OPTIONS}
+        min_width={64}
+        value={settings.appearance}
+        on_change={(appearance) => update_settings({ appearance })}
+      />
     </Section>
   )
 }

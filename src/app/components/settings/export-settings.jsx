@@ -9,14 +9,22 @@ import { Dialog } from '#app/components/common/dialog.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { RestoreDialog } from '#app/components/journal/restore-dialog.jsx'
-import { useExportActions } from '#app/components/journal/use-export-actions.js'
 import { useAppContext } from '#app/hooks/use-app-context.js'
+import { useExportActions } from '#app/hooks/use-export-actions.js'
 import { useTokens } from '#app/hooks/use-styles.js'
 import { pick_library_export } from '#app/journal/pick-export.js'
 
 const ActionRow = ({ label, is_busy, ...props }) => {
   const { accent } = useTokens()
-  return <ListRow {...props} title={label} aria-busy={is_busy} is_disabled={is_busy} trailing={is_busy && <ActivityIndicator aria-hidden color={accent} />} />
+  return (
+    <ListRow
+      {...props}
+      title={label}
+      aria-busy={is_busy}
+      is_disabled={is_busy}
+      trailing={is_busy && <ActivityIndicator aria-hidden color={accent} />}
+    />
+  )
 }
 
 const RestoreRow = () => {
@@ -38,7 +46,7 @@ const RestoreRow = () => {
         is_busy={is_reading}
         on_press={pick_export}
       />
-      {library_export && <RestoreDialog library_export={library_export} on_close={close_dialog} />}
+      {library_export && <RestoreDialog library_export={library_export} on_dismiss={close_dialog} />}
       {error && (
         <Dialog
           title='This file cannot be restored'

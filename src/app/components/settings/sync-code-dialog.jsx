@@ -7,17 +7,17 @@ import { Button } from '#app/components/common/button.jsx'
 import { Dialog } from '#app/components/common/dialog.jsx'
 import { ErrorText } from '#app/components/common/notice.jsx'
 import { LoadingPlaceholder } from '#app/components/common/placeholder.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarText, Text } from '#app/components/common/text.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
-import { useToast } from '#app/hooks/use-command.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
-import { BAR_MAX_FONT_SCALE, SPACE } from '#app/styles/metrics.js'
+import { useToast } from '#app/hooks/use-toast.js'
+import { SPACE } from '#app/styles/metrics.js'
 import { format_pairing_code } from '#app/sync/link-commands.js'
 
 const PairingCode = ({ code }) => (
   <>
     <Text color='text_muted'>On your other device, turn on position sync in Settings and enter this code.</Text>
-    <Text selectable variant='strong' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={useStyles().code}>{format_pairing_code(code)}</Text>
+    <BarText selectable variant='strong' style={useStyles().code}>{format_pairing_code(code)}</BarText>
     <Text variant='secondary' color='text_muted'>It works once, within 10 minutes.</Text>
   </>
 )
@@ -60,5 +60,12 @@ export const ShowCodeDialog = ({ on_dismiss }) => {
 }
 
 const useStyles = create_styles_hook((tokens) => ({
-  code: { paddingVertical: SPACE.md, backgroundColor: tokens.background_inset, fontSize: 27, lineHeight: 34, letterSpacing: 1, textAlign: 'center' }
+  code: {
+    paddingVertical: SPACE.md,
+    backgroundColor: tokens.background_inset,
+    fontSize: 27,
+    lineHeight: 34,
+    letterSpacing: 1,
+    textAlign: 'center'
+  }
 }))

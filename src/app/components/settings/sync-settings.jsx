@@ -44,7 +44,12 @@ export const SyncSettings = () => {
       {registration.serverUrl !== null && (
         <>
           <Divider />
-          <ListRow icon={UnlinkIcon} color='error' title='Unlink this device' on_press={() => open_dialog(UnlinkDialog, { registration })} />
+          <ListRow
+            icon={UnlinkIcon}
+            color='error'
+            title='Unlink this device'
+            on_press={() => open_dialog(UnlinkDialog, { registration })}
+          />
         </>
       )}
       {dialog}

@@ -33,7 +33,9 @@ export const SyncStatus = ({ synced_at, can_sync }) => {
       leading={<Icon icon={icon} size={20} color={color} />}
       title={title}
       description={describe_status({ status, failure, synced_at })}
-      trailing={can_sync && <IconButton icon={RefreshIcon} size={18} label='Sync now' is_disabled={status === 'syncing'} on_press={sync.sync_now} />}
+      trailing={can_sync && (
+        <IconButton icon={RefreshIcon} size={18} label='Sync now' is_disabled={status === 'syncing'} on_press={sync.sync_now} />
+      )}
     />
   )
 }

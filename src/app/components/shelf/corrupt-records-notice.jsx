@@ -7,9 +7,10 @@ import { StyleSheet } from 'react-native'
 import { Button } from '#app/components/common/button.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
-import { useCommand, useToast } from '#app/hooks/use-command.js'
+import { useCommand } from '#app/hooks/use-command.js'
 import { useScreenActive } from '#app/hooks/use-screen-active.js'
 import { useRecord } from '#app/hooks/use-storage.js'
+import { useToast } from '#app/hooks/use-toast.js'
 import { describe_corrupt_keys } from '#app/storage/describe-corruption.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -21,7 +22,8 @@ export const CorruptRecordsNotice = () => {
   const show_toast = useToast()
   const is_active = useScreenActive()
   const dismissed_keys = useRecord('dismissed_corrupt_keys')
-  const keys = useSyncExternalStore(storage.subscribe_corrupt_keys, storage.list_corrupt_keys).filter((key) => !dismissed_keys.includes(key))
+  const corrupt_keys = useSyncExternalStore(storage.subscribe_corrupt_keys, storage.list_corrupt_keys)
+  const keys = corrupt_keys.filter((key) => !dismissed_keys.includes(key))
 
   const announce_key = useEffectEvent((key) => {
     if (is_active || dismissed_keys.includes(key)) return

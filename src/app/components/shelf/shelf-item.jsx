@@ -4,15 +4,16 @@ import { memo } from 'react'
 import { View } from 'react-native'
 
 import { format_author } from '#app/common/format.js'
+import { ArtworkOverlay } from '#app/components/common/artwork-overlay.jsx'
 import { BookCover } from '#app/components/common/cover.jsx'
 import { ProgressBar } from '#app/components/common/progress-bar.jsx'
-import { Text } from '#app/components/common/text.jsx'
+import { BarText, Text } from '#app/components/common/text.jsx'
 import { CheckMark } from '#app/components/common/toggles.jsx'
-import { ArtworkOverlay, Touchable } from '#app/components/common/touchable.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
 import { useBookProgress } from '#app/hooks/use-book-progress.js'
 import { create_styles_hook } from '#app/hooks/use-styles.js'
 import { format_progress, NO_AUDIO_LABEL } from '#app/library/progress-display.js'
-import { BAR_MAX_FONT_SCALE, SPACE } from '#app/styles/metrics.js'
+import { SPACE } from '#app/styles/metrics.js'
 
 import { PROGRESS_HEIGHT_PT } from './shelf-layout.js'
 
@@ -32,7 +33,7 @@ export const ShelfItem = memo(function ShelfItem ({ book, geometry, is_selected,
   const artwork = (
     <View style={{ width: cover_size }}>
       <BookCover book={book} size={cover_size} />
-      {is_grid && !book.hasAudio && <Text variant='caption' maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.badge}>{NO_AUDIO_LABEL}</Text>}
+      {is_grid && !book.hasAudio && <BarText variant='caption' style={styles.badge}>{NO_AUDIO_LABEL}</BarText>}
       {is_selecting && <View style={styles.check}><CheckMark is_checked={is_selected} /></View>}
     </View>
   )
@@ -70,5 +71,13 @@ const useStyles = create_styles_hook((tokens) => ({
   row_details: { flexDirection: 'column-reverse', gap: SPACE.xs },
   text: { textAlign: 'left' },
   check: { position: 'absolute', top: 0, right: 0, borderWidth: 2, borderColor: tokens.background },
-  badge: { position: 'absolute', right: 7, bottom: 7, left: 7, padding: SPACE.xs, textAlign: 'center', backgroundColor: tokens.background_inset }
+  badge: {
+    position: 'absolute',
+    right: 7,
+    bottom: 7,
+    left: 7,
+    padding: SPACE.xs,
+    textAlign: 'center',
+    backgroundColor: tokens.background_inset
+  }
 }))

@@ -1,5 +1,6 @@
-// The geometry of the shelf. Rows have a computed height, so the list can place any of them without measuring.
+// The geometry of the shelf. Rows have a computed height, so the list can position any of them without measuring.
 
+import { compute_columns } from '#app/styles/columns.js'
 import { SPACE, TEXT_VARIANTS } from '#app/styles/metrics.js'
 
 export const ITEM_GAP_PT = SPACE.md
@@ -17,11 +18,10 @@ const TEXT_HEIGHT_PT = 2 * TEXT_VARIANTS.secondary_strong.lineHeight + 2 * TEXT_
 export const compute_shelf_layout = ({ layout, content_width, font_scale, is_short = false }) => {
   // Cells widen with large text, at half its rate.
   const min_cell_width = MIN_CELL_WIDTH_PT[layout] * (is_short ? SHORT_WINDOW_CELL_SCALE : 1) * (1 + Math.max(1, font_scale)) / 2
-  const column_count = Math.max(1, Math.floor((content_width + ITEM_GAP_PT) / (min_cell_width + ITEM_GAP_PT)))
-  const width = (content_width - ITEM_GAP_PT * (column_count - 1)) / column_count
+  const { column_count, column_width } = compute_columns({ width: content_width, min_column_width: min_cell_width, gap: ITEM_GAP_PT })
   const details_height = Math.ceil(TEXT_HEIGHT_PT * font_scale) + PROGRESS_HEIGHT_PT + SPACE.xs
-  const cover_size = Math.min(width, MAX_GRID_COVER_SIZE_PT)
-  return layout === 'grid'
-    ? { is_grid: true, column_count, width, cover_size, height: Math.ceil(cover_size) + details_height + 3 * SPACE.sm }
-    : { is_grid: false, column_count, width, cover_size: LIST_COVER_SIZE_PT, height: Math.max(LIST_COVER_SIZE_PT, details_height) + 2 * SPACE.sm + 1 }
+  const is_grid = layout === 'grid'
+  const cover_size = is_grid ? Math.min(column_width, MAX_GRID_COVER_SIZE_PT) : LIST_COVER_SIZE_PT
+  const height = is_grid ? Math.ceil(cover_size) + details_height + 3 * SPACE.sm : Math.max(cover_size, details_height) + 2 * SPACE.sm + 1
+  return { is_grid, column_count, width: column_width, cover_size, height }
 }

@@ -3,7 +3,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { usePageLayout } from '#app/components/layout/page.jsx'
+import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useWindowClass } from '#app/hooks/use-window-class.js'
 import { SPACE } from '#app/styles/metrics.js'
 
@@ -51,7 +51,11 @@ export const ShelfList = ({ books, layout, scroll_key, selected_ids, controls, e
         windowSize={WINDOW_SIZE}
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'
-        ListHeaderComponent={<View onLayout={(event) => set_header_height(event.nativeEvent.layout.height)} style={styles.header}>{!has_fixed_controls && controls}</View>}
+        ListHeaderComponent={
+          <View onLayout={(event) => set_header_height(event.nativeEvent.layout.height)} style={styles.header}>
+            {!has_fixed_controls && controls}
+          </View>
+        }
         ListEmptyComponent={empty_state}
         contentContainerStyle={[styles.content, margin_style]}
       />

@@ -25,7 +25,9 @@ export const EmptyShelf = ({ on_import }) => (
 export const NoMatchingBooks = ({ query, filter, on_show_all }) => {
   const search_texts = {
     title: 'No books match',
-    message: filter === 'all' ? 'Try other words from the title, author, narrator or series.' : 'A filter is on, so only part of your shelf was searched.'
+    message: filter === 'all'
+      ? 'Try other words from the title, author, narrator or series.'
+      : 'A filter is on, so only part of your shelf was searched.'
   }
   return (
     <Placeholder {...(query.trim() === '' ? EMPTY_FILTER_TEXTS[filter] : search_texts)}>

@@ -17,7 +17,11 @@ const SORT_OPTIONS = [
 ]
 
 export const ShelfToolbar = ({ view, open_dialog, on_view_change, on_select, on_import }) => {
-  const sort_items = SORT_OPTIONS.map(({ sort, ...item }) => ({ ...item, is_checked: sort === view.sort, on_press: () => on_view_change({ sort }) }))
+  const sort_items = SORT_OPTIONS.map(({ sort, ...item }) => ({
+    ...item,
+    is_checked: sort === view.sort,
+    on_press: () => on_view_change({ sort })
+  }))
   return (
     <>
       <IconButton icon={SquareCheckIcon} label='Select books' on_press={on_select} />

@@ -4,10 +4,14 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useAppContext } from '#app/hooks/use-app-context.js'
 import { DOUBLE_TAP_INTERVAL_MS, TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 
-/** Spread `root_props` on a view that fills the window, render `tap_blocker` last in it, and call `block_second_tap` when its content changes. */
+import { useAppContext } from './use-app-context.js'
+
+/**
+ * Spread `root_props` on a view that fills the window, render `tap_blocker` last in it,
+ * and call `block_second_tap` when its content changes.
+ */
 export const useDoubleTapGuard = () => {
   const { clock } = useAppContext()
   const last_tap_ref = useRef(null)

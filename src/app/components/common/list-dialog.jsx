@@ -1,19 +1,19 @@
 import { FlatList, StyleSheet } from 'react-native'
 import { Divider } from 'react-native-paper'
 
-import { ButtonRow } from '#app/components/common/button.jsx'
-import { Overlay } from '#app/components/common/overlay.jsx'
-import { SheetHeader } from '#app/components/common/sheet.jsx'
-import { BarTextScale, Text } from '#app/components/common/text.jsx'
 import { SPACE } from '#app/styles/metrics.js'
+
+import { ButtonRow } from './button.jsx'
+import { Overlay } from './overlay.jsx'
+import { SheetHeader } from './sheet-header.jsx'
+import { BarTextScale, Text } from './text.jsx'
 
 const Separator = () => <Divider />
 
 /** A dialog around a virtualized list, open while it is mounted. Other props go to `FlatList`. */
 export const ListDialog = ({ title, message, actions, on_dismiss, ...list_props }) => (
   <Overlay label={title} is_bottom_aligned on_dismiss={on_dismiss}>
-    <SheetHeader title={title} on_close={on_dismiss} />
-    <Divider />
+    <SheetHeader title={title} on_dismiss={on_dismiss} />
     <FlatList
       tabIndex={0}
       initialNumToRender={20}
