@@ -60,7 +60,7 @@ export default [
         ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
         ...MISSING_STATICS.map((name) => ({ object: name.split('.')[0], property: name.split('.')[1], message: HERMES_MESSAGE }))],
       'no-restricted-syntax': ['error', ...PHONE_SYNTAX_BANS],
-      'react-native/no-raw-text': 'error'
+      'react-native/no-raw-text': ['error', { skip: ['BarText'] }]
     }
   },
   { files: ['src/app/**/*.{js,jsx}'], ignores: ['src/app/styles/**'], rules: { 'no-restricted-syntax': ['error', ...PHONE_SYNTAX_BANS, COLOR_BAN] } },

@@ -7,10 +7,10 @@ import axe from 'axe-core'
 
 import { TOUCH_TARGET_PT } from '#app/styles/metrics.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, open_tab, press_button } from '#test/support/browser.js'
+import { choose_menu_item, get_button, get_field, open_tab, press_button } from '#test/support/browser.js'
 import { choose_files, M4B_FIXTURE_PATH, open_import } from '#test/support/import-book.js'
 import { list_layout_problems } from '#test/support/layout-problems.js'
-import { choose_menu_item, get_shelf_book, seed_library } from '#test/support/library-screens.js'
+import { get_shelf_book, seed_library } from '#test/support/library-screens.js'
 import { tour_screens } from '#test/support/screen-tour.js'
 
 const { open_device } = await start_browser_suite()
@@ -74,12 +74,13 @@ test('the focused field and "Save" stay above a landscape keyboard', async () =>
       return [top + 1, bottom - 1].every((y) => element.contains(document.elementFromPoint(left + 1, y)))
     }
     const elements = [document.activeElement, ...document.querySelectorAll('[aria-label=Save]')]
-    return document.documentElement.matches('.keyboard-visible') && document.activeElement.matches('input, textarea') && elements.every(is_uncovered)
+    const is_typing = document.documentElement.matches('.keyboard-visible') && document.activeElement.matches('input, textarea')
+    return is_typing && elements.every(is_uncovered)
   })
   await seed_library({ page })
   await open_import(page)
   await choose_files(page, [M4B_FIXTURE_PATH])
-  await page.getByRole('textbox', { name: 'Author' }).focus()
+  await get_field(page, 'Author').focus()
   await wait_for_uncovered_form()
   await press_button(page, 'Cancel')
   await get_shelf_book(page, 'Emma').click()
@@ -92,7 +93,7 @@ test('the focused field and "Save" stay above a landscape keyboard', async () =>
   await wait_for_uncovered_form()
 })
 
-test('a confirmation covers no content and does not follow the listener to another screen', async () => {
+test('a confirmation covers no content and is hidden by navigation', async () => {
   const page = await open_device()
   await seed_library({ page })
   await get_shelf_book(page, 'Emma').click()

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { call_file_system, read_record } from '#test/support/browser-device.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_menu_item, get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { store_note } from '#test/support/journal.js'
-import { choose_menu_item, get_shelf_book, read_record, seed_library } from '#test/support/library-screens.js'
+import { choose_book_action, get_shelf_book, seed_library } from '#test/support/library-screens.js'
 import { store_book, store_position } from '#test/support/records.js'
 import { capture_shared_file } from '#test/support/shared-file.js'
 
@@ -22,13 +23,6 @@ const open_book = async ({ title = 'Emma', extend_records = store_notes } = {}) 
   return page
 }
 
-const choose_action = async (page, name) => {
-  await press_button(page, 'More actions')
-  await choose_menu_item(page, name)
-}
-
-const has_path = (page, path) => page.evaluate((params) => window.flyleaf.context.file_system.has_path(params), { path })
-
 test('Book Detail resumes, pauses, restarts, plays from a chapter or a quote, and exports', async () => {
   const page = await open_book()
   const main = page.getByRole('main')
@@ -44,12 +38,12 @@ test('Book Detail resumes, pauses, restarts, plays from a chapter or a quote, an
   await main.getByRole('button', { name: 'Badly done' }).click()
   await get_button(main, '3. Chapter 3, 2:00, current chapter').waitFor()
 
-  assert.match((await capture_shared_file(page, () => choose_action(page, 'Export journal (Markdown)'))).text, /Badly done/)
+  assert.match((await capture_shared_file(page, () => choose_book_action(page, 'Export journal (Markdown)'))).text, /Badly done/)
   assert.equal(await main.getByRole('button', { name: /^Note 6/ }).count(), 0)
   await press_button(main, 'Show all 6 bookmarks')
   await main.getByRole('button', { name: /^Note 6/ }).waitFor()
   await press_button(page, 'Back')
-  await choose_action(page, 'Find cover')
+  await choose_book_action(page, 'Find cover')
   assert.equal(await page.getByRole('textbox').inputValue(), 'Emma Jane Austen')
 })
 
@@ -71,9 +65,9 @@ test('a book is marked finished on a past date or today, and unfinished both way
   await get_button(page, 'Resume at 1:30').waitFor()
   assert.deepEqual(await read_record(page, 'completions', 'emma'), [])
 
-  await choose_action(page, 'Mark finished')
+  await choose_book_action(page, 'Mark finished')
   await choose_menu_item(page, 'Today')
-  await choose_action(page, 'Mark unfinished')
+  await choose_book_action(page, 'Mark unfinished')
   await choose_menu_item(page, 'Listen again')
   await wait_for_text(page, /^0%$/)
   assert.equal((await read_record(page, 'completions', 'emma')).length, 1)
@@ -83,7 +77,14 @@ test('10,000 chapters open at the current one, with few rows mounted', async () 
   const page = await open_book({
     title: 'Serial',
     extend_records: ({ storage }) => {
-      store_book({ storage, id: 'serial', title: 'Serial', hasAudio: false, status: 'inProgress', track_durations_ms: Array(10_000).fill(1000) })
+      store_book({
+        storage,
+        id: 'serial',
+        title: 'Serial',
+        hasAudio: false,
+        status: 'inProgress',
+        track_durations_ms: Array(10_000).fill(1000)
+      })
       store_position({ storage, book_id: 'serial', position_ms: 7_200_000 })
     }
   })
@@ -91,12 +92,13 @@ test('10,000 chapters open at the current one, with few rows mounted', async () 
   await current_row.waitFor()
   await press_button(page, 'Show all 10,000 chapters')
   await page.waitForFunction((row) => row.getBoundingClientRect().top < innerHeight, await current_row.elementHandle())
-  assert.ok(await page.getByRole('button', { name: /^Chapter \d/ }).count() < 150)
+  const row_count = await get_button(page, /^\d+\. Chapter/).count()
+  assert.ok(row_count > 0 && row_count < 150, `row_count ${row_count}`)
 })
 
 test('Storage lists the largest book first, and "Free up space" keeps its position and notes', async () => {
   const page = await open_book()
-  await choose_action(page, 'Free up space')
+  await choose_book_action(page, 'Free up space')
   await wait_for_text(page, 'may be the only copy')
   await press_button(page, 'Cancel')
   await open_tab(page, 'Settings')
@@ -107,10 +109,10 @@ test('Storage lists the largest book first, and "Free up space" keeps its positi
   await wait_for_text(page, 'Audio of 2 books')
 
   await press_button(page, 'Emma')
-  await choose_action(page, 'Free up space')
+  await choose_book_action(page, 'Free up space')
   await press_button(page, 'Delete audio')
   for (const text of ['5 MB freed', 'Audio not on this device', '50%', 'Badly done', 'Tracks · 3']) await wait_for_text(page, text)
-  assert.equal(await has_path(page, 'books/emma'), false)
+  assert.equal(await call_file_system(page, 'has_path', 'books/emma'), false)
   await press_button(page, 'Add audio')
   await get_button(page, 'Choose files').waitFor()
 })
@@ -120,14 +122,14 @@ test('acceptance check 8: the 4-star rating of a removed book stays in History, 
   await press_button(page, 'Rate and review')
   await page.getByRole('slider', { name: 'Rating' }).click({ position: { x: 210, y: 28 } })
   await press_button(page, 'Save')
-  await choose_action(page, 'Remove')
+  await choose_book_action(page, 'Remove')
   await wait_for_text(page, '6 bookmarks and 1 quote will be deleted')
   assert.match((await capture_shared_file(page, () => press_button(page, 'Export journal (Markdown)'))).text, /Note 6/)
   await press_button(page, 'Remove')
   await wait_for_text(page, 'Book taken off your shelf')
   await get_shelf_book(page, 'Walden').waitFor()
   assert.equal(await get_shelf_book(page, 'Emma').count(), 0)
-  assert.equal(await has_path(page, 'books/emma'), false)
+  assert.equal(await call_file_system(page, 'has_path', 'books/emma'), false)
 
   await open_tab(page, 'Journal')
   await page.getByRole('img', { name: '4 stars' }).waitFor()

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { read_record } from '#test/support/browser-device.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { press_button, wait_for_text } from '#test/support/browser.js'
+import { get_field, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_files } from '#test/support/import-book.js'
 import { build_image } from '#test/support/import-inputs.js'
-import { get_shelf_book, read_record, seed_library } from '#test/support/library-screens.js'
+import { get_shelf_book, seed_library } from '#test/support/library-screens.js'
 
 const { open_device } = await start_browser_suite()
 
@@ -15,8 +17,6 @@ const open_form = async (button_name) => {
   await press_button(page, button_name)
   return page
 }
-
-const get_field = (page, name) => page.getByRole('textbox', { name, exact: true })
 
 const save_fields = async (page, values) => {
   for (const [name, value] of Object.entries(values)) await get_field(page, name).fill(value)
@@ -31,8 +31,18 @@ test('Edit Book shows errors beside their fields, asks before discarding, and sa
   await press_button(page, 'Back')
   await press_button(page, 'Keep editing')
 
-  await save_fields(page, { Title: ' Persuasion ', Author: '', Narrator: 'Ada', Series: 'Bath', 'Series index': ' 2,5', Year: '1817', Description: 'Anne waits.' })
-  for (const text of ['Persuasion', 'Unknown author', 'Read by Ada', 'Bath #2.5', '1817 · 3 min', 'Anne waits.']) await wait_for_text(page, text)
+  await save_fields(page, {
+    Title: ' Persuasion ',
+    Author: '',
+    Narrator: 'Ada',
+    Series: 'Bath',
+    'Series index': ' 2,5',
+    Year: '1817',
+    Description: 'Anne waits.'
+  })
+  for (const text of ['Persuasion', 'Unknown author', 'Read by Ada', 'Bath #2.5', '1817 · 3 min', 'Anne waits.']) {
+    await wait_for_text(page, text)
+  }
 
   await press_button(page, 'Edit')
   await get_field(page, 'Title').fill('Discarded')
@@ -42,10 +52,7 @@ test('Edit Book shows errors beside their fields, asks before discarding, and sa
 
 test('Edit Book sets a cover from photos, refuses a non-image, and keeps its text across Cover Search', async () => {
   const page = await open_form('Edit')
-  const pick_photo = async (buffer) => {
-    const [file_chooser] = await Promise.all([page.waitForEvent('filechooser'), press_button(page, 'From photos')])
-    await file_chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })
-  }
+  const pick_photo = (buffer) => choose_files(page, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer }, 'From photos')
   await pick_photo(await build_image(60))
   await wait_for_text(page, 'Cover saved')
   await pick_photo(Buffer.from('not an image'))

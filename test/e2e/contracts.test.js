@@ -19,7 +19,10 @@ const bundle_contracts = async () => {
 }
 
 const file_names = readdirSync(CONTRACTS_URL).filter((name) => name.endsWith('.js') && name !== 'run-contract.js')
-const contracts = await Promise.all(file_names.map(async (file_name) => ({ file_name, ...await import(new URL(file_name, CONTRACTS_URL)) })))
+const contracts = await Promise.all(file_names.map(async (file_name) => ({
+  file_name,
+  ...await import(new URL(file_name, CONTRACTS_URL))
+})))
 const [script, server, browser] = await Promise.all([bundle_contracts(), start_contract_server(), launch_chromium()])
 const page = await browser.newPage()
 

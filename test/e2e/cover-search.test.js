@@ -1,34 +1,33 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { read_audio, read_record, run_playback_command, seed_playable_book, wait_for_audio_time } from '#test/support/browser-playback.js'
+import { call_file_system, read_record } from '#test/support/browser-device.js'
+import {
+  read_audio, run_playback_command, seed_playable_book, wait_for_audio_pause, wait_for_audio_time
+} from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, press_button, wait_for_text } from '#test/support/browser.js'
+import { get_button, get_field, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_book_action, get_shelf_book } from '#test/support/library-screens.js'
 
 const { open_device, server: { backend, url } } = await start_browser_suite()
 
 const open_book = async (options) => {
   const page = await open_device(options)
   const book_id = await seed_playable_book(page, { track_count: 1, track_duration_ms: 300_000 })
-  await page.getByRole('button', { name: /^The Salt Road/ }).click()
+  await get_shelf_book(page, 'The Salt Road').click()
   return { page, book_id, read_cover_path: async () => (await read_record(page, 'books', book_id)).coverPath }
-}
-
-const open_cover_search = async (page) => {
-  await press_button(page, 'More actions')
-  await page.getByRole('menuitem', { name: 'Find cover' }).click()
 }
 
 test('acceptance check 10: offline, Cover Search needs a connection and playback still works', async () => {
   const { page, book_id } = await open_book()
   await page.context().setOffline(true)
   await run_playback_command(page, 'play_book', { book_id })
-  await open_cover_search(page)
+  await choose_book_action(page, 'Find cover')
   await wait_for_text(page, 'Internet connection needed')
   await wait_for_audio_time(page, (await read_audio(page)).time_sec + 0.2)
 
   await press_button(page, 'Pause')
-  await page.waitForFunction(() => document.querySelector('audio').paused)
+  await wait_for_audio_pause(page)
   await press_button(page, 'Play')
   await wait_for_audio_time(page, (await read_audio(page)).time_sec + 0.2)
 
@@ -40,8 +39,8 @@ test('the search starts with title and author, reports failures, and stores the 
   test_context.after(() => backend.set_mode('normal'))
   const { page, read_cover_path } = await open_book()
   backend.set_mode('error')
-  await open_cover_search(page)
-  const search_field = page.getByRole('textbox', { name: 'Title and author' })
+  await choose_book_action(page, 'Find cover')
+  const search_field = get_field(page, 'Title and author')
   assert.equal(await search_field.inputValue(), 'The Salt Road Ada Winterbourne')
   await wait_for_text(page, 'The server is having trouble')
   backend.set_mode('normal')
@@ -64,7 +63,7 @@ test('the search starts with title and author, reports failures, and stores the 
   await press_button(page, 'Use cover 2')
   await get_button(page, 'More actions').waitFor()
   assert.match(await read_cover_path(), /^covers\/.+\.jpg$/)
-  assert.deepEqual(await page.evaluate(() => window.flyleaf.context.file_system.list_directory({ path: 'tmp' })), [])
+  assert.deepEqual(await call_file_system(page, 'list_directory', 'tmp'), [])
 })
 
 test('a download that ends after Back sets the cover and closes no other screen', async () => {
@@ -72,7 +71,7 @@ test('a download that ends after Back sets the cover and closes no other screen'
   let resolve_route
   const download_route = new Promise((resolve) => { resolve_route = resolve })
   await page.route(/cover\.jpg/, (route) => route.request().resourceType() === 'fetch' ? resolve_route(route) : route.continue())
-  await open_cover_search(page)
+  await choose_book_action(page, 'Find cover')
   await press_button(page, 'Use cover 1')
   await page.getByRole('progressbar', { name: 'Downloading cover' }).waitFor()
   await press_button(page, 'Back')
@@ -85,11 +84,11 @@ test('a download that ends after Back sets the cover and closes no other screen'
 test('without a server address, one is set in place and the text of Edit Book is kept', async () => {
   const { page } = await open_book({ query: { server: '' } })
   await press_button(page, 'Edit')
-  await page.getByRole('textbox', { name: 'Narrator' }).fill('Typed')
+  await get_field(page, 'Narrator').fill('Typed')
   await press_button(page, 'Find cover')
   await press_button(page, 'Set server address')
-  await page.getByRole('textbox', { name: 'Address' }).fill(`${url}/api`)
+  await get_field(page, 'Address').fill(`${url}/api`)
   await press_button(page, 'Save')
   await press_button(page, 'Use cover 1')
-  assert.equal(await page.getByRole('textbox', { name: 'Narrator' }).inputValue(), 'Typed')
+  assert.equal(await get_field(page, 'Narrator').inputValue(), 'Typed')
 })

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { create_memory_catalog_store } from '#dev/backend/memory-catalog-store.js'
 import { read_starter_books } from '#server/catalog/starter-catalog.js'
+import { set_offline } from '#test/support/browser-device.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { force_quit_and_reopen, get_button, get_text, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { create_test_database } from '#test/support/database.js'
@@ -10,8 +11,6 @@ import { start_server_process } from '#test/support/server-process.js'
 
 const { open_device, server: { backend } } = await start_browser_suite()
 const starter_store = create_memory_catalog_store({ books: await read_starter_books() })
-
-const set_offline = (page, is_offline) => page.evaluate((is_offline) => window.flyleaf.controls.set_offline(is_offline), is_offline)
 
 const select_mood = (page, name) => page.getByRole('radio', { name }).click()
 
@@ -62,17 +61,18 @@ test('acceptance check 12: the same against the real server, with typographic co
   await page.getByRole('link').first().locator('+ [aria-hidden]').getByText(title).waitFor()
 })
 
-test('a slow answer for an earlier mood never shows', async () => {
+test('a delayed response for an earlier mood is never rendered', async () => {
   const page = await open_discover()
-  const delayed_routes = []
-  await page.route(/mood=Mystery/, (route) => { delayed_routes.push(route) })
+  let resolve_route
+  const delayed_route = new Promise((resolve) => { resolve_route = resolve })
+  await page.route(/mood=Mystery/, (route) => resolve_route(route))
   await select_mood(page, 'Mystery')
   await page.getByRole('progressbar', { name: 'Finding suggestions…' }).waitFor()
   assert.equal(await page.getByRole('link').count(), 0)
 
   await select_mood(page, 'Funny')
   await assert_suggestions(page, { mood: 'Funny' })
-  await delayed_routes[0].continue()
+  await (await delayed_route).continue()
   await page.waitForFunction(() => window.flyleaf.context.storage.suggestion_cache.has('Mystery-1'))
   await assert_suggestions(page, { mood: 'Funny' })
 })

@@ -3,9 +3,10 @@ import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { force_quit_and_reopen, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
-import { import_files, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
+import { choose_menu_item, force_quit_and_reopen, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_files, import_files, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
 import { store_rating, VERSION_1_EXPORT_PATH } from '#test/support/journal.js'
+import { get_shelf_book } from '#test/support/library-screens.js'
 import { store_book } from '#test/support/records.js'
 import { seed_device } from '#test/support/seed-device.js'
 import { capture_shared_file } from '#test/support/shared-file.js'
@@ -15,8 +16,7 @@ const { open_device, console_errors } = await start_browser_suite()
 
 const choose_export = async (page, text) => {
   await open_tab(page, 'Settings')
-  const [file_chooser] = await Promise.all([page.waitForEvent('filechooser'), press_button(page, 'Restore from export')])
-  await file_chooser.setFiles({ name: 'library.json', mimeType: 'application/json', buffer: Buffer.from(text) })
+  await choose_files(page, { name: 'library.json', mimeType: 'application/json', buffer: Buffer.from(text) }, 'Restore from export')
 }
 
 const assert_version_1_library = async (page) => {
@@ -31,7 +31,13 @@ test('acceptance check 9: exporting two ratings shares a CSV with a header and t
     page,
     write_records: (storage) => {
       store_rating({ storage, book: store_book({ storage }), stars: 4, ratedAt: '2026-01-01T00:00:00.000Z' })
-      store_rating({ storage, book: store_book({ storage, title: 'Café Lune' }), stars: 2.5, review: 'Long, slow', ratedAt: '2026-01-02T00:00:00.000Z' })
+      store_rating({
+        storage,
+        book: store_book({ storage, title: 'Café Lune' }),
+        stars: 2.5,
+        review: 'Long, slow',
+        ratedAt: '2026-01-02T00:00:00.000Z'
+      })
     }
   })
   await open_tab(page, 'Settings')
@@ -55,7 +61,7 @@ test('a restore shows its preview, survives a force-quit, and fills every export
   await wait_for_text(first_page, 'Your library is restored')
 
   const page = await force_quit_and_reopen(first_page)
-  await page.getByRole('button', { name: /^Winter at Café Lune/ }).waitFor()
+  await get_shelf_book(page, 'Winter at Café Lune').waitFor()
   await choose_export(page, version_1_text)
   await wait_for_text(page, 'Nothing to restore')
   await press_button(page, 'Done')
@@ -70,7 +76,7 @@ test('a restore shows its preview, survives a force-quit, and fills every export
   }
   for (const [name, expected_pattern] of Object.entries(expected_patterns)) {
     await press_button(page, 'Export')
-    assert.match((await capture_shared_file(page, () => page.getByRole('menuitem', { name }).click())).text, expected_pattern)
+    assert.match((await capture_shared_file(page, () => choose_menu_item(page, name))).text, expected_pattern)
   }
 })
 
@@ -89,12 +95,12 @@ test('a restored book resumes on another device once its audio is imported there
   await press_button(page, 'Restore')
   await open_tab(page, 'Shelf')
   await import_files(page, ZIP_FIXTURE_PATH)
-  await page.getByRole('button', { name: /^The Salt Road/ }).click()
+  await get_shelf_book(page, 'The Salt Road').click()
   await press_button(page, 'Resume at 0:30')
   await page.waitForFunction(() => window.flyleaf.context.playback.get_state().position_ms > 30_000)
 })
 
-test('a cut, foreign or newer file, or a cancelled preview, changes nothing, and a failed write can be retried', async () => {
+test('a truncated, unrecognized or newer file, or a cancelled preview, changes nothing, and a failed write can be retried', async () => {
   const page = await open_device()
   const refusals = [
     [version_1_text.slice(0, 3000), 'This file is incomplete'],

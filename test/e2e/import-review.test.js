@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { call_file_system } from '#test/support/browser-device.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, press_button, wait_for_text } from '#test/support/browser.js'
-import { add_to_shelf, choose_files, M4B_FIXTURE_PATH, open_import, read_outline, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
+import { choose_menu_item, get_button, get_field, press_button, wait_for_text } from '#test/support/browser.js'
+import { add_to_shelf, choose_files, list_book_tracks, M4B_FIXTURE_PATH, open_import, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
 import { build_audio, write_inputs } from '#test/support/import-inputs.js'
+import { get_shelf_book } from '#test/support/library-screens.js'
 
 const { open_device } = await start_browser_suite()
 
@@ -14,8 +16,6 @@ const open_review = async (paths) => {
   await choose_files(page, paths)
   return page
 }
-
-const get_field = (page, name) => page.getByRole('textbox', { name })
 
 test('the title and author are edited, and an empty title is refused', async () => {
   const page = await open_review([M4B_FIXTURE_PATH, ZIP_FIXTURE_PATH])
@@ -47,7 +47,7 @@ test('tracks are reordered by track number, by arrows and by position', async (t
   await press_button(page, 'Move')
   await press_button(page, 'Close')
   await add_to_shelf(page)
-  assert.deepEqual(await read_outline(page), [['Book', ...[...'afgedbc'].map((name) => `${name}.mp3`)]])
+  assert.deepEqual(await list_book_tracks(page), [['Book', ...[...'afgedbc'].map((name) => `${name}.mp3`)]])
 })
 
 test('books are merged, split and excluded', async (test_context) => {
@@ -57,9 +57,9 @@ test('books are merged, split and excluded', async (test_context) => {
   await press_button(page, 'Select all')
   await press_button(page, 'Merge')
   await press_button(page, 'Split A')
-  await page.getByRole('menuitem', { name: 'One book per album' }).click()
+  await choose_menu_item(page, 'One book per album')
   await press_button(page, 'Split A')
-  await page.getByRole('menuitem', { name: 'At a track' }).click()
+  await choose_menu_item(page, 'At a track')
   await press_button(page, '3.mp3')
   await press_button(page, 'Merge B')
   await page.getByRole('checkbox', { name: 'C', exact: true }).click()
@@ -67,7 +67,7 @@ test('books are merged, split and excluded', async (test_context) => {
   await press_button(page, 'Leave out 3')
   await wait_for_text(page, '1 left out')
   await add_to_shelf(page)
-  assert.deepEqual(await read_outline(page), [['A', '1.mp3', '2.mp3'], ['B', '4.mp3', '5.mp3']])
+  assert.deepEqual(await list_book_tracks(page), [['A', '1.mp3', '2.mp3'], ['B', '4.mp3', '5.mp3']])
 })
 
 test('audio is attached to a book that lacks it, and a duplicate starts excluded', async () => {
@@ -75,16 +75,16 @@ test('audio is attached to a book that lacks it, and a duplicate starts excluded
   await get_field(page, 'Title').fill('Typed')
   await press_button(page, 'Move 10.mp3 up')
   await add_to_shelf(page)
-  const [stored_book] = await read_outline(page)
-  await page.evaluate(() => window.flyleaf.context.file_system.remove_path({ path: 'books' }))
+  const [stored_book] = await list_book_tracks(page)
+  await call_file_system(page, 'remove_path', 'books')
   await page.reload()
 
-  await page.getByRole('button', { name: /^Typed/ }).click()
+  await get_shelf_book(page, 'Typed').click()
   await press_button(page, 'Add audio')
   await choose_files(page, [ZIP_FIXTURE_PATH])
   await wait_for_text(page, 'Its audio will be added back')
   await add_to_shelf(page)
-  assert.deepEqual(await read_outline(page), [stored_book])
+  assert.deepEqual(await list_book_tracks(page), [stored_book])
 
   await open_import(page)
   await choose_files(page, [ZIP_FIXTURE_PATH])
@@ -93,7 +93,7 @@ test('audio is attached to a book that lacks it, and a duplicate starts excluded
   assert.equal(await get_button(page, 'Add to shelf').isDisabled(), true)
   await press_button(page, 'Include The Salt Road')
   await add_to_shelf(page)
-  assert.deepEqual(await read_outline(page), [stored_book, ['The Salt Road', '1.mp3', '2.mp3', '10.mp3']])
+  assert.deepEqual(await list_book_tracks(page), [stored_book, ['The Salt Road', '1.mp3', '2.mp3', '10.mp3']])
 })
 
 test('every failed file is listed, and the other books are added', async (test_context) => {
@@ -103,5 +103,5 @@ test('every failed file is listed, and the other books are added', async (test_c
   for (const name of Object.keys(files)) await wait_for_text(page.getByRole('dialog'), name)
   await press_button(page, 'Close')
   await add_to_shelf(page)
-  assert.deepEqual(await read_outline(page), [['Whole', 'Whole.m4b']])
+  assert.deepEqual(await list_book_tracks(page), [['Whole', 'Whole.m4b']])
 })

@@ -1,21 +1,23 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { call_file_system, press_back } from '#test/support/browser-device.js'
+import { wait_for_audio_time } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { force_quit_and_reopen, get_button, press_button, wait_for_text } from '#test/support/browser.js'
+import { force_quit_and_reopen, get_button, get_field, press_button, wait_for_text } from '#test/support/browser.js'
 import {
-  add_to_shelf, choose_files, import_files, M4B_FIXTURE_PATH, open_import, read_outline, TRUNCATED_FLAC_FIXTURE_PATH, ZIP_FIXTURE_PATH
+  add_to_shelf, choose_files, import_files, list_book_tracks, M4B_FIXTURE_PATH, open_import, TRUNCATED_FLAC_FIXTURE_PATH, ZIP_FIXTURE_PATH
 } from '#test/support/import-book.js'
 import { build_audio, write_inputs } from '#test/support/import-inputs.js'
+import { get_shelf_book } from '#test/support/library-screens.js'
 
 const { open_device } = await start_browser_suite()
 
 const AUDIO = build_audio()
 
-const list_files = (page, path) => page.evaluate((path) => window.flyleaf.context.file_system.list_directory({ path }), path)
-
 const assert_nothing_stored = async (page) => {
-  assert.deepEqual([await read_outline(page), await list_files(page, 'books'), await list_files(page, 'tmp')], [[], [], []])
+  assert.deepEqual(await list_book_tracks(page), [])
+  for (const path of ['books', 'tmp']) assert.deepEqual(await call_file_system(page, 'list_directory', path), [], path)
 }
 
 const assert_cancelled = async (page) => {
@@ -27,9 +29,9 @@ const assert_cancelled = async (page) => {
 }
 
 const play_book = async (page, title) => {
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click()
+  await get_shelf_book(page, title).click()
   await press_button(page.getByRole('main'), 'Play')
-  await page.waitForFunction(() => document.querySelector('audio').currentTime > 0.2)
+  await wait_for_audio_time(page, 0.2)
 }
 
 /** Suspends the second copy at half of its bytes, until it is aborted. */
@@ -55,8 +57,8 @@ test('acceptance check 1: an M4B imports offline as one book with 12 chapters, a
   const page = await open_device()
   await page.context().setOffline(true)
   await import_files(page, [M4B_FIXTURE_PATH])
-  assert.deepEqual(await read_outline(page), [['The Lantern Keeper', 'lantern-keeper.m4b']])
-  await page.getByRole('button', { name: /^The Lantern Keeper/ }).click()
+  assert.deepEqual(await list_book_tracks(page), [['The Lantern Keeper', 'lantern-keeper.m4b']])
+  await get_shelf_book(page, 'The Lantern Keeper').click()
   await page.getByRole('heading', { name: 'Chapters · 12' }).waitFor()
   await press_button(page, 'Back')
   await play_book(page, 'The Lantern Keeper')
@@ -66,8 +68,8 @@ test('acceptance check 2: a ZIP imports as one book with 3 tracks in natural ord
   const page = await open_device()
   await page.context().setOffline(true)
   await import_files(page, [ZIP_FIXTURE_PATH])
-  assert.deepEqual(await read_outline(page), [['The Salt Road', '1.mp3', '2.mp3', '10.mp3']])
-  await page.getByRole('button', { name: /^The Salt Road/ }).locator('+ * img').waitFor({ state: 'attached' })
+  assert.deepEqual(await list_book_tracks(page), [['The Salt Road', '1.mp3', '2.mp3', '10.mp3']])
+  await get_shelf_book(page, 'The Salt Road').locator('+ * img').waitFor({ state: 'attached' })
   await play_book(page, 'The Salt Road')
 })
 
@@ -95,12 +97,12 @@ test('a directory of several books is a checklist that checks the free space', a
   await choose_files(page, directory, 'Choose a folder')
   await press_button(page, 'Select none')
   await page.getByRole('checkbox', { name: 'Tale 2, 3 KB' }).click()
-  await page.getByRole('textbox', { name: 'Search these books' }).fill('11 tale')
+  await get_field(page, 'Search these books').fill('11 tale')
   await press_button(page, 'Select all')
   await assert_nothing_stored(page)
   await press_button(page, 'Continue')
   await add_to_shelf(page)
-  assert.deepEqual(await read_outline(page), [['Tale 2', '1.mp3'], ['Tale 11', '1.mp3']])
+  assert.deepEqual(await list_book_tracks(page), [['Tale 2', '1.mp3'], ['Tale 11', '1.mp3']])
 })
 
 test('Cancel works at the start, at the checklist, during a copy and in review', async (test_context) => {
@@ -140,10 +142,10 @@ test('leaving an edited review needs confirmation, and a kill during review leav
   const page = await open_device()
   await open_import(page)
   await choose_files(page, [ZIP_FIXTURE_PATH])
-  await page.getByRole('textbox', { name: 'Title' }).fill('Typed')
-  await page.evaluate(() => window.flyleaf.controls.press_back())
+  await get_field(page, 'Title').fill('Typed')
+  await press_back(page)
   await press_button(page, 'Keep importing')
-  assert.equal(await page.getByRole('textbox', { name: 'Title' }).inputValue(), 'Typed')
+  assert.equal(await get_field(page, 'Title').inputValue(), 'Typed')
   await press_button(page, 'Cancel')
   await press_button(page, 'Discard')
   await assert_cancelled(page)
@@ -159,11 +161,11 @@ test('incoming files open Import, join a review, and return to the interrupted s
   await import_files(page, [M4B_FIXTURE_PATH])
   await play_book(page, 'The Lantern Keeper')
   await open_incoming_file(page, 'First.mp3')
-  await page.getByRole('textbox', { name: 'Title' }).fill('Typed')
+  await get_field(page, 'Title').fill('Typed')
   await open_incoming_file(page, 'Second.mp3')
   await get_button(page, 'Leave out Second').waitFor()
   await press_button(page, 'Add to shelf')
   await get_button(page.getByRole('main'), 'Pause').waitFor()
   assert.equal(await page.evaluate(() => document.querySelector('audio').paused), false)
-  assert.deepEqual((await read_outline(page)).slice(1), [['Typed', 'First.mp3'], ['Second', 'Second.mp3']])
+  assert.deepEqual((await list_book_tracks(page)).slice(1), [['Typed', 'First.mp3'], ['Second', 'Second.mp3']])
 })

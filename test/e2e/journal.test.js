@@ -4,8 +4,9 @@ import { test } from 'node:test'
 
 import { append_sessions } from '#app/journal/session-log.js'
 import { generate_library } from '#dev/large-library.js'
+import { get_mini_player } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, get_text, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_menu_item, get_button, get_field, get_text, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { M4B_FIXTURE_PATH } from '#test/support/import-book.js'
 import { build_session, store_completion, store_note, store_rating } from '#test/support/journal.js'
 import { build_book, store_book } from '#test/support/records.js'
@@ -57,9 +58,11 @@ test('an empty journal says what belongs in each segment', async () => {
 test('History lists finishes and ratings, searches them, edits the date of a removed book and opens a book', async () => {
   const page = await open_journal()
   await wait_for_text(page, 'Better the second time.')
-  assert.deepEqual(await get_text(page, /^(Finished|Rated) /).allInnerTexts(), ['Rated 20 Feb 2026', 'Finished 14 Feb 2026', 'Finished 9 Nov 2025'])
+  assert.deepEqual(await get_text(page, /^(Finished|Rated) /).allInnerTexts(), [
+    'Rated 20 Feb 2026', 'Finished 14 Feb 2026', 'Finished 9 Nov 2025'
+  ])
 
-  await page.getByRole('textbox', { name: 'Search history' }).fill('kwame paper')
+  await get_field(page, 'Search history').fill('kwame paper')
   await get_text(page, 'Finished 14 Feb 2026').waitFor({ state: 'hidden' })
   await wait_for_text(page, /^removed$/)
   await wait_for_role(page, 'img', '4 stars')
@@ -80,11 +83,12 @@ test('Statistics shows every figure, and its chart, year selector and book filte
   const page = await open_journal()
   await page.evaluate(() => { window.flyleaf.context.clock.get_time_ms = () => Date.parse('2026-03-04T12:00Z') })
   await open_tab(page, 'Statistics')
-  for (const name of ['Total listening time: 1 h 40 min', 'Average rating: 4.5', 'In progress: 1', 'Not started: 1', 'February 2026: 1 book']) {
-    await wait_for_role(page, 'group', name)
-  }
+  const figures = ['Total listening time: 1 h 40 min', 'Average rating: 4.5', 'In progress: 1', 'Not started: 1', 'February 2026: 1 book']
+  for (const name of figures) await wait_for_role(page, 'group', name)
 
-  const chart = page.getByRole('img', { name: /^Listening time per week\. Week of 15 Dec: 0 min.* Week of 23 Feb: 15 min\. This week: 25 min$/ })
+  const chart = page.getByRole('img', {
+    name: /^Listening time per week\. Week of 15 Dec: 0 min.* Week of 23 Feb: 15 min\. This week: 25 min$/
+  })
   await chart.locator('canvas').waitFor()
   await chart.click({ position: { x: (await chart.boundingBox()).width * 10.5 / 12, y: 100 } })
   await wait_for_text(page, 'Week of 23 Feb: 15 min')
@@ -104,23 +108,23 @@ test('Notes searches, shares, edits, plays and deletes notes', async () => {
   const page = await open_journal({ track_content: await readFile(M4B_FIXTURE_PATH) })
   const choose_option = async (name) => {
     await press_button(page, 'Options for quote at Chapter 2 · 27:00')
-    await page.getByRole('menuitem', { name }).click()
+    await choose_menu_item(page, name)
   }
   const pause_at_quote = async () => {
     await page.waitForFunction(() => window.flyleaf.context.playback.get_state().position_ms >= 1_620_000)
-    await press_button(page.getByRole('region', { name: 'Now playing' }), 'Pause')
+    await press_button(get_mini_player(page), 'Pause')
   }
 
   await open_tab(page, 'Notes')
   await wait_for_text(page, 'For book club')
-  await page.getByRole('textbox', { name: 'Search notes' }).fill('cafe SEA')
+  await get_field(page, 'Search notes').fill('cafe SEA')
   await get_text(page, 'For book club').waitFor({ state: 'hidden' })
 
   const { text } = await capture_shared_file(page, () => choose_option('Share'))
   assert.equal(text, '“The sea returns everything.”\n— Winter at Café Lune, Ada Winterbourne (Chapter 2 · 27:00)')
 
   await choose_option('Edit')
-  await page.getByRole('textbox', { name: 'Quote' }).fill('The sea returns nothing.')
+  await get_field(page, 'Quote').fill('The sea returns nothing.')
   await press_button(page, 'Save')
   await press_button(page, '“The sea returns nothing.”, Chapter 2 · 27:00')
   await pause_at_quote()

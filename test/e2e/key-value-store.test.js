@@ -23,7 +23,8 @@ test('the browser store keeps writes and removals across compaction and kills', 
   const expected_items = new Map()
   let page = await open_device()
   for (const entries of batches) {
-    assert.deepEqual(await page.evaluate(read_and_write_items, entries), Object.fromEntries([...expected_items].filter(([, value]) => value !== null)))
+    const expected_entries = [...expected_items].filter(([, value]) => value !== null)
+    assert.deepEqual(await page.evaluate(read_and_write_items, entries), Object.fromEntries(expected_entries))
     for (const [key, value] of entries) expected_items.set(key, value)
     if (entries.length > 0) page = await force_quit_and_reopen(page)
   }

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { open_player, read_audio, read_record, run_playback_command, wait_for_audio_time } from '#test/support/browser-playback.js'
+import { read_record } from '#test/support/browser-device.js'
+import { get_mini_player, open_player, read_audio, run_playback_command, wait_for_audio_time } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { force_quit_and_reopen, get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { force_quit_and_reopen, get_button, open_dev_panel, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { import_files, M4B_FIXTURE_PATH } from '#test/support/import-book.js'
+import { get_shelf_book } from '#test/support/library-screens.js'
 
 const { open_device } = await start_browser_suite()
 
@@ -26,17 +28,33 @@ const capture_start_time = async (page, run_action) => {
   return time_sec
 }
 
+/**
+ * Runs in the page, so that no round trip delays it: withholds the progress events that follow one checkpoint, presses `button`
+ * `gap_sec` of audio later, and returns that checkpoint in seconds. Only the press can then have stored a later position.
+ */
+const press_between_checkpoints = async (button, { book_id, gap_sec }) => {
+  const { contentWindow, contentDocument } = document.querySelector('iframe')
+  const { positions } = contentWindow.flyleaf.context.storage
+  await new Promise((resolve) => positions.subscribe(resolve))
+  contentWindow.addEventListener('timeupdate', (event) => event.stopPropagation(), { capture: true })
+  const read_checkpoint_sec = () => positions.get(book_id).positionMs / 1000
+  while (contentDocument.querySelector('audio').currentTime < read_checkpoint_sec() + gap_sec) await new Promise(requestAnimationFrame)
+  const checkpoint_sec = read_checkpoint_sec()
+  button.click()
+  return checkpoint_sec
+}
+
 test('acceptance check 4: a book force-quit at 10:00 resumes at 9:58', async () => {
   const { page: first_page, book } = await import_book()
   await run_playback_command(first_page, 'play_book', { book_id: book.id, position_ms: 599_500 })
   await first_page.waitForFunction((id) => window.flyleaf.context.storage.positions.get(id).positionMs >= 600_000, book.id)
 
   const page = await force_quit_and_reopen(first_page)
-  await get_button(page.getByRole('region', { name: 'Now playing' }), 'Play').waitFor()
+  await get_button(get_mini_player(page), 'Play').waitFor()
   // On a busy machine, the audio runs on for a moment before the kill takes effect.
   const saved_sec = (await read_record(page, 'positions', book.id)).positionMs / 1000
   assert.ok(saved_sec >= 600 && saved_sec < 610, `saved_sec ${saved_sec}`)
-  await page.getByRole('button', { name: /^The Lantern Keeper/ }).click()
+  await get_shelf_book(page, 'The Lantern Keeper').click()
   const start_sec = await capture_start_time(page, () => page.getByRole('button', { name: /^Resume at 10:0/ }).click())
   assert.ok(Math.abs(saved_sec - 2 - start_sec) < 0.5, `start_sec ${start_sec}`)
 })
@@ -60,8 +78,7 @@ test('acceptance check 5: a skip at 5:00 and speed 1.5 leads to 5:30, and the sp
 
 test('acceptance check 6: a pause on the lock screen stops the audio and saves the position', async () => {
   const { page, book } = await import_book()
-  await page.setViewportSize({ width: 1280, height: 900 })
-  await page.goto(new URL('/', page.url()).href)
+  await open_dev_panel(page)
   const frame = await (await page.getByTitle('Flyleaf', { exact: true }).elementHandle()).contentFrame()
   await frame.waitForFunction(() => window.flyleaf !== undefined)
   await run_playback_command(frame, 'play_book', { book_id: book.id, position_ms: 200_000 })
@@ -69,13 +86,13 @@ test('acceptance check 6: a pause on the lock screen stops the audio and saves t
   const lock_screen = page.getByRole('group', { name: 'Lock screen' })
   await lock_screen.getByRole('checkbox', { name: 'Locked' }).check()
   await wait_for_text(lock_screen, 'The Lantern Keeper')
-  await wait_for_audio_time(frame, 201.4)
-  await press_button(lock_screen, 'Pause')
+  const checkpoint_sec = await get_button(lock_screen, 'Pause').evaluate(press_between_checkpoints, { book_id: book.id, gap_sec: 0.6 })
   await get_button(lock_screen, 'Play').waitFor()
 
   const { is_paused, time_sec } = await read_audio(frame)
   const saved_sec = (await read_record(frame, 'positions', book.id)).positionMs / 1000
   assert.equal(is_paused, true)
+  assert.ok(saved_sec > checkpoint_sec + 0.2, `checkpoint_sec ${checkpoint_sec}, saved_sec ${saved_sec}`)
   assert.ok(Math.abs(time_sec - saved_sec) < 1, `time_sec ${time_sec}, saved_sec ${saved_sec}`)
   assert.equal(await frame.evaluate(() => navigator.mediaSession.metadata.artwork.length), 1)
 })

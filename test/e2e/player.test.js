@@ -2,9 +2,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
-import { open_player, read_audio, read_record, run_playback_command, seed_playable_book, wait_for_audio_time } from '#test/support/browser-playback.js'
+import { call_file_system, read_record } from '#test/support/browser-device.js'
+import { open_player, read_audio, run_playback_command, seed_playable_book, wait_for_audio_time } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { get_button, get_field, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { import_files } from '#test/support/import-book.js'
 
 // 4 s of noise and 26 s of silence without a Xing header, so that Chromium guesses a fraction of its duration.
@@ -41,10 +42,10 @@ test('the scrubber follows taps, drags and keys, and a jump can be undone or fou
   assert.equal(await slider.getAttribute('aria-valuetext'), '0:15 of 1:00')
 
   await press_button(page, 'Go to time')
-  await page.getByRole('textbox', { name: 'Time' }).fill('9:00')
+  await get_field(page, 'Time').fill('9:00')
   await press_button(page, 'Go')
   await wait_for_text(page, 'This book ends at 3:00.')
-  await page.getByRole('textbox', { name: 'Time' }).fill('0:07')
+  await get_field(page, 'Time').fill('0:07')
   await press_button(page, 'Go')
   assert.equal(await read_position_sec(), 7)
   await press_button(page, 'Position history')
@@ -60,7 +61,8 @@ test('a sheet of 1,000 chapters opens at the current one, renders few rows, and 
     const box = document.querySelector('[aria-label="700. Night 700, 11:39, current chapter"]')?.getBoundingClientRect()
     return box?.top > innerHeight / 3 && box.bottom < innerHeight
   })
-  assert.ok(await page.getByRole('button', { name: /^Night/ }).count() < 100)
+  const row_count = await get_button(page, /^\d+\. Night/).count()
+  assert.ok(row_count > 0 && row_count < 100, `row_count ${row_count}`)
   await press_button(page, '702. Night 702, 11:41')
   await wait_for_text(page, 'Chapter 702 of 1,000')
   assert.equal(await read_position_sec(), 701)
@@ -83,8 +85,14 @@ test('a bookmark takes the position of the tap, and the quote editor pauses, rep
   assert.equal((await read_audio(page)).is_paused, true)
   const expected_position = await read_record(page, 'positions', book_id)
   await press_button(page, 'Replay last 15 seconds')
-  await page.waitForFunction(() => !document.querySelector('audio').paused && document.querySelector('audio').currentTime < 30)
-  await page.getByRole('textbox', { name: 'Quote' }).fill('The tide keeps no accounts.')
+  await page.waitForFunction((position_sec) => {
+    const { paused, currentTime } = document.querySelector('audio')
+    return !paused && currentTime < position_sec - 3
+  }, expected_position.positionMs / 1000)
+  // Text that is typed before the end keeps its order only while the caret stays in position.
+  await get_field(page, 'Quote').fill('keeps no accounts.')
+  await page.keyboard.press('Home')
+  await page.keyboard.type('The tide ')
   await press_button(page, 'Cancel')
   await press_button(page, 'Keep editing')
   assert.deepEqual(await read_record(page, 'positions', book_id), expected_position)
@@ -114,7 +122,7 @@ test('the settings reach the controls and the audio, and the sleep timer stops a
 test('a book without chapters has no chapter controls, and its end offers the next book, whose missing track is named', async () => {
   const { page } = await open_book({ series: 'Tides', seriesIndex: 1, track_count: 1, chapter_titles: [], position_ms: 40_000 })
   const next_id = await seed_playable_book(page, { title: 'The Ebb', series: 'Tides', seriesIndex: 2 })
-  await page.evaluate((id) => window.flyleaf.context.file_system.remove_path({ path: `books/${id}/0.mp3` }), next_id)
+  await call_file_system(page, 'remove_path', `books/${next_id}/0.mp3`)
   assert.equal(await page.getByRole('button', { name: /chapter/i }).count(), 0)
 
   await press_button(page, 'Skip forward 30 seconds')

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { wait_for_audio_progress } from '#test/support/browser-faults.js'
+import { wait_for_audio_progress } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { import_files, M4B_FIXTURE_PATH } from '#test/support/import-book.js'
@@ -54,7 +54,9 @@ test('with sync off, importing, listening, journaling and exporting make no netw
   const button_names = ['Add bookmark', 'Save', 'Pause', 'Close player', 'Rate and review', 'Half a star more', 'Save']
   for (const name of button_names) await press_button(page, name)
   for (const name of ['Journal', 'Statistics', 'Notes', 'Settings']) await open_tab(page, name)
-  for (const name of EXPORT_NAMES) assert.match((await capture_shared_file(page, () => press_button(page, name))).text, /The Lantern Keeper/)
+  for (const name of EXPORT_NAMES) {
+    assert.match((await capture_shared_file(page, () => press_button(page, name))).text, /The Lantern Keeper/)
+  }
 
   await restart_app(page)
   await simulate_reconnection(page)

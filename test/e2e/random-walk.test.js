@@ -19,7 +19,7 @@ const REPORTED_STEP_COUNT = 40
 
 const { open_device, console_errors } = await start_browser_suite()
 
-test(`a random walk with reloads and force-quits raises no error and keeps storage consistent (seed ${TEST_SEED})`, async (test_context) => {
+test(`a random walk with reloads and kills raises no error and keeps storage consistent (seed ${TEST_SEED})`, async (test_context) => {
   const random = create_seeded_random(TEST_SEED)
   const { run_step } = create_walker(random)
   const step_names = []

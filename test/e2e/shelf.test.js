@@ -1,16 +1,19 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { read_record } from '#test/support/browser-device.js'
+import { get_mini_player } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_menu_item, get_button, get_field, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { import_files, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
-import { choose_menu_item, get_shelf_book, long_press_book, read_record, seed_library } from '#test/support/library-screens.js'
+import { get_shelf_book, long_press_book, seed_library } from '#test/support/library-screens.js'
 import { store_book } from '#test/support/records.js'
 import { restart_app, seed_device } from '#test/support/seed-device.js'
 
 const { open_device } = await start_browser_suite()
 
-const list_titles = (page) => get_shelf_book(page, '[^,]+').evaluateAll((elements) => elements.map((element) => element.ariaLabel.split(',')[0]))
+const list_titles = (page) =>
+  get_shelf_book(page, '[^,]+').evaluateAll((elements) => elements.map((element) => element.ariaLabel.split(',')[0]))
 
 test('an empty shelf offers Import; a filled one searches, filters, sorts and remembers its view', async () => {
   const page = await open_device()
@@ -22,7 +25,7 @@ test('an empty shelf offers Import; a filled one searches, filters, sorts and re
   }
 
   await seed_library({ page })
-  const search_field = page.getByRole('textbox', { name: 'Search title or author' })
+  const search_field = get_field(page, 'Search title or author')
   await search_field.fill('ZOE thoreau')
   assert.deepEqual(await list_titles(page), ['Walden'])
   await open_tab(page, 'Finished')
@@ -30,7 +33,12 @@ test('an empty shelf offers Import; a filled one searches, filters, sorts and re
   assert.deepEqual(await list_titles(page), ['Walden'])
   await press_button(page, 'Clear search')
 
-  const expected_orders = { Title: 'Candide,Emma,Walden', Recent: 'Emma,Candide,Walden', Progress: 'Candide,Emma,Walden', Author: 'Walden,Emma,Candide' }
+  const expected_orders = {
+    Title: 'Candide,Emma,Walden',
+    Recent: 'Emma,Candide,Walden',
+    Progress: 'Candide,Emma,Walden',
+    Author: 'Walden,Emma,Candide'
+  }
   for (const [sort, expected_order] of Object.entries(expected_orders)) {
     await press_button(page, 'Sort')
     await choose_menu_item(page, sort)
@@ -52,7 +60,7 @@ test('an empty shelf offers Import; a filled one searches, filters, sorts and re
 test('a long press offers Play, Edit, Select and Remove', async () => {
   const page = await open_device()
   await seed_library({ page })
-  const mini_player = page.getByRole('region', { name: 'Now playing' })
+  const mini_player = get_mini_player(page)
   const choose_action = async (name) => {
     await long_press_book(page, 'Emma')
     await choose_menu_item(page, name)
@@ -61,7 +69,7 @@ test('a long press offers Play, Edit, Select and Remove', async () => {
   await choose_action('Play')
   await get_button(mini_player, 'Pause').waitFor()
   await choose_action('Edit')
-  assert.equal(await page.getByRole('textbox', { name: 'Title', exact: true }).inputValue(), 'Emma')
+  assert.equal(await get_field(page, 'Title').inputValue(), 'Emma')
   await press_button(page, 'Back')
   await choose_action('Select')
   await wait_for_text(page, '1 selected')
@@ -96,7 +104,9 @@ test('a large shelf mounts few rows, reaches its end and keeps its scroll positi
   const page = await open_device()
   await seed_device({
     page,
-    write_records: (storage) => { for (let number = 1; number <= 400; number += 1) store_book({ storage, title: `Book ${number}`, hasAudio: false }) }
+    write_records: (storage) => {
+      for (let number = 1; number <= 400; number += 1) store_book({ storage, title: `Book ${number}`, hasAudio: false })
+    }
   })
   await get_shelf_book(page, 'Book 1').hover()
   await page.mouse.wheel(0, 1_000_000)
@@ -127,7 +137,7 @@ test('neither a filter nor a search hides a book that was just imported', async 
   const page = await open_device()
   await seed_library({ page })
   await open_tab(page, 'Finished')
-  await page.getByRole('textbox', { name: 'Search title or author' }).fill('candide')
+  await get_field(page, 'Search title or author').fill('candide')
   await import_files(page, ZIP_FIXTURE_PATH)
   await get_shelf_book(page, 'The Salt Road').waitFor()
 })

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { open_player, read_record, seed_playable_book } from '#test/support/browser-playback.js'
+import { press_back, read_record } from '#test/support/browser-device.js'
+import { open_player, seed_playable_book } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { force_quit_and_reopen, get_button, open_tab } from '#test/support/browser.js'
 
 const { open_device } = await start_browser_suite()
-
-const press_back = (page) => page.evaluate(() => window.flyleaf.controls.press_back())
 
 test('the back button returns from any tab to Shelf, and then leaves the app', async () => {
   const page = await open_device()

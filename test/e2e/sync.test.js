@@ -9,9 +9,10 @@ import { start_dev_server } from '#dev/start-dev-server.js'
 import { wait_until } from '#test/contracts/run-contract.js'
 import { read_audio } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { force_quit_and_reopen, get_button, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { force_quit_and_reopen, get_button, get_field, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { create_test_database, query_database } from '#test/support/database.js'
 import { import_files, M4B_FIXTURE_PATH } from '#test/support/import-book.js'
+import { get_shelf_book } from '#test/support/library-screens.js'
 import { start_server_process } from '#test/support/server-process.js'
 
 const database = await create_test_database()
@@ -46,7 +47,7 @@ const link_devices = async (issuer_page, page) => {
 
 const open_book = async (page) => {
   await open_tab(page, 'Shelf')
-  await page.getByRole('main').getByRole('button', { name: /^The Lantern Keeper/ }).click()
+  await get_shelf_book(page, 'The Lantern Keeper').click()
 }
 
 const list_server_positions = async () =>
@@ -114,7 +115,7 @@ test('a build without an address syncs with a self-hosted server on another orig
   await wait_for_text(page, 'Enter an address such as')
   await press_button(page, 'Cancel')
   await press_button(page, 'Keep editing')
-  assert.equal(await page.getByRole('textbox', { name: 'Address' }).inputValue(), '127.0.0')
+  assert.equal(await get_field(page, 'Address').inputValue(), '127.0.0')
 
   await submit_text(page, { text: ` ${new URL(backend.url).host}/ `, button_name: 'Save' })
   await wait_for_text(page, /^Synced$/)

@@ -2,7 +2,6 @@
 
 import { dirname } from 'node:path'
 
-import { read_audio, wait_for_audio_time } from './browser-playback.js'
 import { copy_to_device } from './seed-device.js'
 import { build_fixture_items, FIXTURE_FILES } from './storage-fixture.js'
 
@@ -14,11 +13,10 @@ export const seed_fixture = (page, texts_by_key) => copy_to_device({
   files: FIXTURE_FILES
 })
 
-export const set_storage_mode = (page, mode) => page.evaluate((mode) => window.flyleaf.controls.set_storage_mode(mode), mode)
-
-export const wait_for_audio_progress = async (page) => wait_for_audio_time(page, (await read_audio(page)).time_sec + 0.1)
-
-/** Resolves with the stored text by key as `items`, and the sorted `paths` of all files. It also works when the app has refused to start. */
+/**
+ * Resolves with the stored text by key as `items`, and the sorted `paths` of all files.
+ * It also works when the app has refused to start.
+ */
 export const read_device_data = (page) => page.evaluate(async () => {
   const { key_value_store, file_system } = window.flyleaf.services
   const instances = await Promise.all(['library', 'checkpoints'].map((name) => key_value_store.open_instance({ name })))

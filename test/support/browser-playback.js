@@ -41,6 +41,8 @@ export const open_player = async (page, { book_id, position_ms = 0 }) => {
   await press_button(page, /^Open player/)
 }
 
+export const get_mini_player = (page) => page.getByRole('region', { name: 'Now playing' })
+
 /** Returns the state of the real audio element. */
 export const read_audio = (page) => page.evaluate(() => {
   const { paused, currentTime, playbackRate } = document.querySelector('audio')
@@ -50,5 +52,6 @@ export const read_audio = (page) => page.evaluate(() => {
 export const wait_for_audio_time = (page, time_sec) =>
   page.waitForFunction((time_sec) => document.querySelector('audio').currentTime > time_sec, time_sec)
 
-export const read_record = (page, table_name, id) =>
-  page.evaluate(([table_name, id]) => window.flyleaf.context.storage[table_name].get(id), [table_name, id])
+export const wait_for_audio_progress = async (page) => wait_for_audio_time(page, (await read_audio(page)).time_sec + 0.1)
+
+export const wait_for_audio_pause = (page) => page.waitForFunction(() => document.querySelector('audio').paused)

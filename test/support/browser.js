@@ -63,9 +63,19 @@ export const force_quit_and_reopen = async (page) => {
   return open_page({ browser_context, url })
 }
 
+/** Reloads the device of `page` inside its frame, beside the dev panel. */
+export const open_dev_panel = async (page) => {
+  await page.setViewportSize({ width: 1280, height: 900 })
+  await page.goto(new URL('/', page.url()).href)
+}
+
 export const get_button = (scope, name) => scope.getByRole('button', { name, exact: true })
 
 export const press_button = (scope, name) => get_button(scope, name).click()
+
+export const get_field = (scope, name) => scope.getByRole('textbox', { name, exact: true })
+
+export const choose_menu_item = (page, name) => page.getByRole('menuitem', { name, exact: true }).click()
 
 export const open_tab = (page, name) => page.getByRole('tab', { name, exact: true }).click()
 

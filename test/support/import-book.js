@@ -36,7 +36,7 @@ export const import_files = async (page, paths) => {
 }
 
 /** Resolves with `[title, ...track names]` for each stored book. */
-export const read_outline = (page) => page.evaluate(() => {
+export const list_book_tracks = (page) => page.evaluate(() => {
   const { books, tracks } = window.flyleaf.context.storage
   return books.list_records().map(({ id, title }) => [title, ...tracks.get(id).map(({ fileName }) => fileName)])
 })

@@ -1,4 +1,4 @@
-// One random step of a listener: a tap, a long press, typing, a choice, the back button or a change of surroundings.
+// One random step of a listener: a tap, a long press, typing, a choice, the back button or a device event.
 
 import { sum_by } from '#app/common/collections.js'
 
@@ -10,7 +10,11 @@ import { WALDEN_INPUTS } from './storage-fixture.js'
 const LONG_PRESS_MS = 600
 const TYPED_TEXTS = ['', ' ', 'Emma', '0:30', '2:59', '1.5', '1999', '-1', '=1+1', '"猫" <b>\\ 🎧', 'word '.repeat(500)]
 // An even choice would seldom get through a flow of several steps.
-const WEIGHTS_BY_NAME = [[/^(Cancel|Back|Close|Dismiss|Discard)/, 0.3], [/^(Import|Choose files|Add to shelf|Save|More actions)/, 4], [/^/, 1]]
+const WEIGHTS_BY_NAME = [
+  [/^(Cancel|Back|Close|Dismiss|Discard)/, 0.3],
+  [/^(Import|Choose files|Add to shelf|Save|More actions)/, 4],
+  [/^/, 1]
+]
 
 const describe_file = (name, buffer) => ({ name, buffer, mimeType: 'application/octet-stream' })
 
@@ -20,7 +24,14 @@ const PICKER_FILES = {
   audio: [M4B_FIXTURE_PATH, ZIP_FIXTURE_PATH, TRUNCATED_FLAC_FIXTURE_PATH, describe_file(...Object.entries(WALDEN_INPUTS)[0])]
 }
 
-const DEVICE_EVENTS = [['press_back'], ['press_back'], ['set_offline', true], ['set_offline', false], ['set_offline', false], ['set_foreground', true]]
+const DEVICE_EVENTS = [
+  ['press_back'],
+  ['press_back'],
+  ['set_offline', true],
+  ['set_offline', false],
+  ['set_offline', false],
+  ['set_foreground', true]
+]
 
 /** Runs in the page. Links and the server address lead off the test's own server, and a directory picker takes no buffers. */
 const list_controls = async ({ awaits_import }) => {

@@ -1,11 +1,12 @@
 // Walks through every screen, sheet, menu and dialog of a device that starts empty.
 
+import { set_offline } from './browser-device.js'
 import { run_playback_command } from './browser-playback.js'
-import { get_button, open_tab, press_button, wait_for_text } from './browser.js'
+import { choose_menu_item, get_button, get_field, open_tab, press_button, wait_for_text } from './browser.js'
 import { choose_files, open_import } from './import-book.js'
 import { build_audio, build_zip } from './import-inputs.js'
 import { VERSION_1_EXPORT_PATH } from './journal.js'
-import { choose_menu_item, get_shelf_book, long_press_book } from './library-screens.js'
+import { get_shelf_book, long_press_book } from './library-screens.js'
 import { FEATURED_TITLE, LONG_TITLE, seed_showcase_library } from './showcase-library.js'
 
 /** Resolves once no element has moved or faded for three frames, and every image has loaded. */
@@ -75,7 +76,7 @@ const tour_book = async ({ page, visit_screen, visit_dialog }) => {
   await get_button(page, 'Use cover 1').waitFor()
   await visit_screen('cover search')
   await press_button(page, 'Back')
-  await page.getByRole('textbox', { name: 'Year' }).fill('soon')
+  await get_field(page, 'Year').fill('soon')
   await press_button(page, 'Save')
   await visit_screen('invalid field')
   await press_button(page, 'Back')
@@ -104,11 +105,11 @@ const tour_tabs = async ({ page, visit_screen, visit_dialog }) => {
   await open_tab(page, 'Discover')
   await page.getByRole('link').first().waitFor()
   await visit_screen('discover')
-  await page.evaluate(() => window.flyleaf.controls.set_offline(true))
+  await set_offline(page, true)
   await page.getByRole('radio', { name: 'Funny' }).click()
   await wait_for_text(page, 'You are offline')
   await visit_screen('discover offline')
-  await page.evaluate(() => window.flyleaf.controls.set_offline(false))
+  await set_offline(page, false)
 }
 
 const tour_settings = async ({ page, visit_screen, visit_dialog }) => {

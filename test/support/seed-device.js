@@ -12,7 +12,9 @@ export const restart_app = async (page) => {
 const write_device_data = async ({ items_json, directories, files }) => {
   const { key_value_store, file_system } = window.flyleaf.context
   await Promise.all(directories.map((path) => file_system.create_directory({ path })))
-  for (const [path, base64] of files) await file_system.write_file({ path, content: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)) })
+  for (const [path, base64] of files) {
+    await file_system.write_file({ path, content: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)) })
+  }
   for (const [name, items] of JSON.parse(items_json)) {
     const instance = await key_value_store.open_instance({ name })
     for (const [key, text] of items) instance.set_item(key, text)

@@ -17,8 +17,8 @@ const DAY_MS = 24 * 60 * MINUTE_MS
 const HISTORY_DAY_COUNT = 365
 
 export const FEATURED_TITLE = 'The Hound of the Baskervilles'
-export const LONG_TITLE = 'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: Who Lived Eight and Twenty Years, ' +
-  'All Alone in an Un-inhabited Island on the Coast of America, near the Great Oroonoque'
+export const LONG_TITLE = 'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: ' +
+  'Who Lived Eight and Twenty Years, All Alone in an Un-inhabited Island on the Coast of America, near the Great Oroonoque'
 
 const CHAPTER_TITLES = [
   'Mr. Sherlock Holmes', 'The Curse of the Baskervilles', 'The Problem', 'Sir Henry Baskerville', 'Three Broken Threads',
@@ -30,7 +30,14 @@ const CURRENT_CHAPTER_INDEX = 5
 // In Shelf order. A book with `stars` is finished, and one without a cover `variant` has no art.
 const BOOKS = [
   { title: 'Moby-Dick', author: 'Herman Melville', variant: 18, duration_min: 1436, fraction: 0.12 },
-  { title: 'Emma', author: 'Jane Austen', variant: 22, duration_min: 962, stars: 5, review: 'Even funnier aloud. Miss Bates needs a voice.' },
+  {
+    title: 'Emma',
+    author: 'Jane Austen',
+    variant: 22,
+    duration_min: 962,
+    stars: 5,
+    review: 'Even funnier aloud. Miss Bates needs a voice.'
+  },
   { title: 'Walden', author: 'Henry D. Thoreau', variant: 42, duration_min: 680 },
   { title: 'Dracula', author: 'Bram Stoker', variant: 66, duration_min: 931, fraction: 0.7 },
   { title: 'The Time Machine', author: 'H. G. Wells', variant: 47, duration_min: 221, stars: 4 },
@@ -72,7 +79,12 @@ const store_featured_book = (storage) => {
   const chapters = storage.chapters.update(book.id, (items) => items.map((item, index) => ({ ...item, title: CHAPTER_TITLES[index] })))
   store_position({ storage, book_id: book.id, position_ms: chapters[CURRENT_CHAPTER_INDEX].startMs + 887_000 })
   store_rating({ storage, book, stars: 4.5, ratedAt: get_past_timestamp(40) })
-  store_note({ storage, book, positionMs: 3_492_000, text: 'The world is full of obvious things which nobody by any chance ever observes.' })
+  store_note({
+    storage,
+    book,
+    positionMs: 3_492_000,
+    text: 'The world is full of obvious things which nobody by any chance ever observes.'
+  })
   store_note({ storage, book, positionMs: 5_130_000, note: 'Why steal only one boot?' })
   return { book, variant: 82 }
 }

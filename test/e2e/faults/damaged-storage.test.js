@@ -4,8 +4,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { SCHEMA_VERSION_KEY, STORAGE_SCHEMA_VERSION } from '#app/storage/schema-version.js'
-import { read_device_data, seed_fixture, wait_for_audio_progress } from '#test/support/browser-faults.js'
-import { read_record } from '#test/support/browser-playback.js'
+import { call_file_system, read_record } from '#test/support/browser-device.js'
+import { read_device_data, seed_fixture } from '#test/support/browser-faults.js'
+import { wait_for_audio_progress } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
 import { get_button, get_text, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { get_shelf_book } from '#test/support/library-screens.js'
@@ -23,14 +24,12 @@ const open_fixture = async (texts_by_key) => {
   return page
 }
 
-const remove_path = (page, path) => page.evaluate((path) => window.flyleaf.services.file_system.remove_path({ path }), path)
-
 const resume_emma = async (page) => {
   await get_shelf_book(page, 'Emma').click()
   await press_button(page, 'Resume at 1:10')
 }
 
-test('with a corrupt record in every table, each screen works, says so and keeps the records and the audio', async () => {
+test('with a corrupt record in every table, each screen works, reports it and keeps the records and the audio', async () => {
   const keys = ['tracks/candide', ...TABLE_NAMES.filter((name) => name !== 'tracks').map((name) => list_fixture_keys(name)[0])]
   const texts_by_key = Object.fromEntries([[SCHEMA_VERSION_KEY, '?'], ...keys.map((key) => [key, truncate_record(key)])])
   const page = await open_fixture(texts_by_key)
@@ -87,11 +86,11 @@ test('storage of a newer version is refused, with every record and file untouche
 test('a missing track, and then a missing audio directory, cost neither the position nor the notes', async () => {
   const page = await open_fixture()
   const expected_position = await read_record(page, 'positions', 'emma')
-  await remove_path(page, 'books/emma/0002.mp3')
+  await call_file_system(page, 'remove_path', 'books/emma/0002.mp3')
   await resume_emma(page)
   await wait_for_text(page, '“2.mp3” is missing from this device')
 
-  await remove_path(page, 'books')
+  await call_file_system(page, 'remove_path', 'books')
   await restart_app(page)
   await get_shelf_book(page, 'Emma').click()
   await get_button(page, 'Add audio').waitFor()

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { read_device_data, seed_fixture, set_storage_mode, wait_for_audio_progress } from '#test/support/browser-faults.js'
-import { read_record } from '#test/support/browser-playback.js'
+import { read_record, set_storage_mode } from '#test/support/browser-device.js'
+import { read_device_data, seed_fixture } from '#test/support/browser-faults.js'
+import { wait_for_audio_progress } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { force_quit_and_reopen, get_text, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import {
+  choose_menu_item, force_quit_and_reopen, get_field, get_text, open_tab, press_button, wait_for_text
+} from '#test/support/browser.js'
 import { add_to_shelf, choose_files, M4B_FIXTURE_PATH, open_import } from '#test/support/import-book.js'
 import { VERSION_1_EXPORT_PATH } from '#test/support/journal.js'
-import { choose_menu_item, get_shelf_book } from '#test/support/library-screens.js'
+import { choose_book_action, get_shelf_book } from '#test/support/library-screens.js'
 
 const FULL_STORAGE_PATTERN = /could not save to this device|out of storage space/
 
@@ -19,7 +22,7 @@ const dismiss_error = async (page, text = FULL_STORAGE_PATTERN) => {
 
 /** Types `text`, fails to save it in `mode`, and saves it once space is back. */
 const save_after_failure = async ({ page, mode, field_name, text }) => {
-  const field = page.getByRole('textbox', { name: field_name, exact: true })
+  const field = get_field(page, field_name)
   await field.fill(text)
   await set_storage_mode(page, mode)
   await press_button(page, 'Save')
@@ -31,7 +34,7 @@ const save_after_failure = async ({ page, mode, field_name, text }) => {
 }
 
 for (const mode of ['throwing', 'silent']) {
-  test(`with ${mode} write failures, the first launch, an import and every editor say so and lose nothing`, async () => {
+  test(`with ${mode} write failures, the first launch, an import and every editor report the error and lose nothing`, async () => {
     const page = await open_device({ query: { storage: mode } })
     await wait_for_text(page, FULL_STORAGE_PATTERN)
     await set_storage_mode(page, 'normal')
@@ -39,7 +42,7 @@ for (const mode of ['throwing', 'silent']) {
 
     await open_import(page)
     await choose_files(page, [M4B_FIXTURE_PATH])
-    await page.getByRole('textbox', { name: 'Title' }).fill('Typed title')
+    await get_field(page, 'Title').fill('Typed title')
     await set_storage_mode(page, mode)
     await press_button(page, 'Add to shelf')
     await wait_for_text(page, FULL_STORAGE_PATTERN)
@@ -62,7 +65,7 @@ for (const mode of ['throwing', 'silent']) {
 
     const stored_text = Object.values((await read_device_data(page)).items).join()
     for (const name of ['narrator', 'review', 'quote', 'note']) assert.equal(stored_text.split(`Typed ${name}`).length, 2, name)
-    // The address still selects `mode`, so this launch is on full storage too.
+    // The URL still selects `mode`, so this launch is on full storage too.
     const next_page = await force_quit_and_reopen(page)
     await press_button(next_page, 'Play')
     await wait_for_text(next_page, 'cannot save your position')
@@ -70,7 +73,7 @@ for (const mode of ['throwing', 'silent']) {
   })
 }
 
-test('on full storage every other action says so and changes nothing, and "Free up space" ends it', async () => {
+test('on full storage every other action reports the error and changes nothing, and "Free up space" ends it', async () => {
   const page = await open_device()
   await seed_fixture(page)
   await open_tab(page, 'Settings')
@@ -92,8 +95,7 @@ test('on full storage every other action says so and changes nothing, and "Free 
       await choose_menu_item(page, 'Today')
     },
     async () => {
-      await press_button(page, 'More actions')
-      await choose_menu_item(page, 'Find cover')
+      await choose_book_action(page, 'Find cover')
       await press_button(page, 'Use cover 1')
     }
   ]

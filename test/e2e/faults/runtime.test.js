@@ -2,12 +2,13 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { REQUEST_TIMEOUT_MS } from '#app/api/create-api-client.js'
-import { read_device_data, seed_fixture, wait_for_audio_progress } from '#test/support/browser-faults.js'
-import { read_record } from '#test/support/browser-playback.js'
+import { read_record } from '#test/support/browser-device.js'
+import { read_device_data, seed_fixture } from '#test/support/browser-faults.js'
+import { wait_for_audio_pause, wait_for_audio_progress } from '#test/support/browser-playback.js'
 import { start_browser_suite } from '#test/support/browser-suite.js'
-import { open_tab, press_button, wait_for_text } from '#test/support/browser.js'
+import { choose_menu_item, open_tab, press_button, wait_for_text } from '#test/support/browser.js'
 import { add_to_shelf, choose_files, open_import, ZIP_FIXTURE_PATH } from '#test/support/import-book.js'
-import { choose_menu_item, get_shelf_book } from '#test/support/library-screens.js'
+import { get_shelf_book } from '#test/support/library-screens.js'
 import { capture_shared_file } from '#test/support/shared-file.js'
 
 const API_PATTERN = /\/api\/(positions|discover|covers)/
@@ -24,15 +25,15 @@ const open_playing_device = async () => {
 
 const BACKEND_FAULTS = {
   hangs: { expected_text: 'did not answer', start_fault: () => backend.set_mode('timeout'), elapsed_ms: REQUEST_TIMEOUT_MS },
-  'answers with HTML': { expected_text: INVALID_RESPONSE_TEXT, start_fault: () => backend.set_mode('garbage') },
-  'answers with JSON of another shape': {
+  'responds with HTML': { expected_text: INVALID_RESPONSE_TEXT, start_fault: () => backend.set_mode('garbage') },
+  'responds with JSON of another shape': {
     expected_text: INVALID_RESPONSE_TEXT,
     start_fault: (page) => page.route(API_PATTERN, (route) => route.fulfill({ json: { items: [{ title: 7 }], results: [null] } }))
   }
 }
 
 for (const [title, { expected_text, start_fault, elapsed_ms }] of Object.entries(BACKEND_FAULTS)) {
-  test(`when the backend ${title}, sync, Discover and Cover Search say so, and recover afterwards`, async (test_context) => {
+  test(`when the backend ${title}, sync, Discover and Cover Search report it and then recover`, async (test_context) => {
     test_context.after(() => backend.set_mode('normal'))
     const page = await open_playing_device()
     if (elapsed_ms) await page.clock.install()
@@ -81,7 +82,7 @@ test('a render error shows the recovery screen, while playback and its checkpoin
   await page.waitForFunction((position_ms) => window.flyleaf.context.storage.positions.get('emma').positionMs > position_ms, positionMs)
   assert.match((await capture_shared_file(page, () => press_button(page, 'Export library (JSON)'))).text, /The picnic/)
   await press_button(page, 'Pause')
-  await page.waitForFunction(() => document.querySelector('audio').paused)
+  await wait_for_audio_pause(page)
   assert.match(console_errors.splice(0).join(), /Injected render error/)
 
   await restore_table.evaluate((run_function) => run_function())
