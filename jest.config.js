@@ -4,9 +4,9 @@ import { readdirSync } from 'node:fs'
 
 // Packages that publish only JSX, Flow, TypeScript or ES modules to React Native.
 const TRANSFORMED_PACKAGES = [
-  '@?react-native', '@borewit', '@dr.pogodin', '@exodus', '@noble', '@reduxjs', '@shopify', '@tokenizer', 'chai', 'file-type', 'immer', 'lucide-',
-  'media-typer', 'music-metadata', 'p-limit', 'react-error-boundary', 'react-redux', 'react-router-native', 'strtok3', 'token-types',
-  'uint8array-extras', 'uuid', 'win-guid', 'yocto-queue'
+  '@?react-native', '@borewit', '@dr.pogodin', '@exodus', '@noble', '@reduxjs', '@shopify', '@tokenizer', 'chai', 'file-type', 'immer',
+  'lucide-', 'media-typer', 'music-metadata', 'p-limit', 'react-error-boundary', 'react-redux', 'react-router-native', 'strtok3',
+  'token-types', 'uint8array-extras', 'uuid', 'win-guid', 'yocto-queue'
 ]
 
 const LIBRARY_FAKES = readdirSync(new URL('test/fakes/libraries', import.meta.url)).map((name) => `<rootDir>/test/fakes/libraries/${name}`)

@@ -14,6 +14,7 @@ if (find_chromium() === undefined) exit_with_error('Chromium was not found: put 
 
 const client = new pg.Client({ connectionString: DATABASE_URL, connectionTimeoutMillis: 3000 })
 await client.connect().catch((error) => {
-  exit_with_error(`PostgreSQL is not usable at ${client.host}:${client.port} (${error.message || error.code}): start it, or set DATABASE_URL to a role that can create databases.`)
+  const cause = `PostgreSQL is not usable at ${client.host}:${client.port} (${error.message || error.code})`
+  exit_with_error(`${cause}: start it, or set DATABASE_URL to a role that can create databases.`)
 })
 await client.end()

@@ -37,24 +37,30 @@ const create_svg = ({ background, accent, edge_px, radius = 0 }) =>
 </svg>
 `
 
+const create_path_element = ([color, data]) =>
+  `        <path android:fillColor="${color}" android:fillType="evenOdd" android:pathData="${data}" />`
+
 const create_vector_drawable = ({ edge_dp = 108, paths }) => `<vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="${edge_dp}dp" android:height="${edge_dp}dp" android:viewportWidth="${edge_dp}" android:viewportHeight="${edge_dp}">
     <group android:translateX="${(edge_dp - 108) / 2}" android:translateY="${(edge_dp - 108) / 2}">
-${paths.map(([color, data]) => `        <path android:fillColor="${color}" android:fillType="evenOdd" android:pathData="${data}" />`).join('\n')}
+${paths.map(create_path_element).join('\n')}
     </group>
 </vector>
 `
 
 const describe_appearance = (value) => value === 'light' ? {} : { appearances: [{ appearance: 'luminosity', value }] }
 
-const write_contents = (directory, fields) =>
-  write_output(`${IOS_DIRECTORY}/${directory}/Contents.json`, `${JSON.stringify({ ...fields, info: { author: 'xcode', version: 1 } }, null, 2)}\n`)
+const write_contents = (directory, fields) => {
+  const contents = { ...fields, info: { author: 'xcode', version: 1 } }
+  return write_output(`${IOS_DIRECTORY}/${directory}/Contents.json`, `${JSON.stringify(contents, null, 2)}\n`)
+}
 
 const write_image_set = async (directory, images) => {
   for (const { filename, svg_options } of images) {
     const image = sharp(Buffer.from(create_svg(svg_options)))
     // The App Store rejects a main icon that has an alpha channel.
-    await write_output(`${IOS_DIRECTORY}/${directory}/${filename}`, await (svg_options.background ? image.removeAlpha() : image).png().toBuffer())
+    const content = await (svg_options.background ? image.removeAlpha() : image).png().toBuffer()
+    await write_output(`${IOS_DIRECTORY}/${directory}/${filename}`, content)
   }
   await write_contents(directory, {
     images: images.map(({ appearance, svg_options, ...fields }) => ({ ...describe_appearance(appearance), idiom: 'universal', ...fields }))
@@ -63,7 +69,8 @@ const write_image_set = async (directory, images) => {
 
 const describe_color = ([appearance, { background }]) => {
   const [red, green, blue] = background.match(/\w\w/g).map((digits) => `0x${digits.toUpperCase()}`)
-  return { ...describe_appearance(appearance), idiom: 'universal', color: { 'color-space': 'srgb', components: { red, green, blue, alpha: '1.000' } } }
+  const components = { red, green, blue, alpha: '1.000' }
+  return { ...describe_appearance(appearance), idiom: 'universal', color: { 'color-space': 'srgb', components } }
 }
 
 const ICON_THEMES = Object.entries({ light: PLAYER, dark: { accent: PLAYER.accent }, tinted: { background: '#000000', accent: '#ffffff' } })
@@ -74,7 +81,8 @@ await Promise.all([
   write_output(`${ANDROID_DIRECTORY}/drawable/ic_launcher_foreground.xml`, create_vector_drawable({ paths: [[PLAYER.accent, LOGO_PATH]] })),
   write_output(`${ANDROID_DIRECTORY}/drawable/launch_logo.xml`, create_vector_drawable({ paths: [['@color/accent', LOGO_PATH]] })),
   // A resource of this name replaces Media3's status bar icon.
-  write_output(`${ANDROID_DIRECTORY}/drawable/media3_notification_small_icon.xml`, create_vector_drawable({ edge_dp: 54, paths: [['#ffffff', LOGO_PATH]] })),
+  write_output(`${ANDROID_DIRECTORY}/drawable/media3_notification_small_icon.xml`,
+    create_vector_drawable({ edge_dp: 54, paths: [['#ffffff', LOGO_PATH]] })),
   write_output(`${ANDROID_DIRECTORY}/mipmap-anydpi/ic_launcher.xml`,
     create_vector_drawable({ edge_dp: 72, paths: [[PLAYER.background, CIRCLE_PATH], [PLAYER.accent, LOGO_PATH]] })),
   write_contents('.', {}),
@@ -82,7 +90,10 @@ await Promise.all([
   write_image_set('AppIcon.appiconset', ICON_THEMES.map(([appearance, colors]) => (
     { appearance, filename: `${appearance}.png`, platform: 'ios', size: '1024x1024', svg_options: { ...colors, edge_px: IOS_ICON_EDGE_PX } }
   ))),
-  write_image_set('LaunchLogo.imageset', LAUNCH_THEMES.flatMap(([appearance, { accent }]) => [2, 3].map((scale) => (
-    { appearance, filename: `${appearance}@${scale}x.png`, scale: `${scale}x`, svg_options: { accent, edge_px: LAUNCH_LOGO_EDGE_PT * scale } }
-  ))))
+  write_image_set('LaunchLogo.imageset', LAUNCH_THEMES.flatMap(([appearance, { accent }]) => [2, 3].map((scale) => ({
+    appearance,
+    filename: `${appearance}@${scale}x.png`,
+    scale: `${scale}x`,
+    svg_options: { accent, edge_px: LAUNCH_LOGO_EDGE_PT * scale }
+  }))))
 ])

@@ -29,22 +29,28 @@ const MOTIFS = [
     `<path d="M0 0H${width}V230L0 70Z" fill="${highlight}"/><path d="M0 170L${width} 330V600H0Z" fill="${shade}"/>` +
     `<path d="M0 260L${width} 420V600H0Z" fill="${dark}"/>`,
   ({ width, shade, highlight }) =>
-    repeat_shape(18, (index) => `<path d="M0 0L800 -70V70Z" fill="${shade}" transform="translate(${width / 2} 160) rotate(${index * 20})"/>`) +
+    repeat_shape(18, (index) =>
+      `<path d="M0 0L800 -70V70Z" fill="${shade}" transform="translate(${width / 2} 160) rotate(${index * 20})"/>`) +
     `<circle cx="${width / 2}" cy="160" r="46" fill="${highlight}"/>`,
   ({ width, shade, dark, highlight }) =>
     `<circle cx="${width * 0.32}" cy="170" r="84" fill="${highlight}"/>` +
-    repeat_shape(2, (index) => `<path d="M${-50 * index} ${205 + index * 60}q50 -36 100 0${'t100 0'.repeat(6)}V600H-50Z" fill="${[shade, dark][index]}"/>`),
+    repeat_shape(2, (index) =>
+      `<path d="M${-50 * index} ${205 + index * 60}q50 -36 100 0${'t100 0'.repeat(6)}V600H-50Z" fill="${[shade, dark][index]}"/>`),
   ({ width, shade, dark, highlight }) =>
-    `<circle cx="${width * 0.8}" cy="96" r="38" fill="${highlight}"/><path d="M-160 600L${width * 0.36} 90L${width + 120} 600Z" fill="${shade}"/>` +
+    `<circle cx="${width * 0.8}" cy="96" r="38" fill="${highlight}"/>` +
+    `<path d="M-160 600L${width * 0.36} 90L${width + 120} 600Z" fill="${shade}"/>` +
     `<path d="M-60 600L${width * 0.76} 210L${width + 320} 600Z" fill="${dark}"/>`,
   ({ width, background, shade, dark, highlight }) =>
-    `<path d="M${width / 2 - 160} 600V210a160 160 0 0 1 320 0V600Z" fill="${shade}"/><circle cx="${width / 2}" cy="170" r="58" fill="${highlight}"/>` +
-    `<circle cx="${width / 2 + 26}" cy="154" r="50" fill="${shade}"/><path d="M0 300H${width}V600H0Z" fill="${dark}" stroke="${background}"/>`
+    `<path d="M${width / 2 - 160} 600V210a160 160 0 0 1 320 0V600Z" fill="${shade}"/>` +
+    `<circle cx="${width / 2}" cy="170" r="58" fill="${highlight}"/>` +
+    `<circle cx="${width / 2 + 26}" cy="154" r="50" fill="${shade}"/>` +
+    `<path d="M0 300H${width}V600H0Z" fill="${dark}" stroke="${background}"/>`
 ]
 
 const escape_xml = (text) => text.replace(/\p{C}/gu, ' ').replace(/[<>&]/g, (character) => `&#${character.charCodeAt(0)};`)
 
-const wrap_words = ({ text, line_length }) => text.match(new RegExp(`\\S.{0,${line_length - 1}}(?=\\s|$)|\\S{1,${2 * line_length}}`, 'gu')) ?? []
+const wrap_words = ({ text, line_length }) =>
+  text.match(new RegExp(`\\S.{0,${line_length - 1}}(?=\\s|$)|\\S{1,${2 * line_length}}`, 'gu')) ?? []
 
 /** Each `variant`, an integer from 0, is another design for the same book. */
 export const draw_cover = ({ title, author, variant = 0 }) => {
@@ -52,7 +58,8 @@ export const draw_cover = ({ title, author, variant = 0 }) => {
   const [background, shade, dark, highlight] = PALETTES[design_index % PALETTES.length]
   const width = WIDTHS[design_index % WIDTHS.length]
   const margin = width * 0.08
-  const fit_font_size = (max_size, lines) => Math.min(max_size, ...lines.map((line) => (width - 2 * margin) / (line.length * GLYPH_WIDTH_EM)))
+  const fit_font_size = (max_size, lines) =>
+    Math.min(max_size, ...lines.map((line) => (width - 2 * margin) / (line.length * GLYPH_WIDTH_EM)))
   const draw_text = (text, y, size) => `<text x="${margin}" y="${y}" font-size="${size}">${escape_xml(text)}</text>`
 
   const main_title = title.replace(/(?<=\w)(:| \(| - ).*/, '')

@@ -5,14 +5,16 @@ const ADJECTIVES = (
   'Unquiet Velvet Forgotten Narrow Copper Wandering Bitter Painted Second Restless Pale Honest'
 ).split(' ')
 const NOUNS = (
-  'Orchard Lighthouse Cartographer Harbour Archive Garden Ferryman Almanac Tide Observatory Beekeeper Road Kingdom Letter Island Clockmaker ' +
-  'Meridian Inheritance Lantern Witness River Apprentice Café Expedition Sparrow Bridge Conspiracy Atlas Station Alibi'
+  'Orchard Lighthouse Cartographer Harbour Archive Garden Ferryman Almanac Tide Observatory Beekeeper Road Kingdom Letter ' +
+  'Island Clockmaker Meridian Inheritance Lantern Witness River Apprentice Café Expedition Sparrow Bridge Conspiracy Atlas Station Alibi'
 ).split(' ')
 const PLACES = 'Marrow Bay,Ostend,the Fens,Saint-Émile,Kraków,the Dunes,Low Harrow,São Bento,the North,Tromsø,Vell,Ashcombe'.split(',')
-const GIVEN_NAMES = 'Ada Tomás Ingrid Kwame Mei Rafael Zoë Anselm Priya Noor Edith Jun Oskar Lucía Wren Dmitri Hana Caleb Maëlle Idris'.split(' ')
+const GIVEN_NAMES = (
+  'Ada Tomás Ingrid Kwame Mei Rafael Zoë Anselm Priya Noor Edith Jun Oskar Lucía Wren Dmitri Hana Caleb Maëlle Idris'
+).split(' ')
 const SURNAMES = (
-  "Winterbourne Okafor Lindqvist Marchetti Halloran Nakagawa Brandão Thistlewood Varga O'Dwyer Castellan Müller Achterberg Rahimi Penhale " +
-  'Sørensen Quill Delacroix Banerjee Kowalczyk'
+  "Winterbourne Okafor Lindqvist Marchetti Halloran Nakagawa Brandão Thistlewood Varga O'Dwyer Castellan Müller Achterberg " +
+  'Rahimi Penhale Sørensen Quill Delacroix Banerjee Kowalczyk'
 ).split(' ')
 const UNUSUAL_TITLES = [
   '灯台守の長い冬',
@@ -29,7 +31,9 @@ const QUOTES = [
   'We were young enough to think that leaving was a direction.',
   'Grief is a lodger. You learn its step on the stairs.'
 ]
-const BOOKMARK_NOTES = [null, null, 'Who sent the second letter?', 'For book club', 'The storm chapter starts here', 'Look up this poem', 'Fell asleep about here']
+const BOOKMARK_NOTES = [
+  null, null, 'Who sent the second letter?', 'For book club', 'The storm chapter starts here', 'Look up this poem', 'Fell asleep about here'
+]
 const REVIEWS = [
   null,
   null,
@@ -54,7 +58,8 @@ export const create_text_generator = ({ draw_item, draw_boolean }) => {
     draw_title: () => draw_boolean(0.02) ? draw_item(UNUSUAL_TITLES) : draw_item(title_generators)(),
     draw_name: () => `${draw_item(GIVEN_NAMES)} ${draw_item(SURNAMES)}`,
     draw_series: () => `The ${draw_item(NOUNS)} ${draw_item(['Chronicles', 'Mysteries', 'Cycle', 'Papers'])}`,
-    draw_description: () => `After twenty years away, ${draw_item(GIVEN_NAMES)} returns to ${draw_item(PLACES)} to settle an estate, and finds that nobody agrees on who has died.`,
+    draw_description: () => `After twenty years away, ${draw_item(GIVEN_NAMES)} returns to ${draw_item(PLACES)} ` +
+      'to settle an estate, and finds that nobody agrees on who has died.',
     draw_quote: () => draw_item(QUOTES),
     draw_bookmark_note: () => draw_item(BOOKMARK_NOTES),
     draw_review: () => draw_item(REVIEWS)

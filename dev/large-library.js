@@ -135,9 +135,10 @@ export const generate_library = ({ storage, seed, book_count, week_count, end_ms
     entries.splice(random.draw_integer(0, entries.length - 1), 0, { status: 'finished', is_removed: true })
   }
   const played_count = entries.filter(({ status }) => status !== 'notStarted').length
-  const boundaries = Array.from({ length: played_count + 1 }, (_, index) => (
-    format_timestamp(Math.min(end_ms, start_ms + period_ms * (index + Math.sign(index) * random.draw_fraction()) / Math.max(1, played_count)))
-  ))
+  const boundaries = Array.from({ length: played_count + 1 }, (_, index) => {
+    const jittered_index = index + Math.sign(index) * random.draw_fraction()
+    return format_timestamp(Math.min(end_ms, start_ms + period_ms * jittered_index / Math.max(1, played_count)))
+  })
 
   const stored_books = []
   const played_books = []

@@ -14,5 +14,11 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
-  build: { outDir: '../dist', emptyOutDir: true, reportCompressedSize: false, chunkSizeWarningLimit: 4000, rolldownOptions: { moduleTypes } }
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { moduleTypes }
+  }
 }))

@@ -83,7 +83,10 @@ export const create_audio_player = ({ file_system }) => {
     if (get_second() !== reported_second) report_progress()
   })
   audio.addEventListener('error', () => emit_track_event({ type: 'error', code: 'unplayable' }))
-  audio.addEventListener('pause', () => { if (is_play_requested && source && audio.paused && !audio.ended && !audio.error) pause_by_system('system_pause') })
+  audio.addEventListener('pause', () => {
+    const is_system_pause = is_play_requested && source && audio.paused && !audio.ended && !audio.error
+    if (is_system_pause) pause_by_system('system_pause')
+  })
   audio.addEventListener('ended', () => {
     if (source === null || !audio.ended) return
     const track_index = source.track_index + 1

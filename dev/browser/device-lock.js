@@ -3,7 +3,7 @@
 
 const WAITING_MESSAGE = 'Flyleaf is open in another tab. It will start here when you close that one.'
 
-/** Resolves when this window has the storage of `device_name` to itself. The browser releases the lock when the window closes or is killed. */
+/** Resolves when this window holds the lock on the storage of `device_name`. Closing or killing the window releases it. */
 export const acquire_device_lock = async ({ device_name }) => {
   const request_lock = (options) => new Promise((resolve) => navigator.locks.request(`flyleaf-${device_name}`, options, (lock) => {
     resolve(lock)

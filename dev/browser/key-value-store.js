@@ -54,4 +54,6 @@ const open_instance = async (database_name) => {
   return { initial_keys: list_keys(), get_item, set_item: write_item, remove_item: (key) => write_item(key, null) }
 }
 
-export const create_key_value_store = ({ device_name }) => ({ open_instance: ({ name }) => open_instance(`flyleaf-${device_name}-${name}`) })
+export const create_key_value_store = ({ device_name }) => ({
+  open_instance: ({ name }) => open_instance(`flyleaf-${device_name}-${name}`)
+})

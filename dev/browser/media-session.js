@@ -1,13 +1,21 @@
 // The browser's lock screen: Media Session, and the same data for the dev panel.
 
 const COMMANDS_BY_ACTION = {
-  play: 'play', pause: 'pause', stop: 'stop', seekbackward: 'skip_back', seekforward: 'skip_forward', previoustrack: 'previous', nexttrack: 'next'
+  play: 'play',
+  pause: 'pause',
+  stop: 'stop',
+  seekbackward: 'skip_back',
+  seekforward: 'skip_forward',
+  previoustrack: 'previous',
+  nexttrack: 'next'
 }
 
 export const create_media_session = ({ file_system, on_command }) => {
   let lock_screen = { now_playing: null, artwork_url: null, skip_intervals: null }
 
-  for (const [action, command] of Object.entries(COMMANDS_BY_ACTION)) navigator.mediaSession.setActionHandler(action, () => on_command(command))
+  for (const [action, command] of Object.entries(COMMANDS_BY_ACTION)) {
+    navigator.mediaSession.setActionHandler(action, () => on_command(command))
+  }
   // Without a handler, the browser's own scrubber would seek the audio element.
   navigator.mediaSession.setActionHandler('seekto', () => {})
 
@@ -23,7 +31,8 @@ export const create_media_session = ({ file_system, on_command }) => {
     set_now_playing: async (now_playing) => {
       const artwork_url = await resolve_artwork_url(now_playing?.artwork_path)
       lock_screen = { ...lock_screen, now_playing, artwork_url }
-      navigator.mediaSession.metadata = now_playing && new MediaMetadata({ ...now_playing, artwork: artwork_url ? [{ src: artwork_url }] : [] })
+      const artwork = artwork_url ? [{ src: artwork_url }] : []
+      navigator.mediaSession.metadata = now_playing && new MediaMetadata({ ...now_playing, artwork })
     }
   }
 }

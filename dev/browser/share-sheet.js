@@ -1,7 +1,8 @@
 // `ShareSheet` for browsers: sharing is a download.
 
 const share_file = async ({ file_name, mime_type, text }) => {
-  Object.assign(document.createElement('a'), { href: URL.createObjectURL(new Blob([text], { type: mime_type })), download: file_name }).click()
+  const href = URL.createObjectURL(new Blob([text], { type: mime_type }))
+  Object.assign(document.createElement('a'), { href, download: file_name }).click()
 }
 
 export const share_sheet = {

@@ -11,7 +11,11 @@ export const BackendSection = () => {
   useEffect(() => { fetch_mode().then(set_mode) }, [])
 
   const handle_change = async ({ target }) =>
-    set_mode(await fetch_mode({ method: 'PUT', headers: { 'content-type': 'application/json' }, body: JSON.stringify({ mode: target.value }) }))
+    set_mode(await fetch_mode({
+      method: 'PUT',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ mode: target.value })
+    }))
 
   return (
     <fieldset>

@@ -5,7 +5,11 @@ const FONT_SCALES = [1, 1.3, 1.5, 2]
 /** `query` holds the parameters of `simulate_display`. */
 export const DisplaySection = ({ query, on_change }) => {
   const render_switch = (name) => (
-    <input type='checkbox' checked={query[name] === 'on'} onChange={({ target }) => on_change({ ...query, [name]: target.checked ? 'on' : 'off' })} />
+    <input
+      type='checkbox'
+      checked={query[name] === 'on'}
+      onChange={({ target }) => on_change({ ...query, [name]: target.checked ? 'on' : 'off' })}
+    />
   )
 
   return (

@@ -36,8 +36,14 @@ export const LockScreen = ({ get_device }) => {
       {lock_screen?.now_playing
         ? <NowPlaying {...lock_screen} send_command={(command) => get_controls().send_remote_command(command)} />
         : <p>Play a book to see it here.</p>}
-      <label>Locked <input type='checkbox' name='locked' onChange={(event) => get_controls().set_foreground(!event.target.checked)} /></label>
-      <label>In a call <input type='checkbox' onChange={(event) => event.target.checked ? get_controls().begin_call() : get_controls().end_call()} /></label>
+      <label>
+        Locked
+        <input type='checkbox' name='locked' onChange={(event) => get_controls().set_foreground(!event.target.checked)} />
+      </label>
+      <label>
+        In a call
+        <input type='checkbox' onChange={(event) => event.target.checked ? get_controls().begin_call() : get_controls().end_call()} />
+      </label>
       <button onClick={() => get_controls().unplug_headphones()}>Unplug headphones</button>
     </fieldset>
   )

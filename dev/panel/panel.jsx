@@ -28,7 +28,9 @@ const Panel = () => {
     <div className='workbench'>
       <div className='devices' ref={devices_ref}>
         <iframe title='Flyleaf' src={app_url} allow='autoplay' style={{ width, height }} />
-        {has_second_device && <iframe title='Flyleaf on a second device' src={`${app_url}&device=second`} allow='autoplay' style={{ width, height }} />}
+        {has_second_device && (
+          <iframe title='Flyleaf on a second device' src={`${app_url}&device=second`} allow='autoplay' style={{ width, height }} />
+        )}
       </div>
       <aside className='panel' aria-label='Dev panel'>
         <h1>Flyleaf dev</h1>
@@ -48,7 +50,10 @@ const Panel = () => {
             </select>
           </label>
           <label>Offline <input type='checkbox' onChange={(event) => get_device().controls.set_offline(event.target.checked)} /></label>
-          <label>Second device <input type='checkbox' checked={has_second_device} onChange={(event) => set_has_second_device(event.target.checked)} /></label>
+          <label>
+            Second device
+            <input type='checkbox' checked={has_second_device} onChange={(event) => set_has_second_device(event.target.checked)} />
+          </label>
           <button onClick={() => get_device().controls.press_back()}>Android back (Esc)</button>
         </fieldset>
         <DisplaySection query={query} on_change={set_query} />

@@ -60,12 +60,14 @@ const BOOKS = [
 
 const scratch_directory = await mkdtemp(join(tmpdir(), 'flyleaf-samples-'))
 
-const run_program = (program, command, input) => execFileSync(program, command.split(' '), { input, cwd: scratch_directory, maxBuffer: Infinity })
+const run_program = (program, command, input) =>
+  execFileSync(program, command.split(' '), { input, cwd: scratch_directory, maxBuffer: Infinity })
 
 // A chapter is a `# Title` line and paragraphs. The title is spoken too.
 const synthesize_chapters = ({ text, voice }) => text.split(/^# /m).slice(1).map((section) => {
   const paragraphs = section.trim().split('\n\n').map((paragraph) => paragraph.replaceAll('\n', ' '))
-  const synthesize_text = (paragraph) => run_program('espeak-ng', `-v ${voice} -s 160 --stdin --stdout`, paragraph).subarray(WAV_HEADER_BYTES)
+  const synthesize_text = (paragraph) =>
+    run_program('espeak-ng', `-v ${voice} -s 160 --stdin --stdout`, paragraph).subarray(WAV_HEADER_BYTES)
   return { title: paragraphs[0], samples: Buffer.concat(paragraphs.flatMap((paragraph) => [synthesize_text(paragraph), PAUSE])) }
 })
 
@@ -87,7 +89,8 @@ const encode_track = async ({ file_name, tags, chapters }) => {
 const encode_archive = async ({ tags, chapters }) => {
   const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false })
   for (const [index, chapter] of chapters.entries()) {
-    const bytes = await encode_track({ file_name: 'track.mp3', tags: { ...tags, title: chapter.title, track: index + 1 }, chapters: [chapter] })
+    const track_tags = { ...tags, title: chapter.title, track: index + 1 }
+    const bytes = await encode_track({ file_name: 'track.mp3', tags: track_tags, chapters: [chapter] })
     await writer.add(`Chapter ${index + 1}.mp3`, new Uint8ArrayReader(new Uint8Array(bytes)))
   }
   return writer.close()
@@ -96,8 +99,10 @@ const encode_archive = async ({ tags, chapters }) => {
 for (const { file_name, voice, cover_variant, tags } of BOOKS) {
   const cover_svg = draw_cover({ title: tags.album, author: tags.artist, variant: cover_variant })
   await sharp(Buffer.from(cover_svg), { density: 108 }).jpeg({ quality: 85, mozjpeg: true }).toFile(join(scratch_directory, 'cover.jpg'))
-  const chapters = synthesize_chapters({ text: await readFile(new URL(`texts/${parse(file_name).name}.txt`, import.meta.url), 'utf8'), voice })
+  const text = await readFile(new URL(`texts/${parse(file_name).name}.txt`, import.meta.url), 'utf8')
+  const chapters = synthesize_chapters({ text, voice })
   const encode_book = file_name.endsWith('.zip') ? encode_archive : encode_track
-  await writeFile(new URL(`books/${file_name}`, import.meta.url), await encode_book({ file_name, tags: { title: tags.album, ...tags }, chapters }))
+  const content = await encode_book({ file_name, tags: { title: tags.album, ...tags }, chapters })
+  await writeFile(new URL(`books/${file_name}`, import.meta.url), content)
 }
 await rm(scratch_directory, { recursive: true })

@@ -17,7 +17,8 @@ const get_error_code = (error) => {
 
 const resolve_archive = ({ path, uri }) => path === undefined ? decode_file_url(uri) : resolve_path(path)
 
-const describe_entry = ({ path, size, isDirectory, isEncrypted }) => ({ name: path, size_bytes: size, is_directory: isDirectory, is_encrypted: isEncrypted })
+const describe_entry = ({ path, size, isDirectory, isEncrypted }) =>
+  ({ name: path, size_bytes: size, is_directory: isDirectory, is_encrypted: isEncrypted })
 
 export const create_archive_extractor = () => {
   // Entry names match only in the charset that listed them.
@@ -51,5 +52,6 @@ export const create_archive_extractor = () => {
     }
   }
 
-  return translate_errors({ service: { can_read_source: ({ uri }) => uri.startsWith('file://'), list_entries, extract_entries }, get_error_code })
+  const can_read_source = ({ uri }) => uri.startsWith('file://')
+  return translate_errors({ service: { can_read_source, list_entries, extract_entries }, get_error_code })
 }

@@ -16,7 +16,9 @@ const REMOTE_COMMANDS = {
 
 export const subscribe_audio_events = ({ file_system, queue, emit_event }) => {
   const emit_track_event = ({ type, track, position }) => {
-    if (queue.id !== null && track in queue.paths) emit_event({ type, queue_id: queue.id, track_index: track, offset_ms: Math.round(position * 1000) })
+    if (queue.id !== null && track in queue.paths) {
+      emit_event({ type, queue_id: queue.id, track_index: track, offset_ms: Math.round(position * 1000) })
+    }
   }
 
   // Asks for the state again, because an error of the first track can arrive after a skip past it.

@@ -19,7 +19,8 @@ const FILE_TYPES = Platform.select({
 })
 
 // A second tap, while the picker is opening, selects nothing; the first call receives the selection.
-const handle_picker_error = (error) => [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS].includes(error.code) ? [] : Promise.reject(error)
+const handle_picker_error = (error) =>
+  [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS].includes(error.code) ? [] : Promise.reject(error)
 
 const create_source = ({ uri, name, size }) => ({ uri, name: name ?? get_uri_name(uri), size_bytes: size ?? null, is_directory: false })
 

@@ -38,18 +38,21 @@ const remove_path = async ({ path }) => {
   }
 }
 
-const describe_entry = (entry) => ({ name: entry.name, size_bytes: entry.isDirectory() ? 0 : entry.size, is_directory: entry.isDirectory() })
+const describe_entry = (entry) =>
+  ({ name: entry.name, size_bytes: entry.isDirectory() ? 0 : entry.size, is_directory: entry.isDirectory() })
 
 const service = {
   download_file,
   get_free_bytes,
   remove_path,
   write_file,
-  create_directory: ({ path, exclude_from_backup }) => mkdir(resolve_path(path), exclude_from_backup ? { NSURLIsExcludedFromBackupKey: true } : {}),
+  create_directory: ({ path, exclude_from_backup }) =>
+    mkdir(resolve_path(path), exclude_from_backup ? { NSURLIsExcludedFromBackupKey: true } : {}),
   list_directory: async ({ path }) => (await readDir(resolve_path(path))).map(describe_entry),
   has_path: ({ path }) => exists(resolve_path(path)),
   get_file_size: async ({ path }) => (await stat(resolve_path(path))).size,
-  read_range: async ({ path, offset, length }) => fromBase64(await read_base64_range({ absolute_path: resolve_path(path), offset, length })),
+  read_range: async ({ path, offset, length }) =>
+    fromBase64(await read_base64_range({ absolute_path: resolve_path(path), offset, length })),
   read_text: async ({ path }) => new TextDecoder().decode(fromBase64(await readFile(resolve_path(path), 'base64'))),
   move_path: ({ source_path, target_path }) => moveFile(resolve_path(source_path), resolve_path(target_path)),
   list_source_directory: ({ uri }) => list_sources(uri),

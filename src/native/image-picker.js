@@ -5,7 +5,14 @@ import { launchImageLibrary } from 'react-native-image-picker'
 import { ServiceError } from '#app/services.js'
 
 // Scaling here spares the JavaScript thread a full-size decode. A quality below 1 makes iOS convert HEIC to JPEG.
-const PICKER_OPTIONS = { mediaType: 'photo', selectionLimit: 1, maxWidth: 1200, maxHeight: 1200, quality: 0.9, assetRepresentationMode: 'compatible' }
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  selectionLimit: 1,
+  maxWidth: 1200,
+  maxHeight: 1200,
+  quality: 0.9,
+  assetRepresentationMode: 'compatible'
+}
 
 export const image_picker = {
   pick_image: async () => {

@@ -10,7 +10,8 @@ import { encode_file_url } from './absolute-paths.js'
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`
 
 export const create_share_sheet = () => {
-  // A recipient can read a file after the sheet has closed, so exports are removed at the next launch. `unlink` rejects when there are none.
+  // A recipient can read a file after the sheet has closed, so exports are removed at the next launch.
+  // `unlink` rejects when there are none.
   const cleanup_promise = unlink(EXPORT_DIRECTORY).catch(() => {})
 
   return {

@@ -12,7 +12,12 @@ import { read_project_file } from '#test/support/react-native-cli.js'
 const MAIN_DIRECTORY = 'android/app/src/main'
 const LIST_ELEMENTS = ['uses-permission', 'intent-filter', 'data', 'include', 'color']
 
-const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '', removeNSPrefix: true, isArray: (name) => LIST_ELEMENTS.includes(name) })
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  isArray: (name) => LIST_ELEMENTS.includes(name)
+})
 const parse_xml = (path) => parser.parse(read_project_file(path), true)
 const list_matches = (path, pattern) => [...read_project_file(path).matchAll(pattern)]
 
@@ -54,7 +59,9 @@ test('the merged permissions are only those of network access and background aud
   for (const { name, node } of [...library_names.flatMap(read_library_permissions), ...manifest['uses-permission']]) {
     permissions[node === 'remove' ? 'delete' : 'add'](name.replace('android.permission.', ''))
   }
-  assert.deepEqual([...permissions].sort(), ['ACCESS_NETWORK_STATE', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK', 'INTERNET', 'WAKE_LOCK'])
+  assert.deepEqual([...permissions].sort(), [
+    'ACCESS_NETWORK_STATE', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK', 'INTERNET', 'WAKE_LOCK'
+  ])
 })
 
 test('"Open with Flyleaf" covers the six file types', () => {

@@ -33,7 +33,8 @@ test('every object id in the project and its scheme is defined', () => {
 })
 
 test('identifiers, version and deployment target agree in every configuration', () => {
-  const list_values = (name) => [...new Set(list_objects('XCBuildConfiguration').flatMap(({ buildSettings }) => buildSettings[name] ?? []).map(String))]
+  const list_values = (name) =>
+    [...new Set(list_objects('XCBuildConfiguration').flatMap(({ buildSettings }) => buildSettings[name] ?? []).map(String))]
   const read_platform_version = (path) => read_project_file(path).match(/:ios, '(.+)'/)[1]
   const deployment_target = read_platform_version('node_modules/react-native-zip-archive/RNZipArchive.podspec')
   assert.equal(read_platform_version('ios/Podfile'), deployment_target)

@@ -9,7 +9,8 @@ import { PROJECT_DIRECTORY, read_project_file, run_program, run_react_native } f
 import { create_scratch_directory } from '#test/support/scratch-file-system.js'
 
 const NATIVE_LIBRARIES = Object.keys(JSON.parse(read_project_file('package-lock.json')).packages)
-  .filter((path) => path !== '' && ['build.gradle', 'build.gradle.kts'].some((name) => existsSync(join(PROJECT_DIRECTORY, path, 'android', name))))
+  .filter((path) => path !== '')
+  .filter((path) => ['build.gradle', 'build.gradle.kts'].some((name) => existsSync(join(PROJECT_DIRECTORY, path, 'android', name))))
   .map((path) => path.replace('node_modules/', ''))
   .sort()
 const EXPECTED_LIBRARIES = { android: NATIVE_LIBRARIES, ios: NATIVE_LIBRARIES.filter((name) => name !== 'react-native-file-access') }
@@ -34,7 +35,9 @@ for (const [platform, library_names] of Object.entries(EXPECTED_LIBRARIES)) {
     mkdirSync(join(output_directory, 'build/generated/autolinking'), { recursive: true })
     writeFileSync(join(output_directory, 'build/generated/autolinking/autolinking.json'), config_text)
     const script_path = 'node_modules/react-native/scripts/generate-codegen-artifacts.js'
-    await run_program(process.execPath, [script_path, '--path', PROJECT_DIRECTORY, '--targetPlatform', platform, '--outputPath', output_directory])
+    await run_program(process.execPath, [
+      script_path, '--path', PROJECT_DIRECTORY, '--targetPlatform', platform, '--outputPath', output_directory
+    ])
 
     const file_names = readdirSync(output_directory, { recursive: true }).map((path) => basename(path))
     const specification_names = library_names

@@ -22,7 +22,8 @@ const store_archive = async (file_system, content) => {
 
 export const contract = {
   'list_entries describes files, directories and encrypted entries': async ({ archive_extractor, file_system }) => {
-    await store_archive(file_system, await create_archive([['本/'], ['本/1.mp3', 'audio'], ['2.mp3', 'secret', { password: 'x', zipCrypto: true }]]))
+    const entries = [['本/'], ['本/1.mp3', 'audio'], ['2.mp3', 'secret', { password: 'x', zipCrypto: true }]]
+    await store_archive(file_system, await create_archive(entries))
     assert.deepEqual(await archive_extractor.list_entries(PARAMS), [
       { name: '本/', size_bytes: 0, is_directory: true, is_encrypted: false },
       { name: '本/1.mp3', size_bytes: 5, is_directory: false, is_encrypted: false },
@@ -40,8 +41,11 @@ export const contract = {
     assert.equal(fractions.at(-1), 1)
   },
 
-  'a source is read in place, or after a copy where can_read_source is false': async ({ archive_extractor, file_system, create_source_directory }) => {
-    const [{ uri }] = await file_system.list_source_directory(await create_source_directory({ 'My Books/é 100%.zip': await create_archive() }))
+  'a source is read in place, or after a copy where can_read_source is false': async ({
+    archive_extractor, file_system, create_source_directory
+  }) => {
+    const source_directory = await create_source_directory({ 'My Books/é 100%.zip': await create_archive() })
+    const [{ uri }] = await file_system.list_source_directory(source_directory)
     const archive = await archive_extractor.can_read_source({ uri }) ? { uri } : { path: 'copy.zip' }
     if (archive.path) await file_system.copy_source({ uri, path: archive.path })
     assert.lengthOf(await archive_extractor.list_entries(archive), ENTRIES.length)
@@ -50,7 +54,8 @@ export const contract = {
   },
 
   'names that are not UTF-8 are read as CP437': async ({ archive_extractor, file_system }) => {
-    const create_entry = (byte) => [`${byte}`, `${byte}`, { useUnicodeFileNames: false, encodeText: (text) => text ? Uint8Array.of(byte, 0x2E, 0x61) : undefined }]
+    const create_entry = (byte) =>
+      [`${byte}`, `${byte}`, { useUnicodeFileNames: false, encodeText: (text) => text ? Uint8Array.of(byte, 0x2E, 0x61) : undefined }]
     await store_archive(file_system, await create_archive([0xA0, 0xA1].map(create_entry)))
     const entry_names = (await archive_extractor.list_entries(PARAMS)).map((entry) => entry.name)
     assert.deepEqual(entry_names, ['á.a', 'í.a'])

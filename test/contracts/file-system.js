@@ -9,14 +9,21 @@ const ALL_BYTES = Uint8Array.from({ length: 256 }, (_, index) => index)
 const AWKWARD_NAME = 'Émile 100% #1 [a+b]?.mp3'
 
 const download = ({ file_system, server_url }, route, options) =>
-  file_system.download_file({ url: server_url + route, path: 'cover.jpg', max_bytes: 1000, signal: new AbortController().signal, ...options })
+  file_system.download_file({
+    url: server_url + route,
+    path: 'cover.jpg',
+    max_bytes: 1000,
+    signal: new AbortController().signal,
+    ...options
+  })
 
 export const contract = {
   'read_range returns the written bytes': async ({ file_system }) => {
     await file_system.write_file({ path: 'a.bin', content: ALL_BYTES })
     assert.equal(await file_system.get_file_size({ path: 'a.bin' }), 256)
     for (const [offset, length] of [[0, 256], [0, 1], [3, 200], [255, 1]]) {
-      assert.deepEqual([...await file_system.read_range({ path: 'a.bin', offset, length })], [...ALL_BYTES.subarray(offset, offset + length)])
+      const bytes = await file_system.read_range({ path: 'a.bin', offset, length })
+      assert.deepEqual([...bytes], [...ALL_BYTES.subarray(offset, offset + length)])
     }
   },
 
@@ -72,7 +79,9 @@ export const contract = {
     }
   },
 
-  'a source directory is listed level by level, and copying leaves the source in place': async ({ file_system, create_source_directory }) => {
+  'a source directory is listed level by level, and copying leaves the source in place': async ({
+    file_system, create_source_directory
+  }) => {
     const directory = await create_source_directory({ [`My Book/Disc %31/${AWKWARD_NAME}`]: 'audio' })
     const [disc] = await file_system.list_source_directory(directory)
     assert.include(disc, { name: 'Disc %31', is_directory: true })
@@ -101,6 +110,8 @@ export const contract = {
   'download_file can be aborted during and before a transfer': async (subject) => {
     const controller = new AbortController()
     setTimeout(() => controller.abort(), 50)
-    for (const route of ['/stalled', '/bytes?count=1']) await assert_service_error(download(subject, route, { signal: controller.signal }), 'aborted')
+    for (const route of ['/stalled', '/bytes?count=1']) {
+      await assert_service_error(download(subject, route, { signal: controller.signal }), 'aborted')
+    }
   }
 }

@@ -13,7 +13,8 @@ export const create_fake_audio_player = ({ clock, get_track_duration = () => Inf
   let unreported_ms = 0
 
   const emit_event = (event) => held_events === null ? emitter.emit(event) : held_events.push(event)
-  const emit_track_event = (type) => emit_event({ type, queue_id: engine.queue_id, track_index: engine.track_index, offset_ms: Math.round(engine.offset_ms) })
+  const emit_track_event = (type) =>
+    emit_event({ type, queue_id: engine.queue_id, track_index: engine.track_index, offset_ms: Math.round(engine.offset_ms) })
   const get_duration = () => engine.queue_id === null ? null : get_track_duration(engine.paths[engine.track_index])
   const is_audible = () => engine.is_playing && engine.offset_ms < get_duration()
 

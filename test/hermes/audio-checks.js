@@ -50,7 +50,8 @@ export const import_all_files = async (files) => {
     image_resizer: { resize_image: async ({ bytes, max_edges_px }) => max_edges_px.map(() => bytes) },
     document_picker: { release_sources: async () => {} }
   })
-  await importer.add_sources({ sources: [...files].map(([name, bytes]) => ({ uri: name, name, size_bytes: bytes.length, is_directory: false })) })
+  const sources = [...files].map(([name, bytes]) => ({ uri: name, name, size_bytes: bytes.length, is_directory: false }))
+  await importer.add_sources({ sources })
   const error_codes = importer.get_state().error_rows.map((row) => row.code)
   await importer.confirm_import()
   const books = storage.books.list_records().map(({ title, author, durationMs, syncKey }) => ({ title, author, durationMs, syncKey }))

@@ -20,7 +20,10 @@ import { compute_sync_key } from '#app/sync/sync-key.js'
 
 import { import_all_files, read_all_metadata } from './audio-checks.js'
 
-const TEXTS = ['Part 10', 'part 2', 'Part 02b', 'Disc 2/1', 'Disc 10/1', 'Émile', 'E\u0301mile', 'Straße', 'İstanbul', 'ΟΔΥΣΣΕΥΣ', 'Ｆｕｌｌ １２', '吾輩は猫', 'ألف ليلة', '📚']
+const TEXTS = [
+  'Part 10', 'part 2', 'Part 02b', 'Disc 2/1', 'Disc 10/1',
+  'Émile', 'E\u0301mile', 'Straße', 'İstanbul', 'ΟΔΥΣΣΕΥΣ', 'Ｆｕｌｌ １２', '吾輩は猫', 'ألف ليلة', '📚'
+]
 const TIMESTAMP = '2026-03-29T00:30:00.000Z'
 
 const run_store = async () => {
@@ -29,7 +32,10 @@ const run_store = async () => {
     baseQuery: async (mood) => ({ data: [mood] }),
     endpoints: (builder) => ({ list_items: builder.query({ query: (mood) => mood }) })
   })
-  const store = configureStore({ reducer: { ids: slice.reducer, api: api.reducer }, middleware: (get_defaults) => get_defaults().concat(api.middleware) })
+  const store = configureStore({
+    reducer: { ids: slice.reducer, api: api.reducer },
+    middleware: (get_defaults) => get_defaults().concat(api.middleware)
+  })
   store.dispatch(slice.actions.add_id(7))
   const { data } = await store.dispatch(api.endpoints.list_items.initiate('Mystery'))
   return [store.getState().ids, data]
@@ -59,7 +65,8 @@ export const CHECKS = {
   papaparse: () => Papa.unparse([TEXTS, ['=1+1', 'a,"b"\n']], { escapeFormulae: true }),
   uuid: () => [get_uuid_version(create_uuid()), new Set([create_uuid(), create_uuid()]).size],
   zod: () => [{ ratedAt: TIMESTAMP, stars: 4.5 }, { ratedAt: 'today', stars: 4.2 }].map((value) => {
-    const { data, error } = z.object({ ratedAt: z.iso.datetime(), stars: z.number().multipleOf(0.5), removed: z.boolean().default(false) }).safeParse(value)
+    const schema = z.object({ ratedAt: z.iso.datetime(), stars: z.number().multipleOf(0.5), removed: z.boolean().default(false) })
+    const { data, error } = schema.safeParse(value)
     return data ?? error.issues.map((issue) => issue.message)
   })
 }

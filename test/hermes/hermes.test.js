@@ -22,9 +22,14 @@ const read_audio_files = async () => {
       .filter((entry) => entry.isFile() && AUDIO_NAME_PATTERN.test(entry.name))
       .map(({ parentPath, name }) => [name, readFileSync(join(parentPath, name))]))
   const archive_bytes = new Uint8Array(readFileSync(join(PROJECT_DIRECTORY, 'test/fixtures/imports/salt-road.zip')))
-  const entries = (await new ZipReader(new Uint8ArrayReader(archive_bytes)).getEntries()).filter(({ filename }) => AUDIO_NAME_PATTERN.test(filename))
-  const archived_files = await Promise.all(entries.map(async (entry) => [entry.filename.split('/').at(-1), await entry.getData(new Uint8ArrayWriter())]))
-  return Object.fromEntries([...loose_files, ...archived_files].map(([name, bytes], index) => [`${index} ${name}`, Buffer.from(bytes).toString('base64')]))
+  const entries = (await new ZipReader(new Uint8ArrayReader(archive_bytes)).getEntries())
+    .filter(({ filename }) => AUDIO_NAME_PATTERN.test(filename))
+  const archived_files = await Promise.all(
+    entries.map(async (entry) => [entry.filename.split('/').at(-1), await entry.getData(new Uint8ArrayWriter())])
+  )
+  return Object.fromEntries(
+    [...loose_files, ...archived_files].map(([name, bytes], index) => [`${index} ${name}`, Buffer.from(bytes).toString('base64')])
+  )
 }
 
 const run_on_hermes = async ({ base64_by_name, bundle_path }) => {
@@ -43,7 +48,8 @@ test('Hermes gives the same results as Node', async (test_context) => {
   const results = await run_on_hermes({ base64_by_name, bundle_path: join(await create_scratch_directory(test_context), 'checks.bundle') })
 
   for (const name of Object.keys(CHECKS)) {
-    await test_context.test(name, () => assert.deepEqual(results[name], { value: expected_results[name].value }, expected_results[name].error))
+    const expected = expected_results[name]
+    await test_context.test(name, () => assert.deepEqual(results[name], { value: expected.value }, expected.error))
   }
   const { books } = results['import pipeline'].value
   assert.ok(books.some(({ title }) => title === 'The Lantern Keeper'))

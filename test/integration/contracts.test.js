@@ -15,7 +15,11 @@ import { start_contract_server } from '#test/support/contract-server.js'
 import { decode_image } from '#test/support/decode-image.js'
 import { create_scratch_directory } from '#test/support/scratch-file-system.js'
 
-const CONTRACTS = { archive_extractor: archive_extractor_contract, file_system: file_system_contract, image_resizer: image_resizer_contract }
+const CONTRACTS = {
+  archive_extractor: archive_extractor_contract,
+  file_system: file_system_contract,
+  image_resizer: image_resizer_contract
+}
 
 const server = await start_contract_server()
 after(server.close)

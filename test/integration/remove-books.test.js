@@ -34,7 +34,8 @@ const start_device = async (test_context) => {
 /** Returns `device` with every record write and file deletion failing after `step_count` of them. */
 const limit_steps = ({ device, step_count }) => {
   device.write_budget.count = step_count
-  const remove_path = (params) => (device.write_budget.count -= 1) < 0 ? Promise.reject(new Error('Killed')) : device.file_system.remove_path(params)
+  const remove_path = (params) =>
+    (device.write_budget.count -= 1) < 0 ? Promise.reject(new Error('Killed')) : device.file_system.remove_path(params)
   return { ...device, file_system: { remove_path } }
 }
 
@@ -58,7 +59,8 @@ test('a removal that is killed at any step completes at the next start and keeps
     const initial_table_names = list_table_names(device, 'kept')
     const initial_sessions = device.list_sessions()
     const [initial_rating] = device.storage.ratings.get('first')
-    is_complete = await remove_books({ ...limit_steps({ device, step_count }), book_ids: ['first', 'second'] }).then(() => true, () => false)
+    const removal = remove_books({ ...limit_steps({ device, step_count }), book_ids: ['first', 'second'] })
+    is_complete = await removal.then(() => true, () => false)
     assert.equal(is_complete, device.write_budget.count >= 0)
 
     const next_device = await restart_device(device)

@@ -45,7 +45,12 @@ test('a non-image, an empty file, an oversized file and a failed save each keep 
   const device = await start_device(test_context)
   const cover_path = await device.set_cover(IMAGE)
   device.write_budget.count = 0
-  const cases = [['<html>', 'invalid_image'], ['', 'invalid_image'], [new Uint8Array(MAX_COVER_BYTES + 1), 'image_too_large'], [IMAGE, 'storage_write_failed']]
+  const cases = [
+    ['<html>', 'invalid_image'],
+    ['', 'invalid_image'],
+    [new Uint8Array(MAX_COVER_BYTES + 1), 'image_too_large'],
+    [IMAGE, 'storage_write_failed']
+  ]
   for (const [content, code] of cases) {
     await assert.rejects(device.set_cover(content), { code })
     await device.assert_only_cover(cover_path)

@@ -12,7 +12,9 @@ import { contract } from '#test/contracts/audio-player.js'
 import { declare_contract_tests } from '#test/contracts/run-contract.js'
 import { create_fake_clock } from '#test/fakes/clock.js'
 import { set_foreground } from '#test/fakes/libraries/react-native.js'
-import { advance_audio, is_audible, player, press_remote_control, set_in_call, unplug_headphones } from '#test/fakes/libraries/track-player.js'
+import {
+  advance_audio, is_audible, player, press_remote_control, set_in_call, unplug_headphones
+} from '#test/fakes/libraries/track-player.js'
 import { store_book } from '#test/support/records.js'
 import { build_silent_mp3 } from '#test/support/silent-mp3.js'
 
@@ -55,10 +57,12 @@ const play_on_locked_phone = async ({ track_fields = [] } = {}) => {
   const { id: book_id } = store_book({ storage, track_durations_ms: Array(3).fill(TRACK_DURATION_MS) })
   storage.tracks.set(book_id, storage.tracks.get(book_id).map((track, index) => ({ ...track, ...track_fields[index] })))
   await file_system.create_directory({ path: get_audio_directory(book_id) })
-  for (const track of storage.tracks.get(book_id)) await file_system.write_file({ path: track.filePath, content: build_silent_mp3(TRACK_DURATION_MS) })
+  const content = build_silent_mp3(TRACK_DURATION_MS)
+  for (const track of storage.tracks.get(book_id)) await file_system.write_file({ path: track.filePath, content })
 
   const audio_player = create_audio_player({ file_system })
-  const playback = create_playback({ storage, clock, audio_player, app_lifecycle, device_id: 'phone', on_error: (error) => { throw error } })
+  const on_error = (error) => { throw error }
+  const playback = create_playback({ storage, clock, audio_player, app_lifecycle, device_id: 'phone', on_error })
   playback.play_book({ book_id, position_ms: 170_000 })
   set_foreground(false)
 

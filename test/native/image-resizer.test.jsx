@@ -7,13 +7,15 @@ import { contract } from '#test/contracts/image-resizer.js'
 import { declare_contract_tests } from '#test/contracts/run-contract.js'
 import { decode_image } from '#test/support/decode-image.js'
 
-const encode_gray_png = ({ width, height, pixels }) => sharp(pixels, { raw: { width, height, channels: 1 } }).toColourspace('b-w').png().toBuffer()
+const encode_gray_png = ({ width, height, pixels }) =>
+  sharp(pixels, { raw: { width, height, channels: 1 } }).toColourspace('b-w').png().toBuffer()
 
 declare_contract_tests({ test, contract, create_subject: () => ({ image_resizer, decode_image }) })
 
 test('a thumbnail averages fine detail', async () => {
   const pixels = Buffer.alloc(64 * 64).map((_, index) => index % 8 === 0 ? 255 : 0)
-  const [thumbnail] = await image_resizer.resize_image({ bytes: await encode_gray_png({ width: 64, height: 64, pixels }), max_edges_px: [8] })
+  const bytes = await encode_gray_png({ width: 64, height: 64, pixels })
+  const [thumbnail] = await image_resizer.resize_image({ bytes, max_edges_px: [8] })
   expect((await decode_image(thumbnail)).first_pixel[0]).toBeGreaterThan(20)
 })
 

@@ -35,7 +35,12 @@ const take_pending_sources = (url_handler) => {
 declare_contract_tests({
   test,
   contract,
-  create_subject: async () => ({ url_handler: await launch_app(), file_system, open_with_app, list_opened_urls: () => Linking.openURL.mock.calls.flat() })
+  create_subject: async () => ({
+    url_handler: await launch_app(),
+    file_system,
+    open_with_app,
+    list_opened_urls: () => Linking.openURL.mock.calls.flat()
+  })
 })
 
 test('the file that launched the app, and one that follows during start-up, go to the first subscriber only', async () => {

@@ -13,7 +13,8 @@ export const VERSION_1_EXPORT_PATH = fileURLToPath(new URL('../fixtures/formats/
 
 const DEFAULT_TIMESTAMP = '2026-02-01T12:00:00.000Z'
 
-const append_record = ({ table, book, fields }) => table.update(book.id, (records) => [...records, { id: randomUUID(), bookId: book.id, ...fields }]).at(-1)
+const append_record = ({ table, book, fields }) =>
+  table.update(book.id, (records) => [...records, { id: randomUUID(), bookId: book.id, ...fields }]).at(-1)
 
 const describe_book = (book) => ({ originalBookId: book.id, bookTitle: book.title, bookAuthor: book.author })
 
@@ -28,7 +29,11 @@ export const store_completion = ({ storage, book, ...fields }) =>
 
 /** Stores a quote when `fields` has `text`, and otherwise a bookmark. */
 export const store_note = ({ storage, book, ...fields }) =>
-  append_record({ table: 'text' in fields ? storage.quotes : storage.bookmarks, book, fields: { positionMs: 0, createdAt: DEFAULT_TIMESTAMP, ...fields } })
+  append_record({
+    table: 'text' in fields ? storage.quotes : storage.bookmarks,
+    book,
+    fields: { positionMs: 0, createdAt: DEFAULT_TIMESTAMP, ...fields }
+  })
 
 /** `start` and `end` are anything that `Date` accepts. */
 export const build_session = ({ start, end, ...fields }) => ({

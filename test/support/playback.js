@@ -32,7 +32,8 @@ const launch_player = async (device) => {
   complete_track_resize({ storage })
   recover_open_session({ storage })
   const app_lifecycle = { subscribe_foreground: foreground_emitter.subscribe }
-  const playback = create_playback({ storage, clock, audio_player, app_lifecycle, device_id: 'device', on_error: (error) => errors.push(error) })
+  const on_error = (error) => errors.push(error)
+  const playback = create_playback({ storage, clock, audio_player, app_lifecycle, device_id: 'device', on_error })
 
   return {
     ...device,
@@ -59,7 +60,12 @@ const launch_player = async (device) => {
 
 /** Starts a player with one book, `book_id`, which by default has three tracks and chapters of ten minutes. */
 export const start_player = async (book_fields) => {
-  const device = { book_id: 'first', clock: create_fake_clock(), key_value_store: create_memory_key_value_store(), file_durations_ms: new Map() }
+  const device = {
+    book_id: 'first',
+    clock: create_fake_clock(),
+    key_value_store: create_memory_key_value_store(),
+    file_durations_ms: new Map()
+  }
   const player = await launch_player(device)
   player.add_book({ id: device.book_id, ...book_fields })
   return player

@@ -25,4 +25,5 @@ export const list_project_files = (directory) => readdirSync(join(PROJECT_DIRECT
   .flatMap((path) => statSync(join(PROJECT_DIRECTORY, path)).isDirectory() ? list_project_files(path) : [path])
 
 export const list_template_leftovers = (directory) =>
-  list_project_files(directory).filter((path) => /hello ?(world|app)|reactjs\.native\.example|Powered by/i.test(path + read_project_file(path)))
+  list_project_files(directory)
+    .filter((path) => /hello ?(world|app)|reactjs\.native\.example|Powered by/i.test(path + read_project_file(path)))

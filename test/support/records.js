@@ -39,9 +39,17 @@ export const build_book = ({ title = 'The Salt Road', author = 'Ada Winterbourne
 export const store_book = ({ storage, track_durations_ms = [3_600_000], ...fields }) => {
   const id = fields.id ?? randomUUID()
   let end_ms = 0
-  storage.tracks.set(id, track_durations_ms.map((durationMs, order) => (
-    { id: randomUUID(), bookId: id, filePath: `${get_audio_directory(id)}/${order}.mp3`, fileName: `${order + 1}.mp3`, order, durationMs, isDurationEstimated: false, format: 'mp3', sizeBytes: 1000 }
-  )))
+  storage.tracks.set(id, track_durations_ms.map((durationMs, order) => ({
+    id: randomUUID(),
+    bookId: id,
+    filePath: `${get_audio_directory(id)}/${order}.mp3`,
+    fileName: `${order + 1}.mp3`,
+    order,
+    durationMs,
+    isDurationEstimated: false,
+    format: 'mp3',
+    sizeBytes: 1000
+  })))
   storage.chapters.set(id, track_durations_ms.map((duration_ms, index) => (
     { id: randomUUID(), bookId: id, title: `Chapter ${index + 1}`, startMs: end_ms, endMs: (end_ms += duration_ms), source: 'track' }
   )))

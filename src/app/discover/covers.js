@@ -40,7 +40,9 @@ export const download_cover = async (params) => {
   } catch (cause) {
     await file_system.remove_path({ path })
     // A download reports a failed write like a network failure.
-    if (await file_system.get_free_bytes() < MIN_FREE_BYTES) throw new ServiceError({ code: 'no_space', message: `No space for ${path}`, cause })
+    if (await file_system.get_free_bytes() < MIN_FREE_BYTES) {
+      throw new ServiceError({ code: 'no_space', message: `No space for ${path}`, cause })
+    }
     const message = DOWNLOAD_ERROR_MESSAGES[cause.code]
     throw message ? new UserError({ code: cause.code, message, cause }) : cause
   } finally {

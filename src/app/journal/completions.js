@@ -27,7 +27,8 @@ export const append_completion = ({ storage, book, completion_id, finished_at })
 
 /** `book_id` is the completion's `originalBookId`, so this also works for a removed book. */
 export const set_completion_date = ({ storage, book_id, completion_id, finished_at }) => {
-  const completions = storage.completions.get(book_id).map((entry) => entry.id === completion_id ? { ...entry, finishedAt: finished_at } : entry)
+  const completions = storage.completions.get(book_id)
+    .map((entry) => entry.id === completion_id ? { ...entry, finishedAt: finished_at } : entry)
   store_completions({ storage, book_id, completions })
 }
 

@@ -10,17 +10,20 @@ import { get_journal_book } from './journal-books.js'
 
 const sort_newest_first = (entries) => sort_by(entries, (entry) => entry.timestamp).reverse()
 
+const list_completion_entries = (completions) => sort_by(completions, (completion) => completion.finishedAt).map((completion, index) => (
+  { id: completion.id, book_id: completion.originalBookId, timestamp: completion.finishedAt, completion, listen_number: index + 1 }
+))
+
 /**
  * Returns `{ id, book_id, timestamp, completion?, listen_number?, rating?, text? }` entries. The first rating on the day
  * of a completion shares that completion's entry. Both parameters hold one array per book.
  */
 export const list_history_entries = ({ completion_lists, rating_lists }) => {
-  const entries = completion_lists.flatMap((completions) => sort_by(completions, (completion) => completion.finishedAt).map((completion, index) => (
-    { id: completion.id, book_id: completion.originalBookId, timestamp: completion.finishedAt, completion, listen_number: index + 1 }
-  )))
+  const entries = completion_lists.flatMap(list_completion_entries)
   const entries_by_book = group_by(entries, (entry) => entry.book_id)
   for (const rating of rating_lists.flat()) {
-    const shared_entry = entries_by_book.get(rating.originalBookId)?.findLast((entry) => !entry.rating && isSameDay(entry.timestamp, rating.ratedAt))
+    const shared_entry = entries_by_book.get(rating.originalBookId)
+      ?.findLast((entry) => !entry.rating && isSameDay(entry.timestamp, rating.ratedAt))
     if (shared_entry) Object.assign(shared_entry, { rating, text: rating.review })
     else entries.push({ id: rating.id, book_id: rating.originalBookId, timestamp: rating.ratedAt, rating, text: rating.review })
   }

@@ -13,9 +13,9 @@ const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@＝＋－＠])/
 
 const RATING_COLUMNS = ['title', 'author', 'stars', 'review', 'rated_at', 'removed']
 const GOODREADS_COLUMNS = [
-  'Book Id', 'Title', 'Author', 'Author l-f', 'Additional Authors', 'ISBN', 'ISBN13', 'My Rating', 'Publisher', 'Binding', 'Number of Pages',
-  'Year Published', 'Original Publication Year', 'Date Read', 'Date Added', 'Bookshelves', 'Bookshelves with positions', 'Exclusive Shelf',
-  'My Review', 'Spoiler', 'Private Notes', 'Read Count', 'Owned Copies'
+  'Book Id', 'Title', 'Author', 'Author l-f', 'Additional Authors', 'ISBN', 'ISBN13', 'My Rating', 'Publisher', 'Binding',
+  'Number of Pages', 'Year Published', 'Original Publication Year', 'Date Read', 'Date Added', 'Bookshelves',
+  'Bookshelves with positions', 'Exclusive Shelf', 'My Review', 'Spoiler', 'Private Notes', 'Read Count', 'Owned Copies'
 ]
 
 const format_csv = ({ columns, rows }) => {

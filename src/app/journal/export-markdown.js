@@ -36,7 +36,9 @@ const list_book_blocks = ({ storage, book, heading_marker }) => {
     Ratings: storage.ratings.get(book.id).toReversed().flatMap(({ stars, review, ratedAt }) => (
       [`**${format_count(stars, 'star')}** · ${format_date(ratedAt)}`, review && format_paragraphs(review)]
     )),
-    Quotes: list_notes(storage.quotes).map((quote) => prefix_lines(`${format_paragraphs(quote.text)}\n\n— ${format_location(quote)}`, '> ')),
+    Quotes: list_notes(storage.quotes).map((quote) => (
+      prefix_lines(`${format_paragraphs(quote.text)}\n\n— ${format_location(quote)}`, '> ')
+    )),
     Bookmarks: list_notes(storage.bookmarks).map((bookmark) => (
       `- ${format_location(bookmark)}${bookmark.note ? `  \n${prefix_lines(format_paragraphs(bookmark.note), '  ')}` : ''}`
     ))

@@ -24,7 +24,8 @@ const report_omissions = ({ storage, on_error, book_ids }) => {
     return EXPORTED_TABLE_NAMES.includes(table_name) && (book_ids?.includes(id) ?? true)
   })
   if (keys.length === 0) return
-  on_error(new UserError({ code: 'incomplete_export', message: `${describe_corrupt_keys({ storage, keys })} This export may be incomplete.` }))
+  const message = `${describe_corrupt_keys({ storage, keys })} This export may be incomplete.`
+  on_error(new UserError({ code: 'incomplete_export', message }))
 }
 
 /** The file name keeps only the ASCII letters and digits of `subject`, which every file system and recipient accepts. */
@@ -40,9 +41,11 @@ const share_export = async ({ share_sheet, clock, subject, extension, text, ...c
 export const export_library = (context) =>
   share_export({ ...context, subject: 'library', extension: 'json', text: `${JSON.stringify(build_library_export(context), null, 2)}\n` })
 
-export const export_ratings = (context) => share_export({ ...context, subject: 'ratings', extension: 'csv', text: format_ratings_csv(context) })
+export const export_ratings = (context) =>
+  share_export({ ...context, subject: 'ratings', extension: 'csv', text: format_ratings_csv(context) })
 
-export const export_goodreads = (context) => share_export({ ...context, subject: 'goodreads', extension: 'csv', text: format_goodreads_csv(context) })
+export const export_goodreads = (context) =>
+  share_export({ ...context, subject: 'goodreads', extension: 'csv', text: format_goodreads_csv(context) })
 
 /** Exports the books of `book_ids`, or without it every book in the journal. */
 export const export_journal = (context) => {

@@ -10,16 +10,20 @@ export const get_journal_book = ({ storage, book_id }) => {
   const book = storage.books.get(book_id)
   if (book !== null) return book
   const entry = storage.ratings.get(book_id).at(-1) ?? storage.completions.get(book_id).at(-1)
-  const { title, author } = storage.removed_books.get(book_id) ?? { title: entry?.bookTitle ?? 'Unknown book', author: entry?.bookAuthor ?? '' }
+  const entry_details = { title: entry?.bookTitle ?? 'Unknown book', author: entry?.bookAuthor ?? '' }
+  const { title, author } = storage.removed_books.get(book_id) ?? entry_details
   return { id: book_id, title, author, coverPath: null, is_removed: true }
 }
 
 /** Returns the books on the shelf and the removed books that were rated or finished, by title. */
 export const list_journal_books = ({ storage }) => {
   const history_entries = [...storage.ratings.list_records(), ...storage.completions.list_records()].flat()
-  const book_ids = new Set([...storage.books.list_records().map((book) => book.id), ...history_entries.map((entry) => entry.originalBookId)])
+  const shelf_ids = storage.books.list_records().map((book) => book.id)
+  const book_ids = new Set([...shelf_ids, ...history_entries.map((entry) => entry.originalBookId)])
   const collator = new Intl.Collator(undefined, { numeric: true })
-  return [...book_ids].map((book_id) => get_journal_book({ storage, book_id })).sort((left, right) => collator.compare(left.title, right.title))
+  return [...book_ids]
+    .map((book_id) => get_journal_book({ storage, book_id }))
+    .sort((left, right) => collator.compare(left.title, right.title))
 }
 
 /** A removed book has no status, and counts as finished when it has a completion. */

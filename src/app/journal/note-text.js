@@ -18,6 +18,7 @@ export const format_note_text = ({ kind, note }) => kind === 'quote' ? enclose_q
 
 export const share_note = ({ storage, share_sheet, kind, note }) => {
   const { title, author } = get_journal_book({ storage, book_id: note.bookId })
-  const source = `${[title, author].filter(Boolean).join(', ')} (${format_note_location({ chapters: storage.chapters.get(note.bookId), note })})`
+  const location = format_note_location({ chapters: storage.chapters.get(note.bookId), note })
+  const source = `${[title, author].filter(Boolean).join(', ')} (${location})`
   return share_sheet.share_text({ text: [format_note_text({ kind, note }), source].filter(Boolean).join('\n— ') })
 }

@@ -8,11 +8,14 @@ import { EXPORT_FORMAT, EXPORT_SCHEMA_VERSION, export_schema } from './export-js
 const BOOK_COLLECTIONS = ['tracks', 'chapters', 'positions', 'bookmarks', 'quotes']
 const UNIQUE_FIELDS = { books: 'id', positions: 'bookId', bookmarks: 'id', quotes: 'id' }
 
-const create_foreign_file_error = () =>
-  new UserError({ code: 'foreign_export', message: 'This file is not a Flyleaf library export. Choose a file made with “Export library (JSON)”.' })
+const create_foreign_file_error = () => new UserError({
+  code: 'foreign_export',
+  message: 'This file is not a Flyleaf library export. Choose a file made with “Export library (JSON)”.'
+})
 
 const create_record_error = ({ path: [collection, index, field], problem }) => {
-  const location = [field && `“${field}”`, index !== undefined && `entry ${format_integer(index + 1)}`, `“${collection}”`].filter(Boolean).join(' of ')
+  const entry_name = index !== undefined && `entry ${format_integer(index + 1)}`
+  const location = [field && `“${field}”`, entry_name, `“${collection}”`].filter(Boolean).join(' of ')
   return new UserError({ code: 'invalid_export', message: `This export is damaged: ${location} ${problem}.` })
 }
 
@@ -40,7 +43,9 @@ const check_records = (library_export) => {
   for (const [collection, field] of Object.entries(UNIQUE_FIELDS)) {
     const values = new Set()
     library_export[collection].forEach((record, index) => {
-      if (values.has(record[field])) throw create_record_error({ path: [collection, index, field], problem: 'repeats that of an earlier entry' })
+      if (values.has(record[field])) {
+        throw create_record_error({ path: [collection, index, field], problem: 'repeats that of an earlier entry' })
+      }
       values.add(record[field])
     })
   }
@@ -58,7 +63,8 @@ export const parse_library_export = (bytes) => {
   const json = parse_json(decode_text(bytes))
   if (json?.format !== EXPORT_FORMAT) throw create_foreign_file_error()
   if (Number.isInteger(json.schemaVersion) && json.schemaVersion > EXPORT_SCHEMA_VERSION) {
-    throw new UserError({ code: 'export_too_new', message: 'This export was made by a newer version of Flyleaf. Update the app to restore it.' })
+    const message = 'This export was made by a newer version of Flyleaf. Update the app to restore it.'
+    throw new UserError({ code: 'export_too_new', message })
   }
   const { data: library_export, error } = export_schema.safeParse(json)
   if (error) throw create_record_error({ path: error.issues[0].path, problem: 'is missing or not valid' })

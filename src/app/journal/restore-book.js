@@ -11,7 +11,9 @@ const OPTIONAL_DETAIL_FIELDS = ['narrator', 'series', 'seriesIndex', 'year', 'de
 export const add_book = ({ storage, book_id: id, exported_book, tracks, chapters, position }) => {
   storage.tracks.set(id, tracks.map((track) => ({ ...track, bookId: id, filePath: null })))
   storage.chapters.set(id, chapters.map((chapter) => ({ ...chapter, bookId: id })))
-  if (position !== undefined && storage.positions.get(id) === null) storage.positions.set(id, { ...position, bookId: id, deviceId: 'restore' })
+  if (position !== undefined && storage.positions.get(id) === null) {
+    storage.positions.set(id, { ...position, bookId: id, deviceId: 'restore' })
+  }
   const book = { ...exported_book, id, coverPath: null, hasAudio: false }
   relink_history({ storage, book })
   storage.books.set(id, book)
@@ -24,7 +26,8 @@ export const classify_position = ({ storage, book_id, exported_book, position })
   if (stored_position === null || position.updatedAt > stored_position.updatedAt) return 'newer'
   // The end of a book is not a position to return to.
   if (position.updatedAt === stored_position.updatedAt || exported_book.status === 'finished') return null
-  return [stored_position, ...storage.position_history.get(book_id)].some(({ positionMs }) => positionMs === position.positionMs) ? null : 'older'
+  const known_positions = [stored_position, ...storage.position_history.get(book_id)]
+  return known_positions.some(({ positionMs }) => positionMs === position.positionMs) ? null : 'older'
 }
 
 /**
@@ -80,7 +83,8 @@ export const merge_book = (params) => {
   const position_class = classify_position(params)
   if (position_class === 'newer') {
     // Books that share a sync key can differ in duration by seconds.
-    const position_ms = clamp_position({ book: storage.books.get(book_id), position_ms: exported_book.status === 'finished' ? Infinity : position.positionMs })
+    const exported_ms = exported_book.status === 'finished' ? Infinity : position.positionMs
+    const position_ms = clamp_position({ book: storage.books.get(book_id), position_ms: exported_ms })
     playback.apply_external_position({ book_id, position_ms, updated_at: position.updatedAt, reason: 'restore' })
   } else if (position_class === 'older') {
     playback.record_position_history({ book_id, position_ms: position.positionMs, reason: 'restore' })

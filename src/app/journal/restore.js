@@ -13,7 +13,8 @@ import { append_sessions, list_sessions } from './session-log.js'
 const TIME_SLICE_MS = 250
 
 const plan_books = ({ storage, playback, library_export, get_local_id }) => {
-  const [tracks, chapters, positions] = ['tracks', 'chapters', 'positions'].map((name) => group_by(library_export[name], (record) => record.bookId))
+  const [tracks, chapters, positions] = ['tracks', 'chapters', 'positions']
+    .map((name) => group_by(library_export[name], (record) => record.bookId))
   const entries = library_export.books.map((exported_book) => ({
     storage,
     playback,
@@ -42,7 +43,8 @@ const plan_books = ({ storage, playback, library_export, get_local_id }) => {
 export const plan_restore = ({ storage, playback, library_export }) => {
   const get_local_id = match_books({ storage, library_export })
   const shelf_ids = new Set([...storage.books.list_ids(), ...library_export.books.map((book) => get_local_id(book.id))])
-  const list_new_records = (name) => filter_new_records({ records: library_export[name], stored_records: storage[name].list_records().flat() })
+  const list_new_records = (name) =>
+    filter_new_records({ records: library_export[name], stored_records: storage[name].list_records().flat() })
 
   const link_record = (record) => ({ ...record, bookId: get_local_id(record.bookId) })
   const link_history_entry = (entry) => {
@@ -83,7 +85,11 @@ export const plan_restore = ({ storage, playback, library_export }) => {
     ],
     counts: {
       ...books_plan.counts,
-      ...Object.fromEntries(Object.entries({ bookmarks, quotes, ratings, completions, removed_books }).map(([name, records]) => [name, records.length])),
+      bookmarks: bookmarks.length,
+      quotes: quotes.length,
+      ratings: ratings.length,
+      completions: completions.length,
+      removed_books: removed_books.length,
       listened_ms: sum_by(sessions, ({ id, listenedMs }) => listenedMs - (stored_ms_by_id.get(id) ?? 0))
     }
   }

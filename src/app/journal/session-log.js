@@ -8,7 +8,8 @@ const get_month = (timestamp) => timestamp.slice(0, 7)
 /** Returns the session in progress, unless the log already has it, as an array of at most one. */
 const list_open_sessions = ({ storage }) => {
   const session = storage.open_session.get()
-  return session === null ? [] : filter_new_records({ records: [session], stored_records: storage.sessions.get(get_month(session.startedAt)) })
+  if (session === null) return []
+  return filter_new_records({ records: [session], stored_records: storage.sessions.get(get_month(session.startedAt)) })
 }
 
 /** Returns every session by month, and last the one in progress. */

@@ -28,7 +28,8 @@ export const list_weekly_listening = ({ storage, time_ms }) => {
     const start_ms = get_week_start(week_index).getTime()
     return { start_ms, cumulative_ms: sum_by(sessions, (session) => get_listened_ms_before({ session, time_ms: start_ms })) }
   })
-  return boundaries.slice(0, -1).map(({ start_ms, cumulative_ms }, index) => ({ start_ms, listened_ms: boundaries[index + 1].cumulative_ms - cumulative_ms }))
+  return boundaries.slice(0, -1)
+    .map(({ start_ms, cumulative_ms }, index) => ({ start_ms, listened_ms: boundaries[index + 1].cumulative_ms - cumulative_ms }))
 }
 
 /** Returns `{ book_id, listened_ms }` for every book that was listened to, removed ones included, longest first. */

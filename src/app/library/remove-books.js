@@ -42,7 +42,8 @@ const delete_unused_files = async ({ storage, file_system, book_ids }) => {
   }
   for (const book_id of completed_ids) storage.pending_removals.remove(book_id)
   if (cause === null) return
-  throw new UserError({ code: 'deletion_failed', message: 'Some files could not be deleted. Flyleaf will try again when it next opens.', cause })
+  const message = 'Some files could not be deleted. Flyleaf will try again when it next opens.'
+  throw new UserError({ code: 'deletion_failed', message, cause })
 }
 
 /** Full storage refuses `write_markers`, and a removal is how the listener frees it. In that case the audio is deleted first. */

@@ -30,9 +30,12 @@ const store_cover_path = async ({ storage, file_system, book_id, cover_path }) =
 export const set_book_cover = async ({ storage, file_system, image_resizer, book_id, path }) => {
   try {
     const length = await file_system.get_file_size({ path })
-    if (length > MAX_COVER_BYTES) throw new UserError({ code: 'image_too_large', message: 'That picture is over 32 MB. Choose a smaller one.' })
+    if (length > MAX_COVER_BYTES) {
+      throw new UserError({ code: 'image_too_large', message: 'That picture is over 32 MB. Choose a smaller one.' })
+    }
     const bytes = length > 0 && await file_system.read_range({ path, offset: 0, length })
-    const cover_path = bytes && await write_cover_files({ file_system, image_resizer, bytes, output_directory: get_cover_directory(book_id) })
+    const output_directory = get_cover_directory(book_id)
+    const cover_path = bytes && await write_cover_files({ file_system, image_resizer, bytes, output_directory })
     if (!cover_path) throw new UserError({ code: 'invalid_image', message: 'That is not a picture Flyleaf can read. Choose another one.' })
     await store_cover_path({ storage, file_system, book_id, cover_path })
   } finally {

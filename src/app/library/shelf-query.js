@@ -19,7 +19,8 @@ const memoize_by_book = (compute_value) => {
   return (book) => values.get(book) ?? values.set(book, compute_value(book)).get(book)
 }
 
-const compute_text_key = (text) => fold_text(text).replace(/^[\s\p{P}]+/u, '').replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'))
+const compute_text_key = (text) =>
+  fold_text(text).replace(/^[\s\p{P}]+/u, '').replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'))
 
 const get_title_key = memoize_by_book((book) => compute_text_key(book.title))
 

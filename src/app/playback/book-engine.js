@@ -49,10 +49,12 @@ export const create_book_engine = ({ storage, clock, audio_player, get_state, tr
     driver.update_engine({ is_playing: true })
   }
 
-  const report_progress = ({ listened_ms, has_ended = false }) => on_progress({ position_ms: playhead.get_position(), listened_ms, has_ended })
+  const report_progress = ({ listened_ms, has_ended = false }) =>
+    on_progress({ position_ms: playhead.get_position(), listened_ms, has_ended })
 
   const resize_estimated_track = (params) => {
-    if (get_tracks()[params.track_index].isDurationEstimated) try_write(() => resize_track({ storage, book_id: get_state().book_id, ...params }))
+    if (!get_tracks()[params.track_index].isDurationEstimated) return
+    try_write(() => resize_track({ storage, book_id: get_state().book_id, ...params }))
   }
 
   // An engine that was reset is loaded again at the last verified position, once.

@@ -50,7 +50,8 @@ export const create_book_mover = ({
       if (status === 'finished') store_end_position({ storage, position })
       else store_position({ storage, position, status })
     }
-    move_book({ book_id, position_ms: status === 'finished' ? book.durationMs : clamp_position({ book, position_ms: origin_ms }), write_move })
+    const position_ms = status === 'finished' ? book.durationMs : clamp_position({ book, position_ms: origin_ms })
+    move_book({ book_id, position_ms, write_move })
     if (was_playing && book.status === 'finished' && status !== 'finished' && is_loaded(book_id)) transport.resume_playback()
   }
 
@@ -58,7 +59,8 @@ export const create_book_mover = ({
   const jump_book = ({ book_id, position_ms, reason, is_announced = true, ...move_options }) => {
     const origin_ms = get_position(book_id)
     const { status } = storage.books.get(book_id)
-    const origin = { book_id, origin_ms, status, finish: storage.finishes.get(book_id), was_playing: is_loaded(book_id) && get_state().is_playing }
+    const was_playing = is_loaded(book_id) && get_state().is_playing
+    const origin = { book_id, origin_ms, status, finish: storage.finishes.get(book_id), was_playing }
     const has_moved = origin_ms !== position_ms
     const record_origin = () => record_position_history({ storage, clock, book_id, position_ms: origin_ms, reason })
     if (has_moved && status !== 'finished') try_write(record_origin, { retry_key: `jump/${book_id}/${origin_ms}` })

@@ -57,7 +57,9 @@ export const get_return_position = ({ storage, book_id }) => {
 export const revoke_finish = ({ storage, position, status = 'inProgress' }) => {
   const book_id = position.bookId
   const latest_id = storage.completions.get(book_id).at(-1)?.id
-  if (storage.finishes.get(book_id) === null && latest_id !== undefined) storage.finishes.set(book_id, { completionId: latest_id, returnPositionMs: null })
+  if (storage.finishes.get(book_id) === null && latest_id !== undefined) {
+    storage.finishes.set(book_id, { completionId: latest_id, returnPositionMs: null })
+  }
   delete_completion({ storage, book_id, completion_id: storage.finishes.get(book_id)?.completionId })
   storage.positions.set(book_id, position)
   storage.books.patch(book_id, { status })

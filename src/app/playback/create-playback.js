@@ -14,13 +14,21 @@ import { create_transport } from './transport.js'
 import { create_write_guard } from './write-guard.js'
 
 export const INITIAL_PLAYBACK_STATE = {
-  book_id: null, position_ms: 0, is_playing: false, is_loading: false, speed: 1, sleep_timer: null, error_message: null, has_played_out: false
+  book_id: null,
+  position_ms: 0,
+  is_playing: false,
+  is_loading: false,
+  speed: 1,
+  sleep_timer: null,
+  error_message: null,
+  has_played_out: false
 }
 
 export const create_playback = ({ storage, clock, device_id, audio_player, app_lifecycle, on_error }) => {
   const jump_emitter = create_emitter()
   const state = create_observable_state(INITIAL_PLAYBACK_STATE)
-  const dependencies = { storage, clock, device_id, audio_player, ...state, ...create_write_guard({ storage, clock, app_lifecycle, on_error }) }
+  const write_guard = create_write_guard({ storage, clock, app_lifecycle, on_error })
+  const dependencies = { storage, clock, device_id, audio_player, ...state, ...write_guard }
 
   const transport = create_transport(dependencies)
   const mover = create_book_mover({ ...dependencies, transport, on_jump: jump_emitter.emit })

@@ -6,6 +6,7 @@ const normalize_series = (series) => series.normalize('NFKC').toLowerCase().repl
 export const find_next_in_series = ({ books, book }) => {
   if (!book.series || book.seriesIndex === null) return null
   const series = normalize_series(book.series)
-  const later_books = books.filter((other) => other.seriesIndex > book.seriesIndex && other.series && normalize_series(other.series) === series)
+  const series_books = books.filter((other) => other.series && normalize_series(other.series) === series)
+  const later_books = series_books.filter((other) => other.seriesIndex > book.seriesIndex)
   return sort_by(sort_by(later_books, (other) => Number(!other.hasAudio)), (other) => other.seriesIndex)[0] ?? null
 }

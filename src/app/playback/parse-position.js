@@ -13,7 +13,7 @@ const POSITION_PATTERNS = [
 
 const MAX_TEXT_LENGTH = 40
 
-/** Returns `{ position_ms }`, or `{ error }` with a message for the listener. Two numbers are minutes and seconds, as the app shows them. */
+/** Returns `{ position_ms }`, or `{ error }` with a message for the listener. Two numbers are minutes and seconds, as displayed. */
 export const parse_position = ({ text, duration_ms }) => {
   const normalized_text = normalize_digits(text).toLowerCase().replace(/\s+/g, ' ')
   if (/^0*[1-9]\d{0,3}$/.test(normalized_text)) return { error: `Add a unit, like ${normalized_text} min or ${normalized_text} s.` }

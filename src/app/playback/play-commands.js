@@ -72,7 +72,8 @@ export const create_play_commands = ({ storage, clock, get_state, try_write, tra
     skip_forward: () => skip_by(1000 * storage.settings.get().skipForwardSec),
 
     step_chapter: ({ direction }) => {
-      const position_ms = find_chapter_step({ chapters: storage.chapters.get(get_state().book_id), position_ms: capture_position(), direction })
+      const chapters = storage.chapters.get(get_state().book_id)
+      const position_ms = find_chapter_step({ chapters, position_ms: capture_position(), direction })
       if (position_ms !== null) jump_to_position({ position_ms, reason: 'chapter' })
     },
 

@@ -73,10 +73,12 @@ export const create_progress_commands = ({ storage, clock, mover }) => {
     },
 
     /** Records a position from sync or a restore that lost to the local one. */
-    record_position_history: ({ book_id, position_ms, reason }) => record_position_history({ storage, clock, book_id, position_ms, reason }),
+    record_position_history: ({ book_id, position_ms, reason }) =>
+      record_position_history({ storage, clock, book_id, position_ms, reason }),
 
     offer_position: ({ book_id, position_ms }) => {
-      store_offer({ storage, clock, book_id, position_ms: clamp_position({ book: storage.books.get(book_id), position_ms }), reason: 'sync' })
+      const book = storage.books.get(book_id)
+      store_offer({ storage, clock, book_id, position_ms: clamp_position({ book, position_ms }), reason: 'sync' })
     },
 
     answer_offer: ({ book_id, reason, is_accepted }) => {

@@ -23,7 +23,8 @@ export const resize_track = ({ storage, book_id, track_index, duration_ms, is_es
   const delta_ms = duration_ms - track.durationMs
   const previous_end_ms = get_book_position({ tracks, track_index, offset_ms: track.durationMs })
 
-  const shift_position = (position_ms) => position_ms >= previous_end_ms ? position_ms + delta_ms : Math.min(position_ms, previous_end_ms + delta_ms)
+  const shift_position = (position_ms) =>
+    position_ms >= previous_end_ms ? position_ms + delta_ms : Math.min(position_ms, previous_end_ms + delta_ms)
   const shift_record = (record) => ({ ...record, positionMs: shift_position(record.positionMs) })
   const shift_records = (records) => records.map(shift_record)
 

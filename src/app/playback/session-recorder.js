@@ -47,7 +47,8 @@ export const create_session_recorder = ({ storage, clock, try_write }) => {
     session ??= { id: create_uuid(), bookId: book_id, startedAt: format_timestamp(start_ms), listenedMs: 0, speed }
 
     const listenedMs = session.listenedMs + listened_ms
-    session = { ...session, listenedMs, endedAt: format_timestamp(Math.max(start_ms + listened_ms, Date.parse(session.startedAt) + listenedMs)) }
+    const end_ms = Math.max(start_ms + listened_ms, Date.parse(session.startedAt) + listenedMs)
+    session = { ...session, listenedMs, endedAt: format_timestamp(end_ms) }
     if (listenedMs - checkpointed_ms < CHECKPOINT_INTERVAL_MS) return
     checkpointed_ms = listenedMs
     try_write(() => storage.open_session.set(session))

@@ -44,7 +44,8 @@ export const find_chapter_index = ({ chapters, position_ms }) =>
   find_containing_index({ items: chapters, get_start_ms: (chapter) => chapter.startMs, position_ms })
 
 /** Returns the chapter at `position_ms`, or null for a book that has no chapters to navigate between. */
-export const find_chapter = ({ chapters, position_ms }) => chapters.length > 1 ? chapters[find_chapter_index({ chapters, position_ms })] : null
+export const find_chapter = ({ chapters, position_ms }) =>
+  chapters.length > 1 ? chapters[find_chapter_index({ chapters, position_ms })] : null
 
 /** Returns the target of a chapter step in `direction` (1 or -1), or null when there is none. */
 export const find_chapter_step = ({ chapters, position_ms, direction }) => {

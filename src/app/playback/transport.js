@@ -64,7 +64,14 @@ export const create_transport = ({
   }
 
   const engine = create_book_engine({
-    storage, clock, audio_player, get_state, try_write, on_progress: handle_progress, on_failure: handle_failure, on_idle: () => set_state({ is_loading: false })
+    storage,
+    clock,
+    audio_player,
+    get_state,
+    try_write,
+    on_progress: handle_progress,
+    on_failure: handle_failure,
+    on_idle: () => set_state({ is_loading: false })
   })
 
   const start_audio = (position_ms) => {

@@ -8,7 +8,8 @@ const COVERS_DIRECTORY = 'covers'
 export const get_audio_directory = (book_id) => `${BOOKS_DIRECTORY}/${book_id}`
 
 /** ASCII, with the extension of the detected `format`, by which iOS selects its parser. */
-export const get_track_path = ({ book_id, order, format }) => `${get_audio_directory(book_id)}/${String(order + 1).padStart(4, '0')}.${format}`
+export const get_track_path = ({ book_id, order, format }) =>
+  `${get_audio_directory(book_id)}/${String(order + 1).padStart(4, '0')}.${format}`
 
 /** Covers are outside the audio directory so that they outlive "Free up space". */
 export const get_cover_directory = (book_id) => `${COVERS_DIRECTORY}/${book_id}`

@@ -15,7 +15,13 @@ export const content_provider = {}
 const describe_location = (location) => {
   const path = resolve_location(location)
   const stats = statSync(path)
-  return { filename: basename(path), path: location, size: stats.size, lastModified: stats.mtimeMs, type: stats.isDirectory() ? 'directory' : 'file' }
+  return {
+    filename: basename(path),
+    path: location,
+    size: stats.size,
+    lastModified: stats.mtimeMs,
+    type: stats.isDirectory() ? 'directory' : 'file'
+  }
 }
 
 const METHODS = {
@@ -24,9 +30,11 @@ const METHODS = {
     if (location.startsWith('content://') && !content_provider.has_document_columns) throw new Error(`'${location}' does not exist.`)
     return describe_location(location)
   },
-  statDir: (uri) => readdirSync(resolve_location(uri)).reverse().map((name) => describe_location(get_uri(join(resolve_location(uri), name)))),
+  statDir: (uri) =>
+    readdirSync(resolve_location(uri)).reverse().map((name) => describe_location(get_uri(join(resolve_location(uri), name)))),
   // The result is padded with zeros past the end of the file.
-  readFileChunk: (location, offset, length, encoding) => Buffer.concat([read_bytes({ path: resolve_location(location), offset, length })], length).toString(encoding),
+  readFileChunk: (location, offset, length, encoding) =>
+    Buffer.concat([read_bytes({ path: resolve_location(location), offset, length })], length).toString(encoding),
   cp: async (source, target) => {
     const bytes = readFileSync(resolve_location(source.startsWith('file://') ? fileURLToPath(source) : source))
     write_bytes(resolve_location(target), bytes.subarray(0, bytes.length / 2))

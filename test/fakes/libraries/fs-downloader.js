@@ -23,7 +23,9 @@ const download_file = ({ jobId, fromUrl, toFile, hasProgressCallback, hasResumab
   const read_response = async (response) => {
     for await (const chunk of response) {
       body = Buffer.concat([body, chunk])
-      if (hasProgressCallback && response.statusCode === 200) DeviceEventEmitter.emit('onDownloadProgress', { jobId, contentLength: -1, bytesWritten: body.length })
+      if (hasProgressCallback && response.statusCode === 200) {
+        DeviceEventEmitter.emit('onDownloadProgress', { jobId, contentLength: -1, bytesWritten: body.length })
+      }
     }
     // An HTTP error resolves, and writes no file.
     if (response.statusCode === 200) write_bytes(toFile, body)
@@ -31,7 +33,9 @@ const download_file = ({ jobId, fromUrl, toFile, hasProgressCallback, hasResumab
     resolve({ jobId, statusCode: response.statusCode, bytesWritten: response.statusCode === 200 ? body.length : 0 })
   }
 
-  active_requests.set(jobId, get(fromUrl, { agent: false }, (response) => read_response(response).catch(fail_request)).on('error', fail_request))
+  active_requests.set(
+    jobId, get(fromUrl, { agent: false }, (response) => read_response(response).catch(fail_request)).on('error', fail_request)
+  )
 })
 
 export const download_methods = {

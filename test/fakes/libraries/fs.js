@@ -35,7 +35,8 @@ export const read_bytes = ({ path, offset, length }) => {
 
 const describe_path = (path) => {
   const stats = statSync(path)
-  return { mtime: stats.mtimeMs / 1000, size: stats.isDirectory() ? 64 : stats.size, type: stats.isDirectory() ? DIRECTORY_TYPE : FILE_TYPE }
+  const type = stats.isDirectory() ? DIRECTORY_TYPE : FILE_TYPE
+  return { mtime: stats.mtimeMs / 1000, size: stats.isDirectory() ? 64 : stats.size, type }
 }
 
 // Android replaces an existing target.
@@ -73,7 +74,10 @@ const create_method = ([name, run_method]) => [name, async (location, ...method_
 NativeModules.ReactNativeFs = {
   ...Object.fromEntries(Object.entries(PATH_METHODS).map(create_method)),
   ...download_methods,
-  getConstants: () => (
-    { DocumentDirectoryPath: DOCUMENTS_DIRECTORY, CachesDirectoryPath: CACHES_DIRECTORY, FileTypeRegular: FILE_TYPE, FileTypeDirectory: DIRECTORY_TYPE }
-  )
+  getConstants: () => ({
+    DocumentDirectoryPath: DOCUMENTS_DIRECTORY,
+    CachesDirectoryPath: CACHES_DIRECTORY,
+    FileTypeRegular: FILE_TYPE,
+    FileTypeDirectory: DIRECTORY_TYPE
+  })
 }

@@ -18,7 +18,9 @@ const emit_event = (name, body) => player.pending_events.push([name, body])
 
 const emit_progress = () => {
   if (player.options.progressUpdateEventInterval && player.tracks.length > 0) {
-    emit_event('playback-progress-updated', { position: player.position, duration: player.duration, buffered: player.duration, track: player.index })
+    emit_event('playback-progress-updated', {
+      position: player.position, duration: player.duration, buffered: player.duration, track: player.index
+    })
   }
 }
 
@@ -107,7 +109,8 @@ export const advance_audio = async (elapsed_ms, on_step) => {
 }
 
 /** Native code only reports a remote control, and Android's keys send jumps without an interval. */
-export const press_remote_control = (event_name) => emit_event(event_name, IS_IOS && event_name.includes('jump') ? { interval: 10 } : undefined)
+export const press_remote_control = (event_name) =>
+  emit_event(event_name, IS_IOS && event_name.includes('jump') ? { interval: 10 } : undefined)
 
 export const unplug_headphones = () => {
   set_play_when_ready(false)
@@ -169,16 +172,22 @@ NativeModules.TrackPlayer = {
   addListener: () => {},
   removeListeners: () => {},
   setupPlayer: async (options) => {
-    if (player.setup_options !== null) throw create_native_error('player_already_initialized', 'The player has already been initialized via setupPlayer.')
+    if (player.setup_options !== null) {
+      throw create_native_error('player_already_initialized', 'The player has already been initialized via setupPlayer.')
+    }
     player.setup_options = options
   },
   ...Object.fromEntries(Object.entries(operations).map(([name, run_operation]) => [name, async (...args) => {
-    if (player.setup_options === null) throw create_native_error('player_not_initialized', 'The player is not initialized. Call setupPlayer first.')
+    if (player.setup_options === null) {
+      throw create_native_error('player_not_initialized', 'The player is not initialized. Call setupPlayer first.')
+    }
     return run_operation(...args)
   }]))
 }
 
 beforeEach(() => {
-  Object.assign(player, { setup_options: null, options: {}, tracks: [], index: -1, position: 0, duration: 0, seek_target: null, unreported_ms: 0 })
+  Object.assign(player, {
+    setup_options: null, options: {}, tracks: [], index: -1, position: 0, duration: 0, seek_target: null, unreported_ms: 0
+  })
   Object.assign(player, { state: 'none', playWhenReady: false, rate: 1, volume: 1, is_in_call: false, pending_events: [] })
 })

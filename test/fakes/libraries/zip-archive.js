@@ -23,13 +23,18 @@ const decode_name = (entry, charset) => {
 const read_entries = async (source, charset) => {
   // Every call clears a pending cancellation.
   is_cancelled = false
-  if (IS_IOS && charset !== 'UTF-8') throw create_native_error('ERR_UNSUPPORTED', `charset '${charset}' is not supported on iOS (UTF-8 only)`)
+  if (IS_IOS && charset !== 'UTF-8') {
+    throw create_native_error('ERR_UNSUPPORTED', `charset '${charset}' is not supported on iOS (UTF-8 only)`)
+  }
   if (!source.startsWith('/')) throw create_native_error('ERR_FILE_NOT_FOUND', `Couldn't open file ${source}.`)
   try {
-    const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(readFileSync(resolve_location(source)))), { useWebWorkers: false, checkSignature: true })
+    const archive_bytes = new Uint8Array(readFileSync(resolve_location(source)))
+    const reader = new ZipReader(new Uint8ArrayReader(archive_bytes), { useWebWorkers: false, checkSignature: true })
     return (await reader.getEntries()).map((entry) => ({ entry, name: decode_name(entry, charset) }))
   } catch {
-    throw IS_IOS ? create_native_error('ERR_FILE_NOT_FOUND', 'failed to open zip file') : create_native_error('ERR_CORRUPT_ARCHIVE', 'Probably not a zip file')
+    throw IS_IOS
+      ? create_native_error('ERR_FILE_NOT_FOUND', 'failed to open zip file')
+      : create_native_error('ERR_CORRUPT_ARCHIVE', 'Probably not a zip file')
   }
 }
 
@@ -48,7 +53,9 @@ const extract_entry = async ({ entry, name, target }) => {
 // Cancellation takes effect between entries, and a failure leaves the entries written so far.
 const unzip = async (source, target, charset, entry_names) => {
   const selected_entries = (await read_entries(source, charset)).filter(({ name }) => entry_names.includes(name))
-  if (selected_entries.length === 0) throw create_native_error('ERR_INVALID_ARGS', 'None of the requested entries were found in the archive')
+  if (selected_entries.length === 0) {
+    throw create_native_error('ERR_INVALID_ARGS', 'None of the requested entries were found in the archive')
+  }
   emit_progress(0)
   for (const [index, selected_entry] of selected_entries.entries()) {
     if (is_cancelled) throw create_native_error('ERR_CANCELLED', 'Operation cancelled')
@@ -66,7 +73,11 @@ NativeModules.RNZipArchive = {
   addListener: () => {},
   removeListeners: () => {},
   cancel: async () => { is_cancelled = true },
-  listContents: async (source, charset) => (await read_entries(source, charset)).map(({ entry, name }) => (
-    { path: name, size: entry.uncompressedSize, compressedSize: entry.compressedSize, isDirectory: entry.directory, isEncrypted: entry.encrypted }
-  ))
+  listContents: async (source, charset) => (await read_entries(source, charset)).map(({ entry, name }) => ({
+    path: name,
+    size: entry.uncompressedSize,
+    compressedSize: entry.compressedSize,
+    isDirectory: entry.directory,
+    isEncrypted: entry.encrypted
+  }))
 }

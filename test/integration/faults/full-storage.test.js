@@ -32,7 +32,8 @@ const OPERATIONS = {
   'rating a book': (app) => rate_book({ ...app, book_id, stars: 2, review: 'Long' }),
   'editing details': (app) => save_book_details({ ...app, book_id, details: { title: 'Persuasion', author: '' } }),
   'deleting a cover': (app) => clear_book_cover({ ...app, book_id }),
-  'changing a finish date': (app) => set_completion_date({ ...app, book_id, completion_id: 'completion-1', finished_at: new Date(0).toISOString() }),
+  'changing a finish date': (app) =>
+    set_completion_date({ ...app, book_id, completion_id: 'completion-1', finished_at: new Date(0).toISOString() }),
   'marking finished': (app) => app.playback.mark_finished({ book_id }),
   'marking an unloaded book finished': (app) => app.playback.mark_finished({ book_id: 'walden' }),
   'marking unfinished': (app) => app.playback.mark_unfinished({ book_id: 'candide', keep_completion: false }),

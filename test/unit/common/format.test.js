@@ -4,7 +4,10 @@ import { test } from 'node:test'
 import { format_bytes, format_count, format_duration, format_position } from '#app/common/format.js'
 
 test('format_position truncates to seconds and adds hours when needed', () => {
-  assert.deepEqual([-5, 0, 59_999, 598_000, 3_600_000, 8_971_000].map(format_position), ['0:00', '0:00', '0:59', '9:58', '1:00:00', '2:29:31'])
+  assert.deepEqual(
+    [-5, 0, 59_999, 598_000, 3_600_000, 8_971_000].map(format_position),
+    ['0:00', '0:00', '0:59', '9:58', '1:00:00', '2:29:31']
+  )
 })
 
 test('format_duration carries rounding into the next unit', () => {

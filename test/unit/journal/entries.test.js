@@ -16,8 +16,14 @@ test('History lists every listen and every rating, newest first, and joins a rat
   store_rating({ storage, book, stars: 4, ratedAt: '2026-02-01T20:05:00.000Z' })
   store_rating({ storage, book, stars: 5, ratedAt: '2026-02-01T21:00:00.000Z' })
 
-  const entries = list_history_entries({ completion_lists: storage.completions.list_records(), rating_lists: storage.ratings.list_records() })
-  assert.deepEqual(entries.map((entry) => [entry.listen_number, entry.rating?.stars]), [[undefined, 5], [2, 4], [undefined, 3], [1, undefined]])
+  const entries = list_history_entries({
+    completion_lists: storage.completions.list_records(),
+    rating_lists: storage.ratings.list_records()
+  })
+  assert.deepEqual(
+    entries.map((entry) => [entry.listen_number, entry.rating?.stars]),
+    [[undefined, 5], [2, 4], [undefined, 3], [1, undefined]]
+  )
 })
 
 test('note search covers text, title and author, without case, accents or word order', async () => {
@@ -36,7 +42,8 @@ test('note search covers text, title and author, without case, accents or word o
 test('a shared note names its book, its chapter where there are chapters, and its time', async () => {
   const storage = await open_memory_storage()
   const context = { storage, share_sheet: { share_text: ({ text }) => text } }
-  const quote = store_note({ storage, book: store_book({ storage, track_durations_ms: [60_000, 60_000] }), text: 'Go on', positionMs: 60_000 })
+  const book = store_book({ storage, track_durations_ms: [60_000, 60_000] })
+  const quote = store_note({ storage, book, text: 'Go on', positionMs: 60_000 })
   const bookmark = store_note({ storage, book: store_book({ storage, author: '' }), note: null, positionMs: 5000 })
   assert.equal(share_note({ ...context, kind: 'quote', note: quote }), '“Go on”\n— The Salt Road, Ada Winterbourne (Chapter 2 · 1:00)')
   assert.equal(share_note({ ...context, kind: 'bookmark', note: bookmark }), 'The Salt Road (0:05)')

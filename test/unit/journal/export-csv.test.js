@@ -53,7 +53,10 @@ test('the ratings CSV has every rating, oldest first, removed books included', a
 })
 
 test('cells survive quotes, commas, line breaks and any script', async () => {
-  const unit = fc.oneof(fc.constantFrom('"', ',', '\n', '\r', '\r\n', ' ', ';', '=', '\ufeff'), fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }))
+  const unit = fc.oneof(
+    fc.constantFrom('"', ',', '\n', '\r', '\r\n', ' ', ';', '=', '\ufeff'),
+    fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 })
+  )
   await assert_property(fc.asyncProperty(fc.constantFrom('"', ',', 'ح', ' a', '\na'), fc.string({ unit }), async (prefix, suffix) => {
     assert.deepEqual(await export_text_cells(prefix + suffix), Array(4).fill(prefix + suffix))
   }))

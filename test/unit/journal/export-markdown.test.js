@@ -12,7 +12,9 @@ const capture_journal = (params) => capture_export(export_journal, { clock: crea
 
 test('the journal of one book has its details, ratings, and notes in book order', async () => {
   const storage = await open_memory_storage()
-  const book = store_book({ storage, series: 'Tidewater', seriesIndex: 0, year: 1999, status: 'finished', track_durations_ms: [600_000, 3_600_000] })
+  const book = store_book({
+    storage, series: 'Tidewater', seriesIndex: 0, year: 1999, status: 'finished', track_durations_ms: [600_000, 3_600_000]
+  })
   store_book({ storage, title: 'Another Book' })
   store_completion({ storage, book })
   store_rating({ storage, book, stars: 4.5, review: 'First line\nsecond line' })
@@ -44,7 +46,10 @@ test('the whole journal lists books by title, removed ones included, and can be 
   assert.equal((await capture_journal({ storage })).text, '# Listening journal\n')
   for (const title of ['Volume 10', 'Volume 2']) store_book({ storage, title })
   store_rating({ storage, book: build_book({ title: 'Émile' }), bookId: null })
-  assert.deepEqual((await capture_journal({ storage })).text.match(/^#.*/gm), ['# Listening journal', '## Émile', '### Ratings', '## Volume 2', '## Volume 10'])
+  assert.deepEqual(
+    (await capture_journal({ storage })).text.match(/^#.*/gm),
+    ['# Listening journal', '## Émile', '### Ratings', '## Volume 2', '## Volume 10']
+  )
 })
 
 test('the listener’s text is never read as markup or as a path', async () => {

@@ -31,6 +31,7 @@ test('a quote has 1 to 2,000 characters, and its book must exist', async () => {
 })
 
 test('a quote that was typed in quotation marks gets no second pair', () => {
-  const texts = ['Yes', '"Yes"', '“Yes”', '„Ja“', '“Yes,” she said. “No.”'].map((text) => format_note_text({ kind: 'quote', note: { text } }))
+  const texts = ['Yes', '"Yes"', '“Yes”', '„Ja“', '“Yes,” she said. “No.”']
+    .map((text) => format_note_text({ kind: 'quote', note: { text } }))
   assert.deepEqual(texts, ['“Yes”', '"Yes"', '“Yes”', '„Ja“', '““Yes,” she said. “No.””'])
 })

@@ -46,7 +46,8 @@ test('a foreign file, another encoding and a newer schema version are each refus
   for (const bytes of [Buffer.from(export_text, 'latin1'), Buffer.from(`\ufeff${export_text}`, 'utf16le')]) {
     assert.throws(() => parse_library_export(bytes), { code: 'export_not_utf8', message: /UTF-8/ })
   }
-  assert.throws(() => parse_json_text('{"format":"flyleaf-library","schemaVersion":2}'), { code: 'export_too_new', message: /newer version/ })
+  const newer_text = '{"format":"flyleaf-library","schemaVersion":2}'
+  assert.throws(() => parse_json_text(newer_text), { code: 'export_too_new', message: /newer version/ })
 })
 
 test('an invalid record is refused with its location', () => {
@@ -61,7 +62,8 @@ test('an invalid record is refused with its location', () => {
     [(json) => { json.quotes[0].bookId = 'absent' }, 'entry 1 of “quotes” belongs to a book that is not in the file']
   ]
   for (const [apply_edit, expected_cause] of cases) {
-    assert.throws(() => parse_json_text(edit_export(apply_edit)), { code: 'invalid_export', message: `This export is damaged: ${expected_cause}.` })
+    const message = `This export is damaged: ${expected_cause}.`
+    assert.throws(() => parse_json_text(edit_export(apply_edit)), { code: 'invalid_export', message })
   }
 })
 
@@ -78,11 +80,15 @@ test('any value in any top-level field is either accepted or refused with a mess
 test('picking reads the file, refuses an oversized one before copying, and always cleans up', async (test_context) => {
   const { file_system } = await create_scratch_file_system(test_context)
   const release_sources = test_context.mock.fn(async () => {})
-  const pick_sources = (sources) => pick_library_export({ file_system, document_picker: { pick_files: async () => sources, release_sources } })
+  const pick_sources = (sources) =>
+    pick_library_export({ file_system, document_picker: { pick_files: async () => sources, release_sources } })
 
   assert.equal(await pick_sources([]), null)
   assert.deepEqual(await pick_sources([await describe_source(VERSION_1_EXPORT_PATH)]), JSON.parse(export_text))
-  await assert.rejects(pick_sources([{ uri: 'absent', size_bytes: 2e9 }]), { message: 'This file is 2 GB. Flyleaf restores exports of up to 250 MB.' })
+  await assert.rejects(
+    pick_sources([{ uri: 'absent', size_bytes: 2e9 }]),
+    { message: 'This file is 2 GB. Flyleaf restores exports of up to 250 MB.' }
+  )
   assert.equal(release_sources.mock.callCount(), 2)
   assert.deepEqual(await file_system.list_directory({ path: 'tmp' }), [])
 })

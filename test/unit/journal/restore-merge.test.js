@@ -6,7 +6,9 @@ import { plan_restore } from '#app/journal/restore.js'
 import { sum_listening_by_book } from '#app/journal/session-log.js'
 import { save_book_details } from '#app/library/edit-book.js'
 import { remove_books } from '#app/library/remove-books.js'
-import { export_json_text, parse_json_text, restore_json_text, start_empty_device, store_note, store_rating } from '#test/support/journal.js'
+import {
+  export_json_text, parse_json_text, restore_json_text, start_empty_device, store_note, store_rating
+} from '#test/support/journal.js'
 import { start_player } from '#test/support/playback.js'
 import { store_book } from '#test/support/records.js'
 

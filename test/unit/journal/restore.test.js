@@ -7,7 +7,9 @@ import fc from 'fast-check'
 import { plan_restore } from '#app/journal/restore.js'
 import { sum_listening_by_book } from '#app/journal/session-log.js'
 import { generate_library } from '#dev/large-library.js'
-import { export_json_text, parse_json_text, restore_json_text, start_empty_device, store_note, VERSION_1_EXPORT_PATH } from '#test/support/journal.js'
+import {
+  export_json_text, parse_json_text, restore_json_text, start_empty_device, store_note, VERSION_1_EXPORT_PATH
+} from '#test/support/journal.js'
 import { start_player } from '#test/support/playback.js'
 import { assert_property } from '#test/support/property.js'
 import { store_book } from '#test/support/records.js'
@@ -76,8 +78,9 @@ test('a restore that a failed write interrupts at any point is completed by runn
     store_book({ storage: device.storage, id: 'imported', title: 'salt_road', author: '', track_durations_ms: [3_601_000] })
     return device
   }
+  const omit_random_ids = (key, value) => ['tracks', 'chapters'].includes(key) ? value.map(({ id, ...fields }) => fields) : value
   const read_state = async (device) => ({
-    ...JSON.parse(await export_json_text(device), (key, value) => ['tracks', 'chapters'].includes(key) ? value.map(({ id, ...fields }) => fields) : value),
+    ...JSON.parse(await export_json_text(device), omit_random_ids),
     totals: sum_listening_by_book(device)
   })
   const expected_device = await start_device()

@@ -27,14 +27,17 @@ test('a session counts once while it is open, while it is both open and logged, 
 })
 
 test('totals equal the log after appends in any month order with a kill at any write', async () => {
-  const sessions = fc.array(fc.record({ month: fc.nat(5), bookId: fc.constantFrom('a', 'b', '__proto__'), listenedMs: fc.nat(10_000) }), { maxLength: 4 })
+  const session = fc.record({ month: fc.nat(5), bookId: fc.constantFrom('a', 'b', '__proto__'), listenedMs: fc.nat(10_000) })
+  const sessions = fc.array(session, { maxLength: 4 })
   await assert_property(fc.asyncProperty(fc.array(fc.record({ sessions, write_count: fc.nat(6) })), async (batches) => {
     let device = await start_empty_device()
     for (const batch of batches) {
       device.write_budget.count = batch.write_count
       try {
         const get_time = (month) => Date.UTC(2026, month)
-        append_sessions({ ...device, sessions: batch.sessions.map(({ month, ...fields }) => build_session({ start: get_time(month), end: get_time(month), ...fields })) })
+        const new_sessions = batch.sessions
+          .map(({ month, ...fields }) => build_session({ start: get_time(month), end: get_time(month), ...fields }))
+        append_sessions({ ...device, sessions: new_sessions })
       } catch (error) {
         assert.equal(error.code, 'storage_write_failed')
       }

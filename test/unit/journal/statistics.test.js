@@ -6,7 +6,8 @@ import fc from 'fast-check'
 import { MINUTE_MS } from '#app/common/clock.js'
 import { append_sessions } from '#app/journal/session-log.js'
 import {
-  count_books_in_progress, count_books_not_started, count_completions_by_month, get_average_rating, list_book_listening, list_weekly_listening
+  count_books_in_progress, count_books_not_started, count_completions_by_month,
+  get_average_rating, list_book_listening, list_weekly_listening
 } from '#app/journal/statistics.js'
 import { build_session } from '#test/support/journal.js'
 import { assert_property } from '#test/support/property.js'
@@ -26,7 +27,10 @@ test('a session across midnight is split only when that midnight starts a Monday
     { start: '2026-06-05T23:30+02:00', end: '2026-06-06T00:15+02:00' },
     { start: '2026-06-07T23:40+02:00', end: '2026-06-08T00:30+02:00' }
   ]
-  assert.deepEqual(await list_weekly_minutes({ time_zone: 'Europe/Berlin', now: '2026-06-10T12:00Z', sessions }), [...Array(10).fill(0), 65, 30])
+  assert.deepEqual(
+    await list_weekly_minutes({ time_zone: 'Europe/Berlin', now: '2026-06-10T12:00Z', sessions }),
+    [...Array(10).fill(0), 65, 30]
+  )
 })
 
 test('a week that spans the end of a year is one week', async () => {
@@ -35,7 +39,10 @@ test('a week that spans the end of a year is one week', async () => {
     { start: '2025-12-31T23:00-05:00', end: '2026-01-01T01:00-05:00' },
     { start: '2026-01-04T22:00-05:00', end: '2026-01-04T22:05-05:00' }
   ]
-  assert.deepEqual((await list_weekly_minutes({ time_zone: 'America/New_York', now: '2026-01-05T00:00-05:00', sessions })).slice(-3), [10, 125, 0])
+  assert.deepEqual(
+    (await list_weekly_minutes({ time_zone: 'America/New_York', now: '2026-01-05T00:00-05:00', sessions })).slice(-3),
+    [10, 125, 0]
+  )
 })
 
 test('the weeks of daylight-saving changes have 167 and 169 hours', async () => {
@@ -62,14 +69,17 @@ test('stored sessions move between weeks when the time zone changes', async () =
   append_sessions({ storage, sessions: [build_session({ start: '2026-06-07T20:00Z', end: '2026-06-07T21:00Z' })] })
   const list_last_weeks = (time_zone) => {
     process.env.TZ = time_zone
-    return list_weekly_listening({ storage, time_ms: Date.parse('2026-06-10T12:00Z') }).slice(-2).map((week) => week.listened_ms / MINUTE_MS)
+    const weeks = list_weekly_listening({ storage, time_ms: Date.parse('2026-06-10T12:00Z') })
+    return weeks.slice(-2).map((week) => week.listened_ms / MINUTE_MS)
   }
   assert.deepEqual(['Europe/Paris', 'Asia/Tehran', 'Asia/Tokyo'].map(list_last_weeks), [[60, 0], [30, 30], [0, 60]])
 })
 
 test('weekly time equals a count of quarter hours by their Intl calendar date', async () => {
   const QUARTER_MS = 15 * MINUTE_MS
-  const time_zones = fc.constantFrom('America/Santiago', 'America/Havana', 'Australia/Lord_Howe', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Europe/Berlin')
+  const time_zones = fc.constantFrom(
+    'America/Santiago', 'America/Havana', 'Australia/Lord_Howe', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Europe/Berlin'
+  )
   const spans = fc.array(fc.record({ age: fc.nat(100 * 96), length: fc.integer({ min: 1, max: 96 }) }), { minLength: 8 })
   await assert_property(fc.asyncProperty(time_zones, fc.nat(365 * 96), spans, async (time_zone, now_index, session_spans) => {
     const calendar = new Intl.DateTimeFormat('sv-SE', { timeZone: time_zone })
@@ -89,7 +99,8 @@ test('weekly time equals a count of quarter hours by their Intl calendar date', 
 })
 
 test('completions count in their local month, each listen once', () => {
-  const completion_lists = [['2025-12-31T23:30Z', '2026-02-10T12:00Z'], ['2026-03-01T02:00Z']].map((times) => times.map((finishedAt) => ({ finishedAt })))
+  const completion_lists = [['2025-12-31T23:30Z', '2026-02-10T12:00Z'], ['2026-03-01T02:00Z']]
+    .map((times) => times.map((finishedAt) => ({ finishedAt })))
   const count_in_zone = (time_zone) => {
     process.env.TZ = time_zone
     return Object.fromEntries(count_completions_by_month({ completion_lists, today: new Date('2026-04-15T12:00Z') }))
@@ -121,5 +132,8 @@ test('time per book is wall-clock time at any speed, longest first', async () =>
     { bookId: 'long', start: '2026-01-01T10:00Z', end: '2026-01-01T10:10Z' }
   ]
   append_sessions({ storage, sessions: sessions.map(build_session) })
-  assert.deepEqual(list_book_listening({ storage }), [{ book_id: 'long', listened_ms: 1_200_000 }, { book_id: 'short', listened_ms: 900_000 }])
+  assert.deepEqual(
+    list_book_listening({ storage }),
+    [{ book_id: 'long', listened_ms: 1_200_000 }, { book_id: 'short', listened_ms: 900_000 }]
+  )
 })

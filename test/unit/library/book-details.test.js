@@ -19,7 +19,9 @@ const ACCEPTED_INPUTS = {
   title: [[' Emma\n', 'Emma'], ['x'.repeat(200), 'x'.repeat(200)], ['𠮷'.repeat(200), '𠮷'.repeat(200)]],
   author: [['  ', '']],
   narrator: [[' ', null], [' Ada ', 'Ada']],
-  seriesIndex: [['', null], [' 2', 2], ['2.5', 2.5], ['2,5', 2.5], ['.5', 0.5], ['2.', 2], ['#03', 3], ['0', 0], ['999', 999], ['２', 2], ['٢٫٥', 2.5]],
+  seriesIndex: [
+    ['', null], [' 2', 2], ['2.5', 2.5], ['2,5', 2.5], ['.5', 0.5], ['2.', 2], ['#03', 3], ['0', 0], ['999', 999], ['２', 2], ['٢٫٥', 2.5]
+  ],
   year: [[' ', null], ['1000', 1000], [' 2027 ', 2027], ['۱۹۰۲', 1902]]
 }
 
@@ -60,7 +62,8 @@ test('saving details recomputes syncKey, keeps detectedSyncKey and renames the h
   const details = { title: 'Emma', author: 'Jane Austen' }
   save_book_details({ storage, book_id: book.id, details })
 
-  assert.deepEqual(storage.books.get(book.id), { ...book, ...details, syncKey: compute_sync_key({ ...details, duration_ms: book.durationMs }) })
+  const syncKey = compute_sync_key({ ...details, duration_ms: book.durationMs })
+  assert.deepEqual(storage.books.get(book.id), { ...book, ...details, syncKey })
   assert.equal(storage.ratings.get(book.id)[0].bookTitle, 'Emma')
   assert.equal(storage.completions.get(book.id)[0].bookAuthor, 'Jane Austen')
 })

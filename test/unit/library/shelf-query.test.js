@@ -48,7 +48,12 @@ test('the recent sort uses the later of the last play and the import', () => {
 test('the progress sort compares fractions, not positions', () => {
   store_position({ storage, book_id: 'short', position_ms: 500 })
   store_position({ storage, book_id: 'long', position_ms: 2000 })
-  assert_order('progress', [{ status: 'finished' }, { id: 'short', durationMs: 1000 }, { id: 'long', durationMs: 10_000 }, { durationMs: 0 }])
+  assert_order('progress', [
+    { status: 'finished' },
+    { id: 'short', durationMs: 1000 },
+    { id: 'long', durationMs: 10_000 },
+    { durationMs: 0 }
+  ])
 })
 
 test('search matches words in any order across title, author, narrator and series, within the filter', () => {

@@ -17,7 +17,10 @@ test('a replay plays 15 s of any book without moving it, and the suspended book 
     await advance_playback(20_000)
     assert.deepEqual([engine.is_playing, get_engine_position()], [false, excerpt.position_ms])
   }
-  assert.deepEqual([get_stored_position(), get_stored_position(second_id), storage.books.get(second_id).status], [100_000, undefined, 'notStarted'])
+  assert.deepEqual(
+    [get_stored_position(), get_stored_position(second_id), storage.books.get(second_id).status],
+    [100_000, undefined, 'notStarted']
+  )
 
   restore_playback()
   await advance_playback(0)

@@ -28,7 +28,9 @@ test('a seek, a pause, a stall and a clock change are not listening time', async
     await run_disturbance()
   }
   assert.equal(sum_listening_time(player), 6 * 10_300)
-  for (const session of player.list_sessions()) assert.equal(Date.parse(session.endedAt) - Date.parse(session.startedAt), session.listenedMs)
+  for (const session of player.list_sessions()) {
+    assert.equal(Date.parse(session.endedAt) - Date.parse(session.startedAt), session.listenedMs)
+  }
 })
 
 test('listening time is wall-clock time, with one session per speed', async () => {

@@ -35,7 +35,8 @@ const STEPS = {
     playback.play_book({ book_id })
     if (model.is_playing && model.book_id === book_id) return
     const is_rewind_due = model.is_rewind_due || model.book_id !== book_id
-    Object.assign(model, { book_id, is_rewind_due, is_playing: true, audible_ms: Math.max(0, model.books[book_id].position_ms - (is_rewind_due ? 2000 : 0)) })
+    const audible_ms = Math.max(0, model.books[book_id].position_ms - (is_rewind_due ? 2000 : 0))
+    Object.assign(model, { book_id, is_rewind_due, is_playing: true, audible_ms })
   },
   pause: ({ playback }, model) => {
     playback.pause_playback()
@@ -76,7 +77,8 @@ const check_restored_positions = (player, model) => {
   for (const [book_id, book] of Object.entries(model.books)) {
     const restored_ms = player.get_stored_position(book_id) ?? 0
     const loss_ms = book.position_ms - restored_ms
-    assert.ok(loss_ms >= -ROUNDING_MS && loss_ms <= book.allowed_loss_ms + ROUNDING_MS, `${book_id}: restored ${restored_ms}, true ${book.position_ms}`)
+    const message = `${book_id}: restored ${restored_ms}, expected ${book.position_ms}`
+    assert.ok(loss_ms >= -ROUNDING_MS && loss_ms <= book.allowed_loss_ms + ROUNDING_MS, message)
     Object.assign(book, { position_ms: restored_ms, allowed_loss_ms: 0 })
   }
   assert.ok(sum_by(player.list_sessions(), (session) => session.listenedMs) <= model.listened_ms)

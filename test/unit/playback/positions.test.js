@@ -4,7 +4,8 @@ import { test } from 'node:test'
 import { MINUTE_MS } from '#app/common/clock.js'
 import { start_player } from '#test/support/playback.js'
 
-const emit_progress = ({ audio_player, engine }, fields) => audio_player.emit_event({ type: 'progress', queue_id: engine.queue_id, ...fields })
+const emit_progress = ({ audio_player, engine }, fields) =>
+  audio_player.emit_event({ type: 'progress', queue_id: engine.queue_id, ...fields })
 
 test('after a force-quit the last book is loaded and paused, and resumes 2 s earlier', async () => {
   const { playback, book_id, advance_playback, force_quit } = await start_player()

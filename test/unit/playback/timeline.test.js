@@ -13,7 +13,8 @@ import { build_book } from '#test/support/records.js'
 const chapters = [0, 10_000, 20_000].map((startMs) => ({ startMs, endMs: startMs + 10_000 }))
 
 test('every offset of every track maps to a position and back', () => {
-  assert_property(fc.property(fc.array(fc.integer({ min: 1, max: 1e7 }), { minLength: 1 }), fc.nat(), fc.nat(), (durations_ms, index, offset) => {
+  const durations_arbitrary = fc.array(fc.integer({ min: 1, max: 1e7 }), { minLength: 1 })
+  assert_property(fc.property(durations_arbitrary, fc.nat(), fc.nat(), (durations_ms, index, offset) => {
     const tracks = durations_ms.map((durationMs) => ({ durationMs }))
     const location = { track_index: index % tracks.length, offset_ms: offset % durations_ms[index % tracks.length] }
     assert.deepEqual(locate_position({ tracks, position_ms: get_book_position({ tracks, ...location }) }), location)
@@ -38,11 +39,16 @@ test('parse_position reads whatever format_position writes', () => {
 
 test('parse_position reads times as people type them, and names the cause otherwise', () => {
   const parse_text = (text) => parse_position({ text, duration_ms: 7_200_000 })
-  for (const text of [' 01:02:03 ', '1:2:3', '62:03', '1.02.03', '1 02 03', '62,03', '１：０２：０３', '١:٠٢:٠٣', '1h2m3s', '1 Hour 2 mins 3 sec', '3723 s']) {
+  const equivalent_texts = [
+    ' 01:02:03 ', '1:2:3', '62:03', '1.02.03', '1 02 03', '62,03', '１：０２：０３', '١:٠٢:٠٣', '1h2m3s', '1 Hour 2 mins 3 sec', '3723 s'
+  ]
+  for (const text of equivalent_texts) {
     assert.deepEqual(parse_text(text), { position_ms: 3_723_000 }, text)
   }
   assert.deepEqual(parse_text('0'), { position_ms: 0 })
-  for (const text of ['', '1.5', '1:75', '-1:00', '1:2:3:4', 'soon', '9'.repeat(100_000)]) assert.match(parse_text(text).error, /^Enter a time/)
+  for (const text of ['', '1.5', '1:75', '-1:00', '1:2:3:4', 'soon', '9'.repeat(100_000)]) {
+    assert.match(parse_text(text).error, /^Enter a time/)
+  }
   assert.equal(parse_text('90').error, 'Add a unit, like 90 min or 90 s.')
   assert.equal(parse_text('2:00:01').error, 'This book ends at 2:00:00.')
 })

@@ -52,7 +52,8 @@ test('a position that lost a merge is the last resort for a corrupt one', async 
 })
 
 test('a Book record cut at any length keeps its audio, status and sync key', async () => {
-  const select_fields = ({ id, title, author, durationMs, hasAudio, status, syncKey }) => [id, title, author, durationMs, hasAudio, status, syncKey]
+  const select_fields = ({ id, title, author, durationMs, hasAudio, status, syncKey }) =>
+    [id, title, author, durationMs, hasAudio, status, syncKey]
   for (const key of ['books/emma', 'books/candide']) {
     for (const book of await read_truncations(key)) assert.deepEqual(select_fields(book), select_fields(FIXTURE_RECORDS[key]))
   }

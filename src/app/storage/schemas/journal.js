@@ -6,7 +6,13 @@ import { z } from 'zod'
 import { id_schema, milliseconds_schema, timestamp_schema } from './fields.js'
 
 const note_fields = { id: id_schema, bookId: id_schema, positionMs: milliseconds_schema, createdAt: timestamp_schema }
-const history_fields = { id: id_schema, bookId: id_schema.nullable(), originalBookId: id_schema, bookTitle: z.string(), bookAuthor: z.string() }
+const history_fields = {
+  id: id_schema,
+  bookId: id_schema.nullable(),
+  originalBookId: id_schema,
+  bookTitle: z.string(),
+  bookAuthor: z.string()
+}
 
 export const bookmark_schema = z.object({ ...note_fields, note: z.string().nullable() })
 

@@ -18,6 +18,14 @@ export const SETTINGS_TABLES = {
   settings: {
     schema: settings_schema,
     is_singleton: true,
-    default_value: { defaultSpeed: 1, skipBackSec: 15, skipForwardSec: 30, syncEnabled: false, serverUrl: null, deviceId: '', appearance: 'system' }
+    default_value: {
+      defaultSpeed: 1,
+      skipBackSec: 15,
+      skipForwardSec: 30,
+      syncEnabled: false,
+      serverUrl: null,
+      deviceId: '',
+      appearance: 'system'
+    }
   }
 }

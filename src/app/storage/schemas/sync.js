@@ -23,7 +23,11 @@ export const SYNC_TABLES = {
   /** Keyed by sync key: the newest entry seen on the server. `isPending` marks another device's entry until a book has taken it in. */
   sync_remote: { schema: z.object({ entry: entry_schema, isPending: z.boolean() }), instance_name: 'checkpoints' },
   /** Keyed by book id: the entry for the book's stored `position`. A stored position that differs is a move that has no entry yet. */
-  sync_stamps: { schema: z.object({ position: entry_schema, entry: entry_schema }), instance_name: 'checkpoints', is_removed_with_book: true },
+  sync_stamps: {
+    schema: z.object({ position: entry_schema, entry: entry_schema }),
+    instance_name: 'checkpoints',
+    is_removed_with_book: true
+  },
   /** What Settings shows about the server that this device last registered with. */
   sync_registration: { schema: registration_schema, is_singleton: true, default_value: EMPTY_REGISTRATION }
 }
