@@ -15,8 +15,11 @@ const describe_files = (tracks) => ({
   estimated_paths: tracks.filter((track) => track.isDurationEstimated).map((track) => track.filePath)
 })
 
-/** `on_progress` receives `{ position_ms, listened_ms, has_ended }`, and `on_failure` an object with a `code`. */
-export const create_book_engine = ({ storage, clock, audio_player, get_state, try_write, on_progress, on_idle, on_failure }) => {
+/**
+ * `on_progress` receives `{ position_ms, listened_ms, has_ended }`, `on_resize` the result
+ * of `resize_track`, and `on_failure` an object with a `code`.
+ */
+export const create_book_engine = ({ storage, clock, audio_player, get_state, try_write, on_progress, on_resize, on_idle, on_failure }) => {
   let playhead = null
   let queue_count = 0
   let is_recovering = false
@@ -54,7 +57,7 @@ export const create_book_engine = ({ storage, clock, audio_player, get_state, tr
 
   const resize_estimated_track = (params) => {
     if (!get_tracks()[params.track_index].isDurationEstimated) return
-    try_write(() => resize_track({ storage, book_id: get_state().book_id, ...params }))
+    try_write(() => on_resize(resize_track({ storage, book_id: get_state().book_id, ...params })))
   }
 
   // An engine that was reset is loaded again at the last verified position, once.
@@ -68,7 +71,10 @@ export const create_book_engine = ({ storage, clock, audio_player, get_state, tr
 
   const handle_progress = ({ track_index, offset_ms }) => {
     const listened_ms = playhead.accept_progress({ track_index, offset_ms })
-    if (listened_ms === null) return playhead.is_desynchronized() && recover_engine()
+    if (listened_ms === null) {
+      if (playhead.is_desynchronized()) recover_engine()
+      return
+    }
     if (listened_ms > 0) is_recovering = false
     if (offset_ms >= get_tracks()[track_index].durationMs) {
       resize_estimated_track({ track_index, duration_ms: offset_ms + ESTIMATE_EXTENSION_MS, is_estimated: true })

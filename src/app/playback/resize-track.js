@@ -17,6 +17,7 @@ export const complete_track_resize = ({ storage }) => {
   storage.pending_track_resize.remove()
 }
 
+/** Returns the function that maps a position from before the resize to the same audio after it. */
 export const resize_track = ({ storage, book_id, track_index, duration_ms, is_estimated }) => {
   const tracks = storage.tracks.get(book_id)
   const track = tracks[track_index]
@@ -51,4 +52,5 @@ export const resize_track = ({ storage, book_id, track_index, duration_ms, is_es
   })
   storage.pending_track_resize.set({ bookId: book_id, changes })
   complete_track_resize({ storage })
+  return shift_position
 }

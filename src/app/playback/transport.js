@@ -70,6 +70,7 @@ export const create_transport = ({
     get_state,
     try_write,
     on_progress: handle_progress,
+    on_resize: (shift_position) => { resume_position_ms = shift_position(resume_position_ms) },
     on_failure: handle_failure,
     on_idle: () => set_state({ is_loading: false })
   })
@@ -93,7 +94,7 @@ export const create_transport = ({
     const position_ms = get_latest_position(book_id)
     resume_position_ms = book_id === null ? 0 : clamp_position({ book: storage.books.get(book_id), position_ms })
     is_rewind_due = true
-    try_write(() => storage.player.get().bookId === book_id || storage.player.patch({ bookId: book_id }), { retry_key: 'player' })
+    try_write(() => { if (storage.player.get().bookId !== book_id) storage.player.patch({ bookId: book_id }) }, { retry_key: 'player' })
     set_state({ book_id, position_ms: resume_position_ms, error_message: null, has_played_out: false })
     emitter.emit({ type: 'seek' })
   }

@@ -68,3 +68,15 @@ test('a kill between any two writes of a correction is completed at the next sta
     assert.deepEqual(get_timeline(await player.force_quit()), build_timeline(70_000))
   }
 })
+
+for (const real_duration_ms of [57_500, 97_500]) {
+  test(`a correction to ${real_duration_ms} ms during a replay keeps the resume position at the same audio`, async () => {
+    const { playback, engine, book_id, advance_playback } = await start_with_estimate({ track_index: 0, real_duration_ms })
+    playback.play_book({ book_id, position_ms: 130_000 })
+    playback.replay_excerpt({ book_id, position_ms: 65_000 })
+    await advance_playback(20_000)
+    playback.play_book()
+    await advance_playback(0)
+    assert.deepEqual([engine.track_index, engine.offset_ms], [2, 10_000])
+  })
+}
