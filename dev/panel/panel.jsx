@@ -3,10 +3,10 @@
 import { useCallback, useRef, useState } from 'react'
 import { createRoot } from 'react-dom/client'
 
-import './panel.css'
 import { STORAGE_MODE_LABELS } from '#dev/storage-faults.js'
 import { VIEWPORTS } from '#dev/viewports.js'
 
+import './panel.css'
 import { BackendSection } from './backend-section.jsx'
 import { DisplaySection } from './display-section.jsx'
 import { LibrarySection } from './library-section.jsx'

@@ -80,7 +80,7 @@ test('a removal that is killed at any step completes at the next start and keeps
   }
 })
 
-test('freeing space that is killed at any step leaves hasAudio true to the files, and every record', async (test_context) => {
+test('freeing space that is killed at any step keeps every record, and hasAudio consistent with the files', async (test_context) => {
   for (let step_count = 0; step_count <= 4; step_count += 1) {
     const device = await start_device(test_context)
     const is_complete = await delete_book_audio({ ...limit_steps({ device, step_count }), book_id: 'first' }).then(() => true, () => false)
@@ -106,7 +106,7 @@ test('removing the playing book stops it and keeps its listening time', async (t
   assert.deepEqual(list_table_names(device, 'first'), ['completions', 'ratings', 'removed_books'])
 })
 
-test('a marker left by a failed deletion does not remove a book that has come back', async (test_context) => {
+test('a marker left by a failed deletion does not remove a book that was added again', async (test_context) => {
   const device = await start_device(test_context)
   const file_system = { remove_path: () => Promise.reject(new Error('Busy')) }
   await assert.rejects(remove_books({ ...device, file_system, book_ids: ['first', 'second'] }), { code: 'deletion_failed' })
@@ -117,7 +117,7 @@ test('a marker left by a failed deletion does not remove a book that has come ba
   assert.deepEqual(await list_names(device, 'books'), ['first', 'kept'])
 })
 
-test('unreadable records cost neither audio nor rating text', async (test_context) => {
+test('corrupt records cause no deletion of audio or rating text', async (test_context) => {
   const device = await start_device(test_context)
   const items = device.key_value_store.items_by_instance.library
   for (const key of ['books/second', 'pending_removals/second', 'ratings/first']) items.set(key, '{"cut')

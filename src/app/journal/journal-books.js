@@ -1,4 +1,4 @@
-// Books as the journal sees them: those on the shelf, and removed ones that history still names.
+// The books of the journal: those on the shelf, and removed ones that ratings or completions still reference.
 
 import { sort_by } from '#app/common/collections.js'
 

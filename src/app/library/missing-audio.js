@@ -1,4 +1,4 @@
-// A phone backup restores records but not audio; this finds the books that it left without any.
+// Detects books whose audio is missing, because a phone backup restores records but not audio.
 
 import { BOOKS_DIRECTORY } from '#app/storage/paths.js'
 

@@ -53,7 +53,7 @@ export const create_engine_driver = ({ audio_player, on_idle, on_failure }) => {
   return {
     update_engine,
     get_queue_id: () => desired.queue?.queue_id ?? null,
-    /** Seeks also when `location` equals the previous target, since the engine has moved on from it. */
+    /** Seeks also when `location` equals the previous target, because playback has advanced since that seek. */
     request_seek: (location) => update_engine({ seek_target: { ...location, seek_id: (seek_count += 1) } }),
     /** Sends the play or pause command again, after the system has changed the engine's state by itself. */
     resend_play_state: () => {

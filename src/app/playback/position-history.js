@@ -1,4 +1,4 @@
-// Positions that the listener can return to: each book's history, and the jumps on offer.
+// Positions that the listener can return to: each book's position history and pending position offers.
 
 import { get_timestamp } from '#app/common/clock.js'
 

@@ -23,12 +23,12 @@ export const create_sleep_timer = ({ storage, clock, get_state, set_state, try_w
 
   const get_chapter_end = () => storage.chapters.get(origin.book_id)[chapter_index]?.endMs ?? storage.books.get(origin.book_id).durationMs
 
-  const get_chapter_time_left = () => Math.max(0, get_chapter_end() - get_state().position_ms) / get_state().speed
+  const get_chapter_remaining_ms = () => Math.max(0, get_chapter_end() - get_state().position_ms) / get_state().speed
 
   // The resume position decides the chapter, because the resume rewind can reach into the previous one.
   const target_current_chapter = () => {
     chapter_index = find_chapter_index({ chapters: storage.chapters.get(origin.book_id), position_ms: transport.get_resume_position() })
-    set_timer({ remaining_ms: get_chapter_time_left(), is_end_of_chapter: true })
+    set_timer({ remaining_ms: get_chapter_remaining_ms(), is_end_of_chapter: true })
   }
 
   const record_origin = () => {
@@ -68,17 +68,23 @@ export const create_sleep_timer = ({ storage, clock, get_state, set_state, try_w
     if (elapsed_ms >= 0 && elapsed_ms <= RESTART_WINDOW_MS) start_sleep_timer({ choice: storage.player.get().sleepChoice })
   }
 
-  transport.subscribe(({ type, listened_ms }) => {
-    const { sleep_timer, book_id } = get_state()
-    if (sleep_timer === null) return type === 'resume' && restart_recent_timer()
-    if (book_id === null) return set_timer(null)
-    if (book_id !== origin.book_id) record_origin()
-    if (type !== 'progress') return sleep_timer.is_end_of_chapter && target_current_chapter()
-
-    const remaining_ms = sleep_timer.is_end_of_chapter ? get_chapter_time_left() : sleep_timer.remaining_ms - listened_ms
+  const advance_timer = ({ sleep_timer, listened_ms }) => {
+    const remaining_ms = sleep_timer.is_end_of_chapter ? get_chapter_remaining_ms() : sleep_timer.remaining_ms - listened_ms
     // A book that ends first also fires the timer: the listener may have slept through the ending.
     if (remaining_ms > 0 && get_state().is_playing) set_timer({ ...sleep_timer, remaining_ms })
     else fire_timer(sleep_timer)
+  }
+
+  transport.subscribe(({ type, listened_ms }) => {
+    const { sleep_timer, book_id } = get_state()
+    if (sleep_timer === null) {
+      if (type === 'resume') restart_recent_timer()
+      return
+    }
+    if (book_id === null) return set_timer(null)
+    if (book_id !== origin.book_id) record_origin()
+    if (type === 'progress') advance_timer({ sleep_timer, listened_ms })
+    else if (sleep_timer.is_end_of_chapter) target_current_chapter()
   })
 
   return {

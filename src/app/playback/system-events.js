@@ -13,7 +13,7 @@ export const subscribe_system_events = ({ audio_player, app_lifecycle, clock, on
   }
 
   const remote_commands = {
-    play: () => get_state().is_playing || commands.play_book(),
+    play: () => { if (!get_state().is_playing) commands.play_book() },
     pause: pause_remotely,
     stop: pause_remotely,
     toggle: commands.toggle_playback,

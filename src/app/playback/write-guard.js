@@ -1,4 +1,4 @@
-// Writes whose failure must not stop playback. What could not be saved is held in memory, and written once space is back.
+// Writes whose failure must not stop playback. A failed write is held in memory and retried.
 
 import { MINUTE_MS } from '#app/common/clock.js'
 import { UserError } from '#app/common/user-error.js'

@@ -1,4 +1,4 @@
-// Storage fills up at each record write of each operation in turn. Once space is back, the result equals that of an undisturbed run.
+// Storage fills up at each record write of each operation in turn. Once space is freed, the result equals that of a run without faults.
 
 import assert from 'node:assert/strict'
 import { mock, test } from 'node:test'
@@ -73,7 +73,7 @@ const sweep_writes = async ({ test_context, run_scenario }) => {
 }
 
 for (const [title, run_operation] of Object.entries(OPERATIONS)) {
-  test(`${title} on full storage is reported, and completes once space is back`, (test_context) => sweep_writes({
+  test(`${title} on full storage is reported, and completes once space is freed`, (test_context) => sweep_writes({
     test_context,
     run_scenario: async ({ device, fill_storage }) => {
       const app = await device.launch_app()

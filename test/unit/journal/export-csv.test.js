@@ -52,7 +52,7 @@ test('the ratings CSV has every rating, oldest first, removed books included', a
   ])
 })
 
-test('cells survive quotes, commas, line breaks and any script', async () => {
+test('cells round-trip with quotes, commas, line breaks and any script', async () => {
   const unit = fc.oneof(
     fc.constantFrom('"', ',', '\n', '\r', '\r\n', ' ', ';', '=', '\ufeff'),
     fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 })

@@ -33,7 +33,7 @@ test('a file that was saved again with a byte-order mark, CRLF, another key orde
   for (const text of texts) assert.deepEqual(parse_json_text(text), JSON.parse(export_text))
 })
 
-test('a file that is cut at any byte is refused as incomplete', () => {
+test('a file that is truncated at any byte is refused as incomplete', () => {
   for (let length = 0; length < export_bytes.length - 1; length += 1) {
     assert.throws(() => parse_library_export(export_bytes.subarray(0, length)), { code: 'malformed_export', message: /incomplete/ })
   }

@@ -89,7 +89,7 @@ test('a finish that already arrived by sync is not added again', async () => {
   assert.deepEqual(device.storage.completions.get(book_id).map((completion) => completion.finishedAt), ['2026-03-02T10:00:01.000Z'])
 })
 
-test('a book that was removed after the export returns with its notes, and its ratings lose their tag', async () => {
+test('a book that was removed after the export returns with its notes, and its ratings lose the removed flag', async () => {
   const device = await start_player()
   const book = device.storage.books.get(device.book_id)
   store_note({ storage: device.storage, book, text: 'Kept' })

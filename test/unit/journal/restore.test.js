@@ -16,7 +16,7 @@ import { store_book } from '#test/support/records.js'
 
 const version_1_text = readFileSync(VERSION_1_EXPORT_PATH, 'utf8')
 
-test('the frozen version 1 export restores whole, as its preview says', async () => {
+test('the frozen version 1 export restores completely, and matches its preview counts', async () => {
   const device = await start_empty_device()
   device.write_budget.count = 0
   assert.deepEqual(plan_restore({ ...device, library_export: parse_json_text(version_1_text) }).counts, {

@@ -11,7 +11,7 @@ import {
 } from '#app/journal/statistics.js'
 import { build_session } from '#test/support/journal.js'
 import { assert_property } from '#test/support/property.js'
-import { open_memory_storage, store_book } from '#test/support/records.js'
+import { open_memory_storage, store_book, store_position } from '#test/support/records.js'
 
 const DAY_MS = 86_400_000
 
@@ -116,9 +116,9 @@ test('the average rating uses the latest rating of each book', () => {
 
 test('a book at position 0 is not started, whatever its status', async () => {
   const storage = await open_memory_storage()
-  for (const [status, positionMs] of [['notStarted'], ['inProgress', 0], ['inProgress', 1], ['finished', 3_600_000]]) {
-    const { id, createdAt } = store_book({ storage, status })
-    if (positionMs !== undefined) storage.positions.set(id, { bookId: id, positionMs, updatedAt: createdAt, deviceId: 'device' })
+  for (const [status, position_ms] of [['notStarted'], ['inProgress', 0], ['inProgress', 1], ['finished', 3_600_000]]) {
+    const { id: book_id } = store_book({ storage, status })
+    if (position_ms !== undefined) store_position({ storage, book_id, position_ms })
   }
   const params = { books: storage.books.list_records(), positions: storage.positions }
   assert.deepEqual([count_books_in_progress(params), count_books_not_started(params)], [1, 2])

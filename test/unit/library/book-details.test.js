@@ -33,7 +33,7 @@ const REJECTED_INPUTS = {
 }
 
 for (const [name, cases] of Object.entries(ACCEPTED_INPUTS)) {
-  test(`${name} is accepted as people type it`, () => {
+  test(`${name} is parsed from its common notations`, () => {
     for (const [input, expected] of cases) assert.equal(field_schemas[name].parse(input), expected)
   })
 }
@@ -48,7 +48,7 @@ for (const [name, inputs] of Object.entries(REJECTED_INPUTS)) {
   })
 }
 
-test('every stored series index survives the form unchanged', () => {
+test('every stored series index round-trips through the form', () => {
   assert_property(fc.property(fc.integer({ min: 0, max: 999_000 }), (thousandths) => {
     assert.equal(field_schemas.seriesIndex.parse(String(thousandths / 1000)), thousandths / 1000)
   }))

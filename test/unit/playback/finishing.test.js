@@ -39,7 +39,7 @@ test('a book finishes 1 s before its end, plays that second, and starts again at
   assert.deepEqual(get_progress(player), ['finished', DURATION_MS, 2])
 })
 
-test('hearing the ending again adds no second Completion', async () => {
+test('replaying the ending adds no second Completion', async () => {
   const player = await start_player()
   await play_to_end(player)
   player.playback.skip_back()

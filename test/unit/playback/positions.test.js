@@ -31,7 +31,7 @@ test('an explicit seek is not followed by a rewind', async () => {
   assert.equal(get_engine_position(), 10 * MINUTE_MS)
 })
 
-test('opening and closing a book does not creep backward or write its position', async () => {
+test('opening and closing a book neither decreases nor writes its position', async () => {
   let player = await start_player()
   const { book_id } = player
   player.playback.play_book({ book_id, position_ms: 100_000 })
@@ -73,7 +73,7 @@ test('position 0 from a loading engine is neither stored nor shown', async () =>
   assert.equal(player.playback.get_state().position_ms, 15 * MINUTE_MS)
 })
 
-test('an engine that resets to 0 writes nothing, and is sent back to the position', async () => {
+test('an engine that resets to 0 writes nothing, and is reloaded at the last position', async () => {
   const { playback, storage, book_id, engine, advance_playback, get_stored_position, get_engine_position } = await start_player()
   playback.play_book({ book_id, position_ms: 15 * MINUTE_MS })
   await advance_playback(2000)
@@ -145,7 +145,7 @@ test('speed is per book, follows the default, and survives a track change and a 
   assert.equal(playback.get_state().speed, 3)
 })
 
-test('a missing track is named, keeps the position, and can be stepped over', async () => {
+test('a missing track is named, keeps the position, and can be skipped', async () => {
   const { playback, storage, book_id, file_durations_ms, advance_playback, get_stored_position } = await start_player()
   file_durations_ms.delete(storage.tracks.get(book_id)[1].filePath)
   playback.play_book({ book_id, position_ms: 598_000 })

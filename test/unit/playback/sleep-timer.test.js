@@ -50,7 +50,7 @@ test('"End of chapter" follows a jump to another chapter', async () => {
   assert.equal(playback.get_state().sleep_timer.remaining_ms, 599_000)
 })
 
-test('the next morning, after a kill, Play starts no timer and the start of the timer is on offer', async () => {
+test('8 hours later, after a force-quit, Play starts no timer and the origin of the timer is offered', async () => {
   const { advance_playback, force_quit } = await start_timer({ choice: 10 })
   await advance_playback(8 * 60 * MINUTE_MS)
   const { playback, storage, book_id, get_stored_position } = await force_quit()

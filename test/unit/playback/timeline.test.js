@@ -37,7 +37,7 @@ test('parse_position reads whatever format_position writes', () => {
   }))
 })
 
-test('parse_position reads times as people type them, and names the cause otherwise', () => {
+test('parse_position accepts common time notations, and names the cause of a rejection', () => {
   const parse_text = (text) => parse_position({ text, duration_ms: 7_200_000 })
   const equivalent_texts = [
     ' 01:02:03 ', '1:2:3', '62:03', '1.02.03', '1 02 03', '62,03', '１：０２：０３', '١:٠٢:٠٣', '1h2m3s', '1 Hour 2 mins 3 sec', '3723 s'

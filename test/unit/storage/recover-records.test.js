@@ -12,14 +12,14 @@ import { build_fixture_items, FIXTURE_RECORDS } from '#test/support/storage-fixt
 
 const open_fixture = (texts_by_key) => open_storage({ key_value_store: create_memory_key_value_store(build_fixture_items(texts_by_key)) })
 
-/** Resolves with what the record under `key` reads as, for every length that it can be cut to. */
+/** Resolves with what the record under `key` reads as, for every length that it can be truncated to. */
 const read_truncations = (key) => {
   const [table_name, id] = key.split('/')
   const text = JSON.stringify(FIXTURE_RECORDS[key])
   return Promise.all([...text].map(async (_, length) => (await open_fixture({ [key]: text.slice(0, length) }))[table_name].get(id)))
 }
 
-test('a cut list yields exactly its whole entries, whatever their text', () => {
+test('a truncated list yields exactly its complete entries, for any entry text', () => {
   const text_arbitrary = fc.string({ unit: fc.constantFrom('a', '"', '\\', '{', '}', ',', '},{"id":', '\n', '猫') })
   assert_property(fc.property(fc.array(text_arbitrary, { minLength: 1 }), fc.nat(), (texts, cut_index) => {
     const quotes = texts.map((text) => ({ ...FIXTURE_RECORDS['quotes/emma'][0], text }))
@@ -29,20 +29,20 @@ test('a cut list yields exactly its whole entries, whatever their text', () => {
   }))
 })
 
-test('a damaged entry costs only itself, also after another is added', async () => {
+test('only the corrupt entry of a list is dropped, also after an append', async () => {
   const quotes = FIXTURE_RECORDS['quotes/emma']
   const storage = await open_fixture({ 'quotes/emma': JSON.stringify(quotes).replace('"positionMs"', '\0\0"') })
   const new_quote = { ...quotes[0], id: 'new' }
   assert.deepEqual(storage.quotes.update('emma', (entries) => [...entries, new_quote]), [quotes[1], new_quote])
 })
 
-test('a position cut at any length reads as the same position, never as a shortened number', async () => {
+test('a position truncated at any length reads as the same position, never as a shortened number', async () => {
   for (const [key, expected_ms] of [['positions/emma', 70_000], ['positions/candide', 60_000]]) {
     for (const position of await read_truncations(key)) assert.equal(position.positionMs, expected_ms)
   }
 })
 
-test('a position that lost a merge is the last resort for a corrupt one', async () => {
+test('a position that lost a merge is the last fallback for a corrupt one', async () => {
   const history = FIXTURE_RECORDS['position_history/emma']
   const merge_entry = { positionMs: 1000, reason: 'sync', createdAt: '2026-03-01T00:00:00.000Z' }
   for (const [entries, expected_ms] of [[[merge_entry, ...history], 64_000], [[merge_entry], 1000], [[], undefined]]) {
@@ -51,7 +51,7 @@ test('a position that lost a merge is the last resort for a corrupt one', async 
   }
 })
 
-test('a Book record cut at any length keeps its audio, status and sync key', async () => {
+test('a Book record truncated at any length keeps its audio, status and sync key', async () => {
   const select_fields = ({ id, title, author, durationMs, hasAudio, status, syncKey }) =>
     [id, title, author, durationMs, hasAudio, status, syncKey]
   for (const key of ['books/emma', 'books/candide']) {

@@ -12,7 +12,7 @@ const create_device = async (version_text) => {
   return { key_value_store, book, items: key_value_store.items_by_instance.library.set(SCHEMA_VERSION_KEY, version_text) }
 }
 
-test('storage of a newer schema version is refused untouched', async () => {
+test('storage of a newer schema version is rejected without a write', async () => {
   const device = await create_device(String(STORAGE_SCHEMA_VERSION + 1))
   const expected_items = new Map(device.items)
   await assert.rejects(open_storage(device), { code: 'storage_too_new' })

@@ -11,7 +11,7 @@ const create_device = async () => {
   return { storage: await reopen_storage(), items: key_value_store.items_by_instance.library, reopen_storage }
 }
 
-test('written and removed records stay so after a restart', async () => {
+test('writes and removals persist across a restart', async () => {
   const { storage, reopen_storage } = await create_device()
   const kept_book = storage.books.set('a', build_book({ id: 'a' }))
   storage.books.set('b', build_book({ id: 'b' }))
