@@ -1,6 +1,6 @@
 import { create_share_sheet } from '#native/share-sheet.js'
-import { contract } from '#test/contracts/share-sheet.js'
 import { declare_contract_tests } from '#test/contracts/run-contract.js'
+import { contract } from '#test/contracts/share-sheet.js'
 import { read_shared_item, share_dialog } from '#test/fakes/libraries/share.js'
 
 const EXPORT = { file_name: 'Either/Or.md', mime_type: 'text/markdown', text: '# Either/Or' }

@@ -2,8 +2,8 @@
 
 import { v4 as create_uuid } from 'uuid'
 
-import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { create_api_error, REQUEST_TIMEOUT_MS } from '#app/api/create-api-client.js'
+import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { UserError } from '#app/common/user-error.js'
 import { set_book_cover } from '#app/library/set-cover.js'
 import { ServiceError } from '#app/services.js'

@@ -2,8 +2,8 @@
 
 import { v4 as create_uuid } from 'uuid'
 
-import { sum_by } from '#app/common/collections.js'
 import { get_timestamp } from '#app/common/clock.js'
+import { sum_by } from '#app/common/collections.js'
 import { author_schema, title_schema } from '#app/library/book-details.js'
 import { get_audio_directory, get_cover_directory, get_thumbnail_path, get_track_path } from '#app/storage/paths.js'
 import { compute_sync_key } from '#app/sync/sync-key.js'

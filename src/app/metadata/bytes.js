@@ -1,6 +1,7 @@
 // Bounds-checked access to binary fields.
 
 import { sum_by } from '#app/common/collections.js'
+
 import { create_corrupt_error } from './import-error.js'
 
 const check_bounds = (bytes, offset, length) => {

@@ -1,6 +1,7 @@
 // Chapters from a CUE sheet.
 
 import { sort_by } from '#app/common/collections.js'
+
 import { check_chapter_count } from './import-error.js'
 import { normalize_text, decode_text } from './text.js'
 

@@ -1,9 +1,10 @@
 // Reads the format, duration, tags, chapters and cover of an audio file with a few ranged reads. Content decides the format.
 
 import { sort_by } from '#app/common/collections.js'
+
 import { read_identifier } from './bytes.js'
-import { check_chapter_count, create_corrupt_error, ignore_corruption } from './import-error.js'
 import { FLAC_SIGNATURE, read_flac } from './flac/read-flac.js'
+import { check_chapter_count, create_corrupt_error, ignore_corruption } from './import-error.js'
 import { has_mp4_signature, read_mp4 } from './mp4/read-mp4.js'
 import { read_mpeg } from './mpeg/read-mpeg.js'
 import { list_leading_tags, read_outer_tags } from './outer-tags.js'

@@ -4,6 +4,7 @@ import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { concat_bytes, encode_identifier, encode_uint32, read_uint } from '#app/metadata/bytes.js'
 import { create_corrupt_error, ignore_corruption } from '#app/metadata/import-error.js'
 import { decode_picture, decode_tags, limit_ranges, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
+
 import { parse_comment_chapters, read_cue_block_chapters } from './chapters.js'
 import { read_sample_range } from './frames.js'
 

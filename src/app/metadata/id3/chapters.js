@@ -4,6 +4,7 @@ import { read_uint } from '#app/metadata/bytes.js'
 import { check_chapter_count, ignore_corruption } from '#app/metadata/import-error.js'
 import { create_memory_reader } from '#app/metadata/range-reader.js'
 import { decode_text } from '#app/metadata/text.js'
+
 import { list_frames, read_frame_content } from './frames.js'
 
 // Indexed by the first byte of a text frame.

@@ -3,6 +3,7 @@
 import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { concat_bytes, encode_identifier, encode_uint32 } from '#app/metadata/bytes.js'
 import { decode_picture, decode_tags, limit_ranges, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
+
 import { read_id3_chapters } from './chapters.js'
 import { list_tag_frames, read_frame_content } from './frames.js'
 

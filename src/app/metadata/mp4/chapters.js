@@ -3,6 +3,7 @@
 import { read_uint } from '#app/metadata/bytes.js'
 import { check_chapter_count, ignore_corruption } from '#app/metadata/import-error.js'
 import { decode_text } from '#app/metadata/text.js'
+
 import { index_boxes, read_payload } from './boxes.js'
 import { list_chapter_samples } from './sample-table.js'
 

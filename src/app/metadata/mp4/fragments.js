@@ -3,6 +3,7 @@
 import { sum_by } from '#app/common/collections.js'
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 import { create_corrupt_error } from '#app/metadata/import-error.js'
+
 import { get_time_field_bytes, list_boxes, read_box, read_payload, VERSION_BYTES } from './boxes.js'
 
 // The second window also spans the random access index that ends a long file.

@@ -3,6 +3,7 @@
 import { MAX_COVER_BYTES } from '#app/common/image-size.js'
 import { concat_bytes, encode_identifier, encode_uint32, read_uint } from '#app/metadata/bytes.js'
 import { decode_tags, limit_ranges, MAX_TEXT_BYTES } from '#app/metadata/tag-decoder.js'
+
 import { BOX_HEADER_BYTES, index_boxes, list_boxes, read_payload, TABLE_HEADER_BYTES } from './boxes.js'
 
 const TEXT_ITEM_TYPES = new Set([

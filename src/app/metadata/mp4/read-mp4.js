@@ -1,6 +1,7 @@
 // The duration, tags, cover and chapters of an MP4 file (M4A, M4B).
 
 import { create_corrupt_error, ignore_corruption, ImportError } from '#app/metadata/import-error.js'
+
 import { get_box_type, index_boxes, list_boxes } from './boxes.js'
 import { read_mp4_chapters } from './chapters.js'
 import { read_fragments_duration } from './fragments.js'

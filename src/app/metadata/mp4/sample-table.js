@@ -2,6 +2,7 @@
 
 import { read_uint } from '#app/metadata/bytes.js'
 import { check_chapter_count } from '#app/metadata/import-error.js'
+
 import { list_entry_offsets, read_payload, TABLE_HEADER_BYTES, VERSION_BYTES } from './boxes.js'
 
 // An stts entry is a sample count and a sample duration.

@@ -3,6 +3,7 @@
 import { sum_by } from '#app/common/collections.js'
 import { read_identifier, read_uint } from '#app/metadata/bytes.js'
 import { create_corrupt_error } from '#app/metadata/import-error.js'
+
 import {
   get_time_field_bytes, index_boxes, list_boxes, list_entry_offsets, read_payload, TABLE_HEADER_BYTES, VERSION_BYTES
 } from './boxes.js'

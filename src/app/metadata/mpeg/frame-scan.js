@@ -1,6 +1,7 @@
 // Finds and counts frames in a window of a stream. A stream is `{ reader, start, end }`.
 
 import { sum_by } from '#app/common/collections.js'
+
 import { get_frame_duration_ms, parse_frame_header } from './frame-header.js'
 
 // Other data often resembles one header, so synchronizing takes a run of consistent frames.

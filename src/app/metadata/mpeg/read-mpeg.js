@@ -1,6 +1,7 @@
 // The format and duration of an MP3 or ADTS stream.
 
 import { create_corrupt_error, ignore_corruption } from '#app/metadata/import-error.js'
+
 import { find_first_frame, find_last_frame } from './frame-scan.js'
 import { measure_duration } from './measure-duration.js'
 import { read_vbr_header } from './vbr-header.js'

@@ -1,6 +1,7 @@
 // Estimates the duration of a long variable-bitrate stream by stratified sampling: one window of frames from each equal part.
 
 import { sum_by } from '#app/common/collections.js'
+
 import { scan_frames, scan_range, sum_durations_ms } from './frame-scan.js'
 
 // For speech, the error depends on the total of sampled bytes and hardly on the window size, so large windows save reads.
