@@ -14,7 +14,12 @@ const CORNER_RADIUS_PX = 16 * PIXEL_RATIO
 const BACKGROUND_COLOR = '#cbc4b8'
 
 const PICTURES = [
-  { file_name: 'screenshots.png', viewport: 'phone', color_scheme: 'light', screen_names: ['shelf', 'book detail', 'player', 'statistics'] },
+  {
+    file_name: 'screenshots.png',
+    viewport: 'phone',
+    color_scheme: 'light',
+    screen_names: ['shelf', 'book detail', 'player', 'statistics']
+  },
   { file_name: 'screenshots-tablet.png', viewport: 'tablet', color_scheme: 'dark', screen_names: ['shelf', 'player'] }
 ]
 

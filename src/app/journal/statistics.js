@@ -4,8 +4,8 @@
 import { addWeeks } from 'date-fns/addWeeks'
 import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 
-import { clamp_number } from '#app/common/clamp-number.js'
 import { sum_by } from '#app/common/collections.js'
+import { clamp_fraction } from '#app/common/ranges.js'
 
 import { list_recent_sessions, sum_listening_by_book } from './session-log.js'
 
@@ -16,7 +16,7 @@ const get_listened_ms_before = ({ session, time_ms }) => {
   const start_ms = Date.parse(session.startedAt)
   // A clock that was set back during a session leaves a span shorter than its listening time.
   const span_ms = Math.max(Date.parse(session.endedAt) - start_ms, session.listenedMs, 1)
-  return Math.round(session.listenedMs * clamp_number((time_ms - start_ms) / span_ms, 0, 1))
+  return Math.round(session.listenedMs * clamp_fraction((time_ms - start_ms) / span_ms))
 }
 
 /** Returns `{ start_ms, listened_ms }` for the 12 weeks, from Monday, that end with the week of `time_ms`. */

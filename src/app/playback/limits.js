@@ -1,6 +1,6 @@
 // The values that the listener can choose from.
 
-import { clamp_number } from '#app/common/clamp-number.js'
+import { clamp_number } from '#app/common/ranges.js'
 
 export const MIN_SPEED_TENTHS = 5
 export const MAX_SPEED_TENTHS = 30
@@ -15,6 +15,6 @@ export const SLEEP_DURATIONS_MIN = [5, 10, 15, 20, 30, 45, 60, 90, 120]
 export const END_OF_CHAPTER = 'endOfChapter'
 
 /** Returns the supported speed nearest to `speed`. */
-export const normalize_speed = (speed) => clamp_number(Math.round(speed * 10), MIN_SPEED_TENTHS, MAX_SPEED_TENTHS) / 10
+export const normalize_speed = (speed) => clamp_number(Math.round(speed * 10), { min: MIN_SPEED_TENTHS, max: MAX_SPEED_TENTHS }) / 10
 
 export const get_book_speed = ({ book, settings }) => normalize_speed(book.speed ?? settings.defaultSpeed)

@@ -1,6 +1,6 @@
 // One timeline across a book's tracks: conversion between positions, track offsets and chapters.
 
-import { clamp_number } from '#app/common/clamp-number.js'
+import { clamp_number } from '#app/common/ranges.js'
 
 // A book is finished this close to its end.
 const FINISH_MARGIN_MS = 1000
@@ -56,7 +56,7 @@ export const find_chapter_step = ({ chapters, position_ms, direction }) => {
   return chapters[is_restart ? index : index - 1].startMs
 }
 
-export const clamp_position = ({ book, position_ms }) => clamp_number(Math.round(position_ms), 0, book.durationMs)
+export const clamp_position = ({ book, position_ms }) => clamp_number(Math.round(position_ms), { min: 0, max: book.durationMs })
 
 export const is_end_position = ({ book, position_ms }) => position_ms > 0 && position_ms >= book.durationMs - FINISH_MARGIN_MS
 

@@ -1,7 +1,7 @@
 // Decides when an exchange runs. Timers stop in the Android background, so during
 // playback the position checkpoints drive both the periodic push and its retries.
 
-import { clamp_number } from '#app/common/clamp-number.js'
+import { clamp_number } from '#app/common/ranges.js'
 
 const PUSH_INTERVAL_MS = 30_000
 /** Gathers a burst of skips, imports or restored books into one exchange. */
@@ -31,7 +31,7 @@ export const create_scheduler = ({ clock, run_exclusively, run_exchange }) => {
       return
     }
     is_full_due ||= is_full
-    retry_delay_ms = clamp_number(retry_delay_ms * 2, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS)
+    retry_delay_ms = clamp_number(retry_delay_ms * 2, { min: MIN_RETRY_DELAY_MS, max: MAX_RETRY_DELAY_MS })
     if (queued_exchange === null) start_timer(retry_delay_ms)
   }
 
