@@ -2,7 +2,7 @@
 
 export const COVER_TEXT_COLOR = '#f6edd8'
 
-export const COVER_BACKGROUND_COLORS = [
+const COVER_BACKGROUND_COLORS = [
   '#24383b', '#23527c', '#8c3a4c', '#3a5639', '#94401c', '#3b2f5c', '#7a1f24', '#4a3b2a', '#1f5c57', '#6b5316'
 ]
 
