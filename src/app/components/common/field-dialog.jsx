@@ -3,7 +3,7 @@ import { useFormik } from 'formik'
 import { get_user_message } from '#app/common/user-error.js'
 
 import { FormDialog } from './dialog.jsx'
-import { TextField } from './text-field.jsx'
+import { DialogTextField } from './text-field.jsx'
 
 /** A dialog with one field, which takes the remaining props. A failure of `on_submit(text)` appears beneath the field. */
 export const FieldDialog = ({
@@ -32,14 +32,13 @@ export const FieldDialog = ({
       on_confirm={submit_form}
       on_dismiss={on_dismiss}
     >
-      {/* A portal renders one update late, which would move the caret of a controlled input. */}
-      <TextField
+      <DialogTextField
         {...field_props}
         autoFocus
         autoCorrect={false}
         autoComplete='off'
         enterKeyHint='done'
-        defaultValue={form.values.text}
+        value={form.values.text}
         error={form.errors.text}
         on_change={(text) => form.setFieldValue('text', text)}
         onSubmitEditing={submit_form}

@@ -60,6 +60,12 @@ export const TextField = ({ label, is_label_hidden = false, error, hint, on_chan
   )
 }
 
+/**
+ * The `TextField` of a dialog, whose `value` may change only by typing. A portal renders one update late, so
+ * a controlled input there would restore its previous text after each keystroke and move the caret.
+ */
+export const DialogTextField = ({ value, ...props }) => <TextField {...props} defaultValue={value} />
+
 export const SearchField = ({ label, value, on_change, ...props }) => (
   <TextField
     label={label}

@@ -11,7 +11,7 @@ import { format_count, format_integer, format_position } from '#app/common/forma
 import { Button, ButtonRow, IconButton } from '#app/components/common/button.jsx'
 import { ConfirmDialog } from '#app/components/common/dialog.jsx'
 import { ListDialog } from '#app/components/common/list-dialog.jsx'
-import { TextField } from '#app/components/common/text-field.jsx'
+import { DialogTextField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { useImporter } from '#app/hooks/use-importer.js'
@@ -66,7 +66,7 @@ const MoveDialog = ({ tracks, index, on_move, on_dismiss }) => {
       on_confirm={submit_position}
       on_dismiss={on_dismiss}
     >
-      <TextField
+      <DialogTextField
         label='New position'
         hint={`1 is first and ${format_integer(tracks.length)} is last`}
         error={error}

@@ -8,7 +8,7 @@ import { format_position } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
 import { FormDialog } from '#app/components/common/dialog.jsx'
 import { ErrorText } from '#app/components/common/notice.jsx'
-import { TextField } from '#app/components/common/text-field.jsx'
+import { DialogTextField } from '#app/components/common/text-field.jsx'
 import { useAppContext } from '#app/hooks/use-app-context.js'
 import { useCommand } from '#app/hooks/use-command.js'
 import { usePlayback, usePlaybackCommands } from '#app/hooks/use-playback.js'
@@ -68,7 +68,7 @@ export const NoteEditor = ({ kind, note, book_id = note.bookId, position_ms = no
       on_confirm={save_text}
       on_dismiss={on_dismiss}
     >
-      <TextField
+      <DialogTextField
         label={field_label}
         placeholder={placeholder}
         value={text}

@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import { format_duration, format_position } from '#app/common/format.js'
 import { ConfirmDialog } from '#app/components/common/dialog.jsx'
-import { TextField } from '#app/components/common/text-field.jsx'
+import { DialogTextField } from '#app/components/common/text-field.jsx'
 import { usePlayback, usePlaybackCommands } from '#app/hooks/use-playback.js'
 import { useRecord } from '#app/hooks/use-storage.js'
 import { parse_position } from '#app/playback/parse-position.js'
@@ -34,7 +34,7 @@ export const GoToTimeDialog = ({ book, on_dismiss }) => {
       on_confirm={submit_position}
       on_dismiss={on_dismiss}
     >
-      <TextField
+      <DialogTextField
         label='Time'
         value={text}
         on_change={set_text}
