@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url'
 
 import { get_button, press_button } from './browser.js'
 
-export const get_import_fixture = (name) => fileURLToPath(new URL(`../fixtures/imports/${name}`, import.meta.url))
+const get_import_fixture = (name) => fileURLToPath(new URL(`../fixtures/imports/${name}`, import.meta.url))
 
 /** "The Lantern Keeper" by Odile Marchbank: 26 minutes, 12 chapters and a cover. */
 export const M4B_FIXTURE_PATH = get_import_fixture('lantern-keeper.m4b')
