@@ -1,5 +1,5 @@
-// A portal renders one update late. React Native handles a `value` that lags a keystroke by rewriting the native text, which moves the
-// caret. These tests run its real `TextInput`, because the preset's mock omits that logic.
+// A portal renders one update late. React Native handles a `value` that lags a keystroke by rewriting the native text,
+// which moves the caret. These tests run its real `TextInput`, because the preset's mock omits that logic.
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Provider as StoreProvider } from 'react-redux'
