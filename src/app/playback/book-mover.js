@@ -8,6 +8,9 @@ import { clamp_position, get_last_unfinished_position, is_end_position } from '.
 export const create_book_mover = ({
   storage, clock, device_id, get_state, try_write, try_position_write, get_latest_position, transport, on_jump
 }) => {
+  // Only the latest announced jump is offered for undoing.
+  let undo_origin = null
+
   const is_loaded = (book_id) => book_id === get_state().book_id
 
   const get_position = (book_id) => {
@@ -65,9 +68,15 @@ export const create_book_mover = ({
     const record_origin = () => record_position_history({ storage, clock, book_id, position_ms: origin_ms, reason })
     if (has_moved && status !== 'finished') try_write(record_origin, { retry_key: `jump/${book_id}/${origin_ms}` })
     move_book({ book_id, position_ms, ...move_options })
+    if (!has_moved || !is_announced) return
+    undo_origin = origin
     const is_finished = storage.books.get(book_id).status === 'finished'
-    if (has_moved && is_announced) on_jump({ book_id, position_ms, reason, is_finished, undo_jump: () => undo_jump(origin) })
+    on_jump({ book_id, position_ms, reason, is_finished, undo_jump: () => undo_jump(origin) })
   }
+
+  transport.subscribe_resizes((shift_position) => {
+    if (is_loaded(undo_origin?.book_id)) undo_origin.origin_ms = shift_position(undo_origin.origin_ms)
+  })
 
   return { is_loaded, resolve_target, move_book, jump_book }
 }

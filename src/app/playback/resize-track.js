@@ -42,7 +42,8 @@ export const resize_track = ({ storage, book_id, track_index, duration_ms, is_es
     bookmarks: shift_records,
     quotes: shift_records,
     position_history: shift_records,
-    position_offers: shift_records
+    position_offers: shift_records,
+    finishes: (finish) => ({ ...finish, returnPositionMs: finish.returnPositionMs && shift_position(finish.returnPositionMs) })
   }
 
   const changes = Object.entries(updates_by_table).flatMap(([tableName, update_record]) => {

@@ -87,6 +87,10 @@ export const create_sleep_timer = ({ storage, clock, get_state, set_state, try_w
     else if (sleep_timer.is_end_of_chapter) target_current_chapter()
   })
 
+  transport.subscribe_resizes((shift_position) => {
+    if (origin?.book_id === get_state().book_id) origin.position_ms = shift_position(origin.position_ms)
+  })
+
   return {
     start_sleep_timer,
     cancel_sleep_timer: () => set_timer(null),

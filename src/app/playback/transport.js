@@ -19,6 +19,7 @@ export const create_transport = ({
 }) => {
   const session_recorder = create_session_recorder({ storage, clock, try_write })
   const emitter = create_emitter()
+  const resize_emitter = create_emitter()
   let resume_position_ms = 0
   let is_rewind_due = true
   let excerpt_end_ms = null
@@ -70,7 +71,10 @@ export const create_transport = ({
     get_state,
     try_write,
     on_progress: handle_progress,
-    on_resize: (shift_position) => { resume_position_ms = shift_position(resume_position_ms) },
+    on_resize: (shift_position) => {
+      resume_position_ms = shift_position(resume_position_ms)
+      resize_emitter.emit(shift_position)
+    },
     on_failure: handle_failure,
     on_idle: () => set_state({ is_loading: false })
   })
@@ -130,6 +134,8 @@ export const create_transport = ({
     },
     get_resume_position: () => resume_position_ms,
     /** The listener receives `{ type: 'progress', listened_ms }`, `{ type: 'seek' }` or `{ type: 'resume' }`. */
-    subscribe: emitter.subscribe
+    subscribe: emitter.subscribe,
+    /** After a duration correction of the loaded book, the listener receives the function that updates a position held in memory. */
+    subscribe_resizes: resize_emitter.subscribe
   }
 }

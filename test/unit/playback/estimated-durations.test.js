@@ -80,3 +80,35 @@ for (const real_duration_ms of [57_500, 97_500]) {
     assert.deepEqual([engine.track_index, engine.offset_ms], [2, 10_000])
   })
 }
+
+test('Undo of a jump returns to the same audio after a correction', async () => {
+  const { playback, engine, book_id, advance_playback } = await start_with_estimate({ track_index: 0, real_duration_ms: 57_500 })
+  playback.play_book({ book_id, position_ms: 130_000 })
+  const jumps = []
+  playback.subscribe_jumps((jump) => jumps.push(jump))
+  playback.jump_to_position({ position_ms: 54_000, reason: 'scrub' })
+  await advance_playback(6000)
+  jumps[0].undo_jump()
+  await advance_playback(0)
+  assert.deepEqual([engine.track_index, engine.offset_ms], [2, 10_000])
+})
+
+test('the origin of a sleep timer points at the same audio after a correction', async () => {
+  const { playback, storage, book_id, advance_playback } = await start_with_estimate({ track_index: 0, real_duration_ms: 57_500 })
+  playback.play_book({ book_id, position_ms: 130_000 })
+  playback.start_sleep_timer({ choice: 5 })
+  playback.jump_to_position({ position_ms: 54_000, reason: 'scrub' })
+  await advance_playback(130_000)
+  assert.deepEqual(storage.position_offers.get(book_id).map((offer) => offer.positionMs), [127_500])
+})
+
+test('the position before a finish points at the same audio after a correction', async () => {
+  const player = await start_with_estimate({ track_index: 0, real_duration_ms: 57_500 })
+  const { playback, book_id } = player
+  playback.jump_to_position({ book_id, position_ms: 130_000, reason: 'scrub' })
+  playback.mark_finished({ book_id })
+  playback.replay_excerpt({ book_id, position_ms: 65_000 })
+  await player.advance_playback(20_000)
+  playback.mark_unfinished({ book_id, keep_completion: false })
+  assert.equal(player.get_stored_position(), 127_500)
+})

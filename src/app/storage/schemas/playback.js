@@ -21,7 +21,7 @@ const finish_schema = z.object({ completionId: id_schema, returnPositionMs: mill
 const player_schema = z.object({ bookId: id_schema.nullable(), sleepChoice: z.int().positive().or(z.literal('endOfChapter')) })
 
 const resized_table_schema = z.enum([
-  'tracks', 'chapters', 'books', 'positions', 'bookmarks', 'quotes', 'position_history', 'position_offers'
+  'tracks', 'chapters', 'books', 'positions', 'bookmarks', 'quotes', 'position_history', 'position_offers', 'finishes'
 ])
 
 const track_resize_schema = z.object({
