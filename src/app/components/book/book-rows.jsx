@@ -1,5 +1,7 @@
-// The rows of a book's chapters, tracks and ratings.
+// The rows of a book's chapters, tracks and ratings. Pressing Play renders Book Detail
+// before the engine starts, so the chapter and track rows are memoized.
 
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { format_bytes, format_date, format_position } from '#app/common/format.js'
@@ -12,18 +14,15 @@ import { SPACE } from '#app/styles/metrics.js'
 import { ChapterRow } from './chapter-row.jsx'
 import { Stars } from './star-rating.jsx'
 
-export const PlayableChapterRow = ({ chapter, ...props }) => {
+export const PlayableChapterRow = memo(function PlayableChapterRow ({ chapter, ...props }) {
   const { play_book } = usePlaybackCommands()
   return <ChapterRow {...props} on_press={() => play_book({ book_id: chapter.bookId, position_ms: chapter.startMs })} />
-}
+})
 
-export const TrackRow = ({ track }) => (
-  <ListRow
-    title={track.fileName}
-    description={`${track.format.toUpperCase()} · ${format_bytes(track.sizeBytes)}`}
-    value={format_position(track.durationMs)}
-  />
-)
+export const TrackRow = memo(function TrackRow ({ track }) {
+  const description = `${track.format.toUpperCase()} · ${format_bytes(track.sizeBytes)}`
+  return <ListRow title={track.fileName} description={description} value={format_position(track.durationMs)} />
+})
 
 export const RatingRow = ({ rating }) => (
   <View style={styles.rating}>
