@@ -156,3 +156,15 @@ test('a finished book that was played again returns to finished without a second
   await press_button(page, 'Undo')
   assert.equal((await read_record(page, 'completions', 'candide')).length, 1)
 })
+
+test('the search field keeps the focus when the list scrolls without a drag', async () => {
+  const page = await open_device({ viewport: 'small_phone' })
+  await seed_library({ page })
+  await page.getByRole('textbox').click()
+  await get_shelf_book(page, '[^,]+').last().evaluate((element) => new Promise((resolve) => {
+    addEventListener('scroll', () => setTimeout(resolve), { capture: true })
+    element.scrollIntoView()
+  }))
+  await page.keyboard.type('emma')
+  assert.equal(await page.getByRole('textbox').inputValue(), 'emma')
+})

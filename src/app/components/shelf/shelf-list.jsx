@@ -1,7 +1,7 @@
 // The virtualized grid or list of books.
 
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { usePageLayout } from '#app/hooks/use-page-layout.js'
 import { useWindowClass } from '#app/hooks/use-window-class.js'
@@ -49,7 +49,8 @@ export const ShelfList = ({ books, layout, scroll_key, selected_ids, controls, e
         initialNumToRender={Math.ceil(height / geometry.height)}
         maxToRenderPerBatch={3}
         windowSize={WINDOW_SIZE}
-        keyboardDismissMode='on-drag'
+        // In react-native-web, `keyboardDismissMode` also blurs the focused input when the list scrolls by itself.
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps='handled'
         ListHeaderComponent={
           <View onLayout={(event) => set_header_height(event.nativeEvent.layout.height)} style={styles.header}>
