@@ -29,6 +29,8 @@ test('a write survives an immediate kill of the tab', async () => {
 test('the second tap of a double tap repeats a skip, and presses nothing that the first one revealed', async () => {
   const page = await open_device()
   const book_id = await seed_playable_book(page)
+  // Installed before the first tap, because the fake `clearTimeout` cannot cancel a real timer.
+  await page.clock.install()
   await open_player(page, { book_id })
   // A paused clock keeps both taps within the interval on a busy machine.
   const tap_twice = async (name) => {
